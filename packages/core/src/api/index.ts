@@ -1,0 +1,5 @@
+export * from './client';
+export * from './errors';
+export * from './fields';
+export * from './page';
+export * from './route';

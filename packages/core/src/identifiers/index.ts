@@ -1,0 +1,3 @@
+export * from './contact';
+export * from './plate';
+export * from './tax-id';

@@ -1,0 +1,4 @@
+export * from './place';
+export * from './point';
+export * from './polyline';
+export * from './provinces';
