@@ -81,6 +81,6 @@ export function createClient({ baseUrl, token, language }: ClientOptions): Clien
 
   return {
     call: async <R extends Route>(route: R, input: RouteInput<R>, options: CallOptions = {}) =>
-      (await send(route, input as AnyInput, options)) as RouteResult<R>,
+      (await send(route, input, options)) as RouteResult<R>,
   };
 }

@@ -62,7 +62,7 @@ export const priceTry = z
   );
 
 /** A number in a query string. Unlike `z.coerce`, it does not read an empty value as zero. */
-export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number> {
+export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number | string> {
   return z.preprocess(
     (value: number | string) => (typeof value === 'string' && value.trim() ? Number(value) : value),
     schema,
@@ -70,7 +70,9 @@ export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number> {
 }
 
 /** A list in a query string, written with commas. */
-export function queryList<T extends z.ZodType>(item: T): z.ZodType<z.output<T>[], z.input<T>[]> {
+export function queryList<T extends z.ZodType>(
+  item: T,
+): z.ZodType<z.output<T>[], z.input<T>[] | string> {
   return z.preprocess(
     (value: z.input<T>[] | string) => (typeof value === 'string' ? value.split(',') : value),
     z.array(item).max(100),

@@ -11,7 +11,7 @@ export const phone = z
   .transform((text, context) => {
     const number = parsePhoneNumberFromString(text, 'TR');
     return number?.isValid()
-      ? (number.number as string)
+      ? number.number
       : refuse(context, {
           tr: 'Telefonu alan koduyla, “0532 000 00 00” gibi yazın.',
           en: 'Type the phone with its area code, like “0532 000 00 00”.',
