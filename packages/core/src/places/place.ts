@@ -7,6 +7,24 @@ export const provinceCode = z.int().min(1).max(81);
 export const place = point.extend({ label: properName, provinceCode, district: properName });
 export type Place = z.output<typeof place>;
 
+export const placeKinds = [
+  'province',
+  'district',
+  'port',
+  'border_gate',
+  'industrial_zone',
+  'town',
+  'neighbourhood',
+] as const;
+export type PlaceKind = (typeof placeKinds)[number];
+
+export const foundPlace = place.extend({
+  kind: z.enum(placeKinds),
+  /** The point is only that of its district, so the user should move the pin. */
+  approximate: z.boolean(),
+});
+export type FoundPlace = z.output<typeof foundPlace>;
+
 export const roadRoute = z.object({
   distanceKm: z.number(),
   /** Time at the wheel, without legal rests. */
