@@ -1,1 +1,4 @@
-export {};
+export * from './codes';
+export * from './savings';
+export * from './shipment';
+export * from './steps';

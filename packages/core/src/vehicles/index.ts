@@ -1,1 +1,4 @@
+export * from './fit';
+export * from './holds';
 export * from './kinds';
+export * from './vehicle';

@@ -39,3 +39,11 @@ export const vehicleBodyNames: Record<VehicleBody, Text> = {
 
 /** Over 3.5 t: bound by the legal rests, and kept off İstanbul's city bridges. */
 export const isHeavy = (type: VehicleType): boolean => type !== 'van';
+
+export const loadType = z.enum(['full', 'partial']);
+export type LoadType = z.output<typeof loadType>;
+
+export const loadTypeNames: Record<LoadType, Text> = {
+  full: { tr: 'Komple', en: 'Full' },
+  partial: { tr: 'Parsiyel', en: 'Partial' },
+};
