@@ -1,0 +1,3 @@
+import type { accounts as tr } from '../tr/accounts';
+
+export const accounts: typeof tr = {};

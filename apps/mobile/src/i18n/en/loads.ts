@@ -1,0 +1,3 @@
+import type { loads as tr } from '../tr/loads';
+
+export const loads: typeof tr = {};

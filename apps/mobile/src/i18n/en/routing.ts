@@ -1,0 +1,3 @@
+import type { routing as tr } from '../tr/routing';
+
+export const routing: typeof tr = {};

@@ -1,0 +1,3 @@
+import type { tracking as tr } from '../tr/tracking';
+
+export const tracking: typeof tr = {};

@@ -1,0 +1,3 @@
+import type { ui as tr } from '../tr/ui';
+
+export const ui: typeof tr = {};

@@ -1,0 +1,3 @@
+import type { vehicles as tr } from '../tr/vehicles';
+
+export const vehicles: typeof tr = {};

@@ -1,0 +1,32 @@
+export const common = {
+  appName: 'Freight Match',
+  save: 'Kaydet',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  back: 'Geri',
+  edit: 'Düzenle',
+  delete: 'Sil',
+  retry: 'Tekrar dene',
+  loading: 'Yükleniyor',
+  failure: {
+    timeout: 'Sunucu 15 saniyede yanıt vermedi. Tekrar deneyin.',
+    network: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edip tekrar deneyin.',
+  },
+  leave: {
+    title: 'Yazdıklarınız silinsin mi?',
+    message: 'Bu sayfadan çıkarsanız kaydetmediğiniz bilgiler kaybolur.',
+    confirm: 'Sil ve çık',
+    stay: 'Düzenlemeye dön',
+  },
+  tabs: {
+    home: 'Ana sayfa',
+    shipments: 'Sevkiyatlar',
+    trips: 'Seferler',
+    findVehicles: 'Araç bul',
+    findLoads: 'Yük bul',
+    tracking: 'Takip',
+    vehicles: 'Araçlarım',
+    profile: 'Profil',
+  },
+  roles: { cargo: 'Yük sahibi', carrier: 'Araç sahibi' },
+};

@@ -1,0 +1,33 @@
+import { accounts } from './accounts';
+import { availability } from './availability';
+import { common } from './common';
+import { etds } from './etds';
+import { home } from './home';
+import { loads } from './loads';
+import { notifications } from './notifications';
+import { offers } from './offers';
+import { photos } from './photos';
+import { places } from './places';
+import { routing } from './routing';
+import { shipments } from './shipments';
+import { tracking } from './tracking';
+import { ui } from './ui';
+import { vehicles } from './vehicles';
+
+export const tr = {
+  accounts,
+  availability,
+  common,
+  etds,
+  home,
+  loads,
+  notifications,
+  offers,
+  photos,
+  places,
+  routing,
+  shipments,
+  tracking,
+  ui,
+  vehicles,
+};

@@ -1,0 +1,8 @@
+import type { ScreenEntry } from '../types';
+
+export interface AccountsParams {
+  SignIn: undefined;
+  RoleSetup: undefined;
+}
+
+export const accountsScreens: ScreenEntry[] = [];

@@ -1,0 +1,26 @@
+import type { ScreenEntry } from '../types';
+import { accountsScreens } from './accounts';
+import { availabilityScreens } from './availability';
+import { etdsScreens } from './etds';
+import { homeScreens } from './home';
+import { loadsScreens } from './loads';
+import { notificationsScreens } from './notifications';
+import { offersScreens } from './offers';
+import { routingScreens } from './routing';
+import { shipmentsScreens } from './shipments';
+import { trackingScreens } from './tracking';
+import { vehiclesScreens } from './vehicles';
+
+export const screens: ScreenEntry[] = [
+  ...accountsScreens,
+  ...availabilityScreens,
+  ...etdsScreens,
+  ...homeScreens,
+  ...loadsScreens,
+  ...notificationsScreens,
+  ...offersScreens,
+  ...routingScreens,
+  ...shipmentsScreens,
+  ...trackingScreens,
+  ...vehiclesScreens,
+];

@@ -1,0 +1,5 @@
+import type { ScreenEntry } from '../types';
+
+export type OffersParams = object;
+
+export const offersScreens: ScreenEntry[] = [];

@@ -1,0 +1,7 @@
+import type { ScreenEntry } from '../types';
+
+export interface RoutingParams {
+  Route: { vehicleId?: string } | undefined;
+}
+
+export const routingScreens: ScreenEntry[] = [];
