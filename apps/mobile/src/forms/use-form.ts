@@ -25,7 +25,7 @@ export function useForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): Form<Input, Output> {
   const form = useHookForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, inLanguage(useLanguage()) as Parameters<typeof zodResolver>[1]),
+    resolver: zodResolver(schema, inLanguage(useLanguage())),
     defaultValues,
   });
 
