@@ -41,7 +41,7 @@ function addressOf(route: Route, { params = {}, query = {} }: AnyInput): string 
   const search = new URLSearchParams(
     Object.entries(query)
       .filter(([, value]) => value !== undefined && String(value) !== '')
-      .map(([name, value]) => [name, String(value)]),
+      .map(([name, value]): [string, string] => [name, String(value)]),
   ).toString();
   return search ? `${path}?${search}` : path;
 }
