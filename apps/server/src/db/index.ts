@@ -1,0 +1,3 @@
+export { isUniqueViolation } from './errors';
+export { newId } from './ids';
+export type { Database, Db } from './tables';

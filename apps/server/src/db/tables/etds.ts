@@ -1,0 +1,1 @@
+export type EtdsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LoadsTables = Record<never, never>;

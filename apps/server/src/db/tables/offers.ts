@@ -1,0 +1,1 @@
+export type OffersTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ShipmentsTables = Record<never, never>;

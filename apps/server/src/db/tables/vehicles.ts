@@ -1,0 +1,1 @@
+export type VehiclesTables = Record<never, never>;

@@ -1,0 +1,21 @@
+import type { Role } from '@freight-match/core';
+import { defineEvent } from '../../events';
+
+/** A user who is giving up a role, with that role and company as they were. */
+export interface Departure {
+  userId: string;
+  role: Role;
+  companyId: string | null;
+  /** Nobody else remains in the company, so its loads and shipments have no owner left. */
+  lastMember: boolean;
+}
+
+/** Deletion was requested: close what is open. */
+export const accountClosed = defineEvent<Departure>('accountClosed');
+
+/** The time has come to erase what is left. */
+export const accountPurged = defineEvent<Departure>('accountPurged');
+
+export const roleChanging = defineEvent<Departure>('roleChanging');
+
+export const memberRemoved = defineEvent<{ userId: string; companyId: string }>('memberRemoved');

@@ -1,0 +1,3 @@
+import type { Module } from '../../services';
+
+export const availabilityModule: Module = () => undefined;
