@@ -1,1 +1,7 @@
-export {};
+export * from './direction';
+export * from './invite';
+export * from './matching';
+export * from './near-miss';
+export * from './post';
+export * from './saved-search';
+export * from './search';

@@ -1,0 +1,140 @@
+// The matching rules of Find Vehicles. Searches, counts, invites and alerts all ask `matchOf`.
+import { greatCircleKm, type Point } from '../places';
+import { DAY_MS, daySpan, epochMs, MINUTE_MS, type Moment } from '../time';
+import {
+  holdsDuring,
+  misfits,
+  peakUsage,
+  remainder,
+  spanOfHold,
+  spanOfLoad,
+  type FitLoad,
+  type FitVehicle,
+  type Hold,
+  type LoadType,
+  type VehicleBody,
+  type VehicleType,
+} from '../vehicles';
+import type { Direction } from './direction';
+import type { LoadChoice } from './post';
+
+/** A post with its vehicle. */
+export interface Supply {
+  areaCenter: Point;
+  radiusKm: number;
+  date: string;
+  dateTo: string;
+  loadType: LoadChoice;
+  freeCapacityKg: number;
+  freeVolumeM3: number | null;
+  destinationProvinceCodes: readonly number[];
+  postedAt: Moment;
+  statedAt: Moment;
+  vehicle: FitVehicle;
+}
+
+type Trip = Pick<FitLoad, 'pickupTo' | 'durationMin'>;
+
+/** What a cargo owner looks for. Whatever is left out is not asked for. */
+export interface Demand {
+  pickup: Point;
+  /** The searched day, or the first and last days of a load's pickup window. */
+  date: string;
+  dateTo: string;
+  /** A load's own timing. Without it, capacity is counted over the whole of `date`. */
+  trip?: Trip;
+  loadType: LoadChoice;
+  weightKg?: number;
+  volumeM3?: number;
+  vehicleType?: VehicleType;
+  bodies: readonly VehicleBody[];
+  maxDistanceKm?: number;
+  direction?: Direction;
+}
+
+export interface Room {
+  freeKg: number;
+  /** Null when neither the vehicle nor the post states a volume. */
+  freeM3: number | null;
+}
+
+export interface Match extends Room {
+  distanceKm: number;
+  canTake: LoadType[];
+}
+
+export const loadTypesOf = (choice: LoadChoice): LoadType[] =>
+  choice === 'both' ? ['full', 'partial'] : [choice];
+
+type When = Pick<Demand, 'date' | 'trip'>;
+
+const tripOf = ({ date, trip }: When): Trip =>
+  trip ?? { pickupTo: daySpan(date).from, durationMin: DAY_MS / MINUTE_MS };
+
+function countedHolds({ vehicle, postedAt }: Supply, when: When): Hold[] {
+  const span = spanOfLoad(tripOf(when));
+  const holds = holdsDuring(vehicle.holds, span);
+  if (when.trip) return holds;
+  // A carrier who posts for the day on which a known trip ends is after the return load.
+  return holds.filter(
+    (hold) => epochMs(hold.acceptedAt) >= epochMs(postedAt) || spanOfHold(hold).until > span.until,
+  );
+}
+
+/** What is really left: the smaller of what the vehicle has, and what remains of the post. */
+export function roomOf(supply: Supply, when: When): Room {
+  const holds = countedHolds(supply, when);
+  if (holds.some((hold) => hold.loadType === 'full')) return { freeKg: 0, freeM3: 0 };
+
+  const span = spanOfLoad(tripOf(when));
+  const used = peakUsage(holds, span);
+  const since = holds.filter((hold) => epochMs(hold.acceptedAt) >= epochMs(supply.statedAt));
+  const usedSince = peakUsage(since, span);
+  const freeM3 = Math.min(
+    remainder(supply.vehicle.volumeM3 ?? Infinity, used.m3),
+    remainder(supply.freeVolumeM3 ?? Infinity, usedSince.m3),
+  );
+  return {
+    freeKg: Math.min(
+      remainder(supply.vehicle.capacityKg, used.kg),
+      remainder(supply.freeCapacityKg, usedSince.kg),
+    ),
+    freeM3: freeM3 === Infinity ? null : freeM3,
+  };
+}
+
+function goesThatWay(supply: Supply, { direction }: Demand, loadType: LoadType): boolean {
+  const wanted = supply.destinationProvinceCodes;
+  if (!direction || wanted.length === 0 || wanted.includes(direction.dropProvinceCode)) return true;
+  return (
+    loadType === 'partial' && wanted.some((code) => direction.onTheWayTo(code, supply.vehicle.type))
+  );
+}
+
+export function matchOf(supply: Supply, demand: Demand): Match | null {
+  const { weightKg = 0, volumeM3 = 0, maxDistanceKm = Infinity } = demand;
+  if (supply.date > demand.dateTo || supply.dateTo < demand.date) return null;
+
+  const distanceKm = greatCircleKm(demand.pickup, supply.areaCenter);
+  if (distanceKm > Math.min(supply.radiusKm, maxDistanceKm)) return null;
+
+  const room = roomOf(supply, demand);
+  if (room.freeKg === 0 || room.freeKg < weightKg || (room.freeM3 ?? Infinity) < volumeM3)
+    return null;
+
+  const vehicle = { ...supply.vehicle, holds: countedHolds(supply, demand) };
+  const cargo = {
+    ...tripOf(demand),
+    weightKg,
+    volumeM3,
+    vehicleType: demand.vehicleType ?? vehicle.type,
+    bodies: demand.bodies,
+  };
+  const canTake = loadTypesOf(demand.loadType).filter(
+    (loadType) =>
+      loadTypesOf(supply.loadType).includes(loadType) &&
+      misfits(vehicle, { ...cargo, loadType }).length === 0 &&
+      goesThatWay(supply, demand, loadType),
+  );
+  return canTake.length > 0 ? { ...room, distanceKm, canTake } : null;
+}
