@@ -1,1 +1,46 @@
-export const places = {};
+export const places = {
+  map: {
+    recentre: 'Haritayı ortala',
+    failed: 'Harita gösterilemiyor',
+    wheelHint: 'Yakınlaştırmak için Ctrl tuşuna basarak kaydırın',
+    touchHint: 'Haritayı iki parmakla kaydırın',
+  },
+  picker: {
+    placeholder: 'İl, ilçe, liman ya da OSB',
+    search: 'Yer ara',
+    promptTitle: 'Neresi?',
+    prompt: 'İl, ilçe, liman, sınır kapısı ya da OSB adı yazın.',
+    nothingTitle: '“{{text}}” bulunamadı',
+    nothing: 'İlçenin adını deneyin ya da yeri haritadan seçin.',
+    onMap: 'Haritadan seç',
+    here: 'Konumumu kullan',
+    noPosition: 'Konumunuz alınamadı. Konum iznini açın ya da yeri arayın.',
+    mapTitle: 'Haritadan seç',
+    tapMap: 'Yeri işaretlemek için haritaya dokunun.',
+    withoutMap: 'İl ve ilçeyi aşağıdan seçebilirsiniz.',
+    approximate: 'İşaret ilçe merkezinde. Tam yer için haritaya dokunun.',
+    check: 'İl ya da ilçe yanlışsa düzeltin. İşaret yerinde kalır.',
+    province: 'İl',
+    district: 'İlçe',
+    choose: 'Seçin',
+    confirm: 'Bu yeri seç',
+  },
+  kinds: {
+    province: 'İl',
+    district: 'İlçe',
+    port: 'Liman',
+    border_gate: 'Sınır kapısı',
+    industrial_zone: 'Sanayi bölgesi',
+    town: 'Belde',
+    neighbourhood: 'Mahalle',
+  },
+  route: {
+    map: '{{from}} ile {{to}} arasındaki güzergâhın haritası',
+    driving: '{{duration}} sürüş',
+    estimate: 'Tahmini güzergâh: çizgi yolu birebir izlemez.',
+    finding: 'Güzergâh hesaplanıyor…',
+  },
+  directions: {
+    copied: 'Navigasyon uygulaması açılamadı. Koordinatlar kopyalandı.',
+  },
+};
