@@ -1,1 +1,18 @@
-export const ui = {};
+export const ui = {
+  back: 'Geri',
+  close: 'Kapat',
+  cancel: 'Vazgeç',
+  done: 'Tamam',
+  choose: 'Seçin',
+  clear: 'Temizle',
+  optional: '(isteğe bağlı)',
+  showPassword: 'Şifreyi göster',
+  hidePassword: 'Şifreyi gizle',
+  loading: 'Yükleniyor',
+  retry: 'Tekrar dene',
+  loadFailed: 'Bilgiler alınamadı',
+  noConnection: 'Bağlantı yok',
+  nothingSaved: 'Bu sayfanın kayıtlı bir kopyası yok. Bağlantı gelince tekrar deneyin.',
+  offline: 'Bağlantı yok. Son kaydedilen bilgiler gösteriliyor.',
+  needsConnection: 'Bunun için internet bağlantısı gerekiyor.',
+};

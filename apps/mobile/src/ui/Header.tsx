@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { size, space } from '../theme';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  caption?: string | undefined;
+  /** The back or close button. A title beside one is smaller. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({ title, caption, leading, actions }: HeaderProps): ReactNode {
+  return (
+    <Row gap="md" style={{ paddingTop: space.sm, paddingBottom: space.md }}>
+      {leading}
+      <Stack gap="none" justify="center" grow style={{ minHeight: size.touch }}>
+        <Text variant={leading ? 'section' : 'title'} heading={1} lines={2} testID="screen-title">
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" lines={2}>
+            {caption}
+          </Text>
+        )}
+      </Stack>
+      {actions ? <Row>{actions}</Row> : null}
+    </Row>
+  );
+}

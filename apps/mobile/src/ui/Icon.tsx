@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { colors, iconSize, type Color, type IconSize } from '../theme';
+
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  icon: Glyph;
+  size?: IconSize;
+  color?: Color;
+}
+
+/** Always decoration: the words beside it, or its control's label, carry the meaning. */
+export function Icon({ icon: Drawing, size = 'control', color = 'ink' }: IconProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <Drawing size={iconSize[size]} color={colors[color]} />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '../theme';
+import { Dialog, Layer, Scrim } from './Dialog';
+import { IconButton } from './IconButton';
+import { Overlays } from './Overlays';
+import { sheetLook } from './sheetLook';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { useLayout } from './useLayout';
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  testID: string;
+  onClose: () => void;
+  /** The buttons that end the sheet. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A short task over the screen: a bottom sheet on a phone, a dialog on a wider window. */
+export function Sheet({ open, title, testID, onClose, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { roomy } = useLayout();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+
+  const content = (
+    <Stack gap="lg" testID={testID} style={roomy ? styles.inDialog : styles.inSheet}>
+      <Row>
+        <Text variant="section" heading={2} grow>
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('ui.close')} testID={`${testID}-close`} onPress={onClose} />
+      </Row>
+      {children}
+      {footer ? <Stack gap="sm">{footer}</Stack> : null}
+    </Stack>
+  );
+  return (
+    <Layer label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'web' ? undefined : 'padding'}
+        style={styles.fill}
+      >
+        {roomy ? (
+          <Dialog maxWidth={size.sheet} onClose={onClose}>
+            <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+          </Dialog>
+        ) : (
+          <GestureHandlerRootView style={styles.fill}>
+            <Scrim onPress={onClose} />
+            <BottomSheet
+              {...sheetLook}
+              enablePanDownToClose
+              topInset={insets.top + space.xxl}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom }}
+              >
+                {content}
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </GestureHandlerRootView>
+        )}
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inDialog: { padding: space.xxl },
+  inSheet: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});
