@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 type Show = (title: string, more?: { text?: string; onPress?: () => void }) => void;
 
 const shower =
-  (type: NoticeTone): Show =>
+  (type: 'success' | 'info' | 'error'): Show =>
   (title, { text, onPress } = {}) =>
     Toast.show({
       type,
@@ -21,7 +21,7 @@ const shower =
       },
     });
 
-export const toast = { success: shower('success'), info: shower('info'), error: shower('danger') };
+export const toast = { success: shower('success'), info: shower('info'), error: shower('error') };
 
 const drawer =
   (tone: NoticeTone) =>
@@ -43,7 +43,7 @@ const drawer =
 const config: ToastConfig = {
   success: drawer('success'),
   info: drawer('info'),
-  danger: drawer('danger'),
+  error: drawer('danger'),
 };
 
 export function ToastHost(): ReactNode {
