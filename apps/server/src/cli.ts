@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { description, version } from '../../../package.json';
+import { demoCommand } from './commands/demo';
+import { resetPasswordCommand } from './commands/reset-password';
+import { serveCommand } from './commands/serve';
+import { uetdsStandinCommand } from './commands/uetds-standin';
+import { OperatorError } from './config';
+import { DatabaseUnavailableError } from './db/errors';
+
+program.name('freight').description(description).version(version);
+for (const command of [serveCommand, demoCommand, resetPasswordCommand, uetdsStandinCommand])
+  program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof OperatorError || error instanceof DatabaseUnavailableError)
+    program.error(error.message);
+  throw error;
+}

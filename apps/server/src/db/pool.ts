@@ -1,0 +1,41 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import { DatabaseUnavailableError } from './errors';
+
+const { builtins } = pg.types;
+const TEXT_ARRAY: number = 1009;
+const DATE_ARRAY: number = 1182;
+
+const types = new pg.TypeOverrides();
+// Counts and sums of kuruş stay far below 2^53.
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+// A day is not a moment: as a Date it would shift with the server's zone.
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(DATE_ARRAY, types.getTypeParser(TEXT_ARRAY));
+
+function unavailable(cause: unknown): never {
+  const reason = cause instanceof Error ? cause.message : '';
+  throw new DatabaseUnavailableError(`The database cannot be reached: ${reason}`, { cause });
+}
+
+/** A `pg` pool that outlives its connections, and tells a lost one from a failed query. */
+export function createPool(config: pg.PoolConfig): PostgresPool {
+  const pool = new pg.Pool({ ...config, types });
+  const broken = new WeakSet<pg.ClientBase>();
+  pool.on('connect', (client) => client.on('error', () => broken.add(client)));
+  pool.on('error', (_, client) => broken.add(client));
+
+  return {
+    end: () => pool.end(),
+    connect: async () => {
+      const client = await pool.connect().catch(unavailable);
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query(text, values).catch((error: unknown) => {
+          if (broken.has(client)) unavailable(error);
+          throw error;
+        });
+      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    },
+  };
+}

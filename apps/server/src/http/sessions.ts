@@ -1,0 +1,130 @@
+import { DAY_MS, MINUTE_MS, TOKEN_LIFE_MS } from '@freight-match/core';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { newId } from '../db';
+import { deriveKey } from '../keys';
+import type { AccountCaller, Services, Sessions, Tx } from '../services';
+
+// Changes are announced, so this only bounds the harm of an announcement that went missing.
+export const CALLER_CACHE_MS = 10 * MINUTE_MS;
+const RENEW_AFTER_MS = DAY_MS;
+
+export interface SessionChange {
+  who: { sessionId: string } | { userId: string };
+  /** False when the tokens live on, with another role or company. */
+  ended: boolean;
+}
+
+export interface SessionStore extends Sessions {
+  /** The caller, if this token was checked lately. It costs one map lookup. */
+  recall: (token: string) => AccountCaller | undefined;
+  authenticate: (token: string) => Promise<AccountCaller | null>;
+  onChange: (listener: (change: SessionChange) => void) => void;
+  /** Acts on a change that another process made. */
+  apply: (change: SessionChange) => void;
+  /** Drops from memory the callers that are stale, or all of them. */
+  forget: (which: 'stale' | 'all') => void;
+}
+
+/**
+ * A token is a JWT that names a row of `sessions`. The row holds the expiry, which slides while the
+ * token is in use, so an app never has to swap its token.
+ */
+export function createSessions(
+  { config, db, clock }: Pick<Services, 'config' | 'db' | 'clock'>,
+  announce: (tx: Tx, change: SessionChange) => Promise<unknown>,
+): SessionStore {
+  const key = deriveKey(config.secret, 'tokens');
+  const sign = createSigner({ key, algorithm: 'HS256' });
+  const verify = createVerifier({ key, algorithms: ['HS256'] });
+  const cache = new Map<string, { caller: AccountCaller; until: number }>();
+  const listeners: ((change: SessionChange) => void)[] = [];
+  let changeCount = 0;
+
+  function sessionIdOf(token: string): string | null {
+    try {
+      return (verify(token) as { sid: string }).sid;
+    } catch {
+      return null;
+    }
+  }
+
+  async function load(sessionId: string, now: number): Promise<AccountCaller | null> {
+    const row = await db
+      .selectFrom('sessions')
+      .leftJoin('users', 'users.id', 'sessions.accountId')
+      .select(['accountId', 'expiresAt', 'role', 'companyId'])
+      .where('sessions.id', '=', sessionId)
+      .where('expiresAt', '>', new Date(now))
+      .where('deletionRequestedAt', 'is', null)
+      .executeTakeFirst();
+    if (!row) return null;
+
+    const expiresAt = new Date(now + TOKEN_LIFE_MS);
+    if (expiresAt.getTime() - row.expiresAt.getTime() > RENEW_AFTER_MS)
+      await db.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId).execute();
+    return { id: row.accountId, role: row.role, companyId: row.companyId, sessionId };
+  }
+
+  function recall(token: string): AccountCaller | undefined {
+    const entry = cache.get(token);
+    return entry && entry.until > clock().getTime() ? entry.caller : undefined;
+  }
+
+  async function authenticate(token: string): Promise<AccountCaller | null> {
+    const known = recall(token);
+    if (known) return known;
+    const sessionId = sessionIdOf(token);
+    if (!sessionId) return null;
+
+    const [now, changesBefore] = [clock().getTime(), changeCount];
+    const caller = await load(sessionId, now);
+    // The row may have been read just before a change that has been announced since.
+    if (changeCount !== changesBefore) return authenticate(token);
+    // The spread keeps a fleet that connected together from coming back to the database together.
+    if (caller)
+      cache.set(token, { caller, until: now + CALLER_CACHE_MS * (1 - Math.random() / 2) });
+    return caller;
+  }
+
+  function apply(change: SessionChange): void {
+    const { who } = change;
+    changeCount++;
+    for (const [token, { caller }] of cache)
+      if ('userId' in who ? caller.id === who.userId : caller.sessionId === who.sessionId)
+        cache.delete(token);
+    for (const listener of listeners) listener(change);
+  }
+
+  async function change(tx: Tx, what: SessionChange): Promise<void> {
+    await announce(tx, what);
+    tx.afterCommit(() => apply(what));
+  }
+
+  return {
+    recall,
+    authenticate,
+    apply,
+    onChange: (listener) => listeners.push(listener),
+    forget: (which) => {
+      const now = clock().getTime();
+      for (const [token, { until }] of cache)
+        if (which === 'all' || until <= now) cache.delete(token);
+    },
+    open: async (tx, accountId) => {
+      const id = newId();
+      const expiresAt = new Date(tx.now.getTime() + TOKEN_LIFE_MS);
+      await tx.db.insertInto('sessions').values({ id, accountId, expiresAt }).execute();
+      return sign({ sub: accountId, sid: id });
+    },
+    end: async (tx, who) => {
+      await tx.db
+        .deleteFrom('sessions')
+        .where((row) =>
+          'userId' in who ? row('accountId', '=', who.userId) : row('id', '=', who.sessionId),
+        )
+        .execute();
+      await change(tx, { who, ended: true });
+    },
+    refresh: (tx, userId) => change(tx, { who: { userId }, ended: false }),
+  };
+}

@@ -1,0 +1,32 @@
+import { inLanguage, type Language, type Text } from '@freight-match/core';
+import type * as z from 'zod';
+import { notFound, Refusal } from './refusal';
+
+const MAX_FIELDS_NAMED = 50;
+
+const invalid: Text = {
+  tr: 'Bazı bilgiler eksik ya da hatalı.',
+  en: 'Some details are missing or wrong.',
+};
+
+/** Parses one part of a request, or refuses it and names the fields at fault. */
+export function parsePart(
+  part: 'params' | 'query' | 'body',
+  schema: z.ZodType | undefined,
+  value: unknown,
+  language: Language,
+): unknown {
+  if (!schema) return undefined;
+  const result = schema.safeParse(value, inLanguage(language));
+  if (result.success) return result.data;
+
+  const faults = new Map<string, string>();
+  for (const { path, message } of result.error.issues.slice(0, MAX_FIELDS_NAMED)) {
+    const field = path.join('.') || part;
+    if (!faults.has(field)) faults.set(field, message);
+  }
+  // A path with a malformed id names nothing.
+  const { status, code, text } =
+    part === 'params' ? notFound() : { status: 422, code: 'invalid', text: invalid };
+  throw new Refusal(status, code, text, { fields: Object.fromEntries(faults) });
+}
