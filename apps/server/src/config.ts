@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@freight-match/core';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 
@@ -37,6 +38,11 @@ const fields = z.object({
   uetdsUrl: webUrl.optional(),
   uetdsDistrictsFile: z.string().optional(),
   uetdsOutgoingIp: z.union([z.ipv4(), z.ipv6()], { error: 'must be an IP address' }).optional(),
+  uetdsTimeoutMs: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(20 * SECOND_MS),
   valhallaUrl: webUrl.optional(),
   smtpUrl: url(/^smtps?$/, 'smtps://user:password@host').optional(),
   smtpFrom: z.string().optional(),

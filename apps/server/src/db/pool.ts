@@ -12,7 +12,7 @@ types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 // A day is not a moment: as a Date it would shift with the server's zone.
 types.setTypeParser(builtins.DATE, String);
-types.setTypeParser(DATE_ARRAY, types.getTypeParser(TEXT_ARRAY));
+types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY) as (text: string) => string[]);
 
 function unavailable(cause: unknown): never {
   const reason = cause instanceof Error ? cause.message : '';
