@@ -10,7 +10,7 @@ import { Notice } from './Notice';
 import { useBottomInset } from './Page';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
-import { useRefresh } from './useRefresh';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 export interface ListQuery<Item> extends Request {
   items: readonly Item[];
@@ -36,7 +36,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>): React
   const { t } = useTranslation();
   const online = useOnline();
   const bottom = useBottomInset();
-  const refresh = useRefresh(() => query.refetch());
+  const refresh = usePullToRefresh(() => query.refetch());
   const stale = online && query.error && query.items.length > 0;
   return (
     <FlashList

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { space } from '../theme';
-import { sheetLook } from './sheetLook';
+import { sheetLook } from './sheet-look';
 import { Stack } from './Stack';
 
 const stops = ['22%', '55%', '92%'];

@@ -11,8 +11,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, stroke } from '../theme';
 import { Stack } from './Stack';
-import { useLayout } from './useLayout';
-import { useRefresh } from './useRefresh';
+import { useLayout } from './use-layout';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 const widths = { narrow: size.dialog, column: size.column, wide: size.content, full: undefined };
 
@@ -40,7 +40,7 @@ export function Page(props: PageProps & { header: ReactNode; aboveTabs?: boolean
   const { testID, width = 'column', scroll = true, header, pinned, footer, children } = props;
   const insets = useSafeAreaInsets();
   const { gutter, roomy } = useLayout();
-  const refresh = useRefresh(props.onRefresh);
+  const refresh = usePullToRefresh(props.onRefresh);
   const homeBar = props.aboveTabs ? 0 : insets.bottom;
   const bottom = footer ? 0 : homeBar;
   const maxWidth = widths[width];

@@ -9,10 +9,10 @@ import { size, space } from '../theme';
 import { Dialog, Layer, Scrim } from './Dialog';
 import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
-import { sheetLook } from './sheetLook';
+import { sheetLook } from './sheet-look';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { useLayout } from './useLayout';
+import { useLayout } from './use-layout';
 
 interface SheetProps {
   open: boolean;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme';
 import { Row } from './Stack';
-import { useLayout } from './useLayout';
+import { useLayout } from './use-layout';
 
 interface SplitProps {
   list: ReactNode;

@@ -1,3 +1,38 @@
 import type { home as tr } from '../tr/home';
 
-export const home: typeof tr = {};
+export const home: typeof tr = {
+  greeting: 'Hello, {{name}}',
+  seeAll: 'See all',
+  cargo: {
+    overline: 'Full or partial',
+    pitch: 'Describe your load and get offers',
+    post: 'Post load',
+    track: 'Track all',
+    trackCaption: 'Every vehicle on one map',
+    findVehicles: 'Find vehicles',
+    findVehiclesCaption: 'Empty vehicles nearby',
+    shipments: 'Active shipments',
+    loads: 'Open loads',
+    noneTitle: 'No loads yet — post your first load',
+    none: 'Your loads and shipments appear here.',
+    noneNowTitle: 'No open load or shipment now',
+  },
+  carrier: {
+    overline: 'Never return empty',
+    pitch: 'Find a load that fits your vehicle',
+    trip: 'Active trip',
+    openTrip: 'Open the trip',
+    sharing: 'Sharing your location',
+    notSharing: 'This device is not sharing its location',
+    findLoads: 'Find loads',
+    findLoadsCaption: 'Open loads near you',
+    report: 'Report load',
+    reportCaption: 'Sent to U-ETDS for you',
+    route: 'Smart route',
+    routeCaption: 'Loads along your way',
+    reports: 'U-ETDS reports',
+    reportsCaption: 'What was sent, and its status',
+    otherTrips: 'Other trips',
+    offers: 'Pending offers',
+  },
+};

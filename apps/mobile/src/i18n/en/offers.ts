@@ -1,3 +1,40 @@
 import type { offers as tr } from '../tr/offers';
 
-export const offers: typeof tr = {};
+export const offers: typeof tr = {
+  status: {
+    pending: 'Pending',
+    accepted: 'Accepted',
+    rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
+  },
+  title: 'Offers',
+  cheapestFirst: 'Cheapest first',
+  cheapest: 'Lowest price',
+  exVat: 'excl. VAT',
+  trips_one: '{{count}} trip completed',
+  trips_other: '{{count}} trips completed',
+  noTrips: 'First trip',
+  noneTitle: 'No offers yet',
+  none: 'Carriers can see your load. We will tell you when an offer comes.',
+  more: 'Show more offers',
+  accept: 'Accept the offer',
+  acceptTitle: 'Accept the offer of {{price}}?',
+  acceptMessage:
+    '{{carrier}} will carry the load, and the other offers are rejected. They get your phone number and the full addresses.',
+  yours: 'Your offer',
+  yourPrice: 'Your offer (excl. VAT)',
+  waiting: 'We will tell you when the owner answers. To change the price, withdraw the offer.',
+  withdraw: 'Withdraw the offer',
+  withdrawTitle: 'Withdraw this offer?',
+  withdrawMessage: 'You can make a new one while the load is open.',
+  withdrawn: 'Your offer is withdrawn',
+  make: 'Make offer',
+  made: 'Your offer is sent',
+  vehicle: 'Vehicle',
+  price: 'Price (excl. VAT)',
+  note: 'Note',
+  noteExample: 'For example: I can be at the pickup at 08:00',
+  from: 'Where the vehicle starts',
+  fromHint: 'Optional. It serves only the CO₂ estimate and is shown to nobody.',
+  needsVehicle: 'Add a vehicle before you make an offer.',
+};

@@ -1,3 +1,35 @@
 import type { vehicles as tr } from '../tr/vehicles';
 
-export const vehicles: typeof tr = {};
+export const vehicles: typeof tr = {
+  title: 'My vehicles',
+  caption: 'The vehicles you find loads and make offers with',
+  add: 'Add a vehicle',
+  edit: 'Edit the vehicle',
+  editNamed: 'Edit {{plate}}',
+  noneTitle: 'Add a vehicle to find loads',
+  none: 'Its plate, type and capacity are enough to show you the loads that fit.',
+  booked: 'Booked',
+  route: 'Smart route',
+  plate: 'Plate',
+  type: 'Vehicle type',
+  capacity: 'Capacity',
+  volume: 'Load volume',
+  body: 'Body',
+  homeBase: 'Home base',
+  homeBaseHint: 'Optional. Return loads and the CO₂ estimate are worked out from here.',
+  clearHomeBase: 'Remove the home base',
+  saved: 'The vehicle is saved',
+  remove: 'Delete the vehicle',
+  removeTitle: 'Delete {{plate}}?',
+  removeMessage: 'Its pending offers and availability posts are closed too.',
+  removeBooked: 'A vehicle that is booked cannot be deleted.',
+  removed: 'The vehicle is deleted',
+  examples: {
+    truck: 'Tractor and semi-trailer, up to 26 t',
+    lorry: 'Rigid, with two to four axles',
+    van: 'Panel van or pickup, for light loads',
+    trailer: 'A semi-trailer alone',
+    tow: 'Carries or recovers vehicles',
+    other: 'Anything else',
+  },
+};

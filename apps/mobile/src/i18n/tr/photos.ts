@@ -1,1 +1,15 @@
-export const photos = {};
+export const photos = {
+  label_one: 'Fotoğraf',
+  label_other: 'Fotoğraflar',
+  hint: 'En çok {{most}} fotoğraf. Konum bilgisi fotoğraftan silinir.',
+  numbered: 'Fotoğraf {{number}}',
+  remove: 'Fotoğraf {{number}}: kaldır',
+  camera: 'Fotoğraf çek',
+  library: 'Galeriden seç',
+  uploading: 'Fotoğraf yükleniyor…',
+  unreadable: 'Bu dosya fotoğraf olarak açılamadı. Başka bir tane seçin.',
+  tooMany: 'En çok {{most}} fotoğraf eklenebilir; fazlası alınmadı.',
+  denied: 'Kamera ya da galeri izni verilmedi. Fotoğrafsız devam edebilirsiniz.',
+  openSettings: 'Ayarları aç',
+  failed: 'Fotoğraf gösterilemiyor',
+};

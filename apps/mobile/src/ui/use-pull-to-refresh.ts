@@ -3,7 +3,9 @@ import type { RefreshControlProps } from 'react-native';
 import { colors } from '../theme';
 
 /** Pull to refresh. It spins only for the user's own pull, not for refetches in the background. */
-export function useRefresh(reload: (() => unknown) | undefined): RefreshControlProps | undefined {
+export function usePullToRefresh(
+  reload: (() => unknown) | undefined,
+): RefreshControlProps | undefined {
   const [refreshing, setRefreshing] = useState(false);
   if (!reload) return undefined;
   return {
