@@ -1,8 +1,14 @@
 import type { FoundPlace, Place, Point, RoadRoute, VehicleType } from '@freight-match/core';
+import { districtsOf, findDistrict, provinceSeat } from './places/gazetteer';
+import { placeAt } from './places/place-at';
+import { searchPlaces } from './places/search';
+import { estimateRoute, roadKm } from './roads/estimate';
+import { valhallaRoute } from './roads/valhalla';
 
 export interface GeoOptions {
   /** A self-hosted Valhalla. Without one, every route is the embedded estimate. */
   valhallaUrl?: string | undefined;
+  valhallaTimeoutMs?: number;
   /** Told why Valhalla gave no route, each time that the estimate stands in for it. */
   onFallback?: (error: unknown) => void;
 }
@@ -20,4 +26,27 @@ export interface Geo {
   estimateRoute: (from: Point, to: Point, vehicleType: VehicleType) => RoadRoute | null;
   /** The distance of `estimateRoute`, at a fraction of its cost. Never under the great circle. */
   roadKm: (from: Point, to: Point, vehicleType: VehicleType) => number | null;
+}
+
+/** Costs nothing: the indexes are built on first use, and shared by the whole process. */
+export function createGeo({ valhallaUrl, valhallaTimeoutMs, onFallback }: GeoOptions = {}): Geo {
+  async function route(from: Point, to: Point, type: VehicleType): Promise<RoadRoute | null> {
+    try {
+      if (valhallaUrl) return await valhallaRoute(valhallaUrl, from, to, type, valhallaTimeoutMs);
+    } catch (error) {
+      onFallback?.(error);
+    }
+    return estimateRoute(from, to, type);
+  }
+
+  return {
+    searchPlaces,
+    placeAt,
+    districtsOf,
+    findDistrict,
+    provinceSeat,
+    route,
+    estimateRoute,
+    roadKm,
+  };
 }

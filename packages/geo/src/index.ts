@@ -1,1 +1,2 @@
-export type * from './geo';
+export * from './base-map';
+export * from './geo';

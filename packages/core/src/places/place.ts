@@ -20,7 +20,7 @@ export type PlaceKind = (typeof placeKinds)[number];
 
 export const foundPlace = place.extend({
   kind: z.enum(placeKinds),
-  /** The point is only that of its district, so the user should move the pin. */
+  /** The point may be some km off, or only that of the district: the user should move the pin. */
   approximate: z.boolean(),
 });
 export type FoundPlace = z.output<typeof foundPlace>;
