@@ -1,0 +1,4 @@
+export * from './SharingStatus';
+export * from './StartTrip';
+export * from './use-location-gate';
+export * from './use-sharing';
