@@ -3,21 +3,26 @@ import { createGeo, type Geo } from '@freight-match/geo';
 import type { FastifyInstance } from 'fastify';
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
+import { connectRedis } from './cluster/redis';
+import { shareSessionChanges } from './cluster/session-changes';
 import type { Config } from './config';
 import { keepUp } from './db/embedded/upkeep';
 import type { Store } from './db/open';
 import { serveBrowserApp } from './http/browser-app';
 import { createIdempotency } from './http/idempotency';
 import { createLimiter } from './http/limits';
+import { serveMonitoring } from './http/monitoring';
 import { routeServer } from './http/routes';
 import { createHttpServer } from './http/server';
 import { createSessions } from './http/sessions';
 import { createJobs, type Jobs } from './jobs';
 import { createLog } from './log';
 import { modules } from './modules';
-import { admitSockets, createSocketServer, realtimeOver } from './realtime';
+import { serveSockets } from './realtime';
 import type { Host, Module, Services } from './services';
 import { createTransactions } from './transactions';
+
+const SHARE_LIMITS_MS = 250;
 
 export interface AppOptions {
   config: Config;
@@ -33,6 +38,7 @@ export interface AppOptions {
 
 export interface App {
   services: Services;
+  host: Host;
   http: FastifyInstance;
   jobs: Jobs;
   /** Gives the address that it listens on. Jobs wait for `jobs.start()`. */
@@ -54,22 +60,24 @@ export async function createApp({
   browserAppFolder = fileURLToPath(new URL('app', import.meta.url)),
 }: AppOptions): Promise<App> {
   const base = { config, db, clock, log };
+  const redis = config.redisUrl ? await connectRedis(config.redisUrl, log) : undefined;
+  const peers = config.databaseUrl ? shareSessionChanges(config.databaseUrl) : undefined;
+
   const http = await createHttpServer(base);
-  const io = createSocketServer();
-  const realtime = realtimeOver(io);
-  const sessions = createSessions(base, () => Promise.resolve());
-  const limits = createLimiter(base);
+  const sessions = createSessions(base, peers?.announce);
+  const sockets = serveSockets(http, sessions, base, redis);
+  const limits = createLimiter(base, redis?.countTogether);
   const idempotency = createIdempotency(base);
-  const transactions = createTransactions({ ...base, realtime });
+  const transactions = createTransactions({ ...base, realtime: sockets });
   const jobs = createJobs(log);
   const closers: Parameters<Host['onClose']>[0][] = [];
 
   const services: Services = {
     ...base,
     geo,
-    realtime,
     sessions,
     limits,
+    realtime: sockets,
     publicUrl: () => config.publicUrl ?? http.listeningOrigin,
     transact: idempotency.recording(transactions.transact),
   };
@@ -77,11 +85,11 @@ export async function createApp({
     handle: routeServer(http, { sessions, limits, idempotency }),
     on: transactions.on,
     every: jobs.every,
-    onSocket: admitSockets(io, sessions, base),
+    onSocket: sockets.onSocket,
     onClose: (action) => closers.unshift(action),
   };
 
-  http.get('/health', (_, reply) => reply.send({ ok: true }));
+  serveMonitoring(http, { ...base, jobs, sockets, redis });
   await serveBrowserApp(http, browserAppFolder);
   for (const module of [...modules, ...extraModules]) await module(services, host);
 
@@ -92,25 +100,29 @@ export async function createApp({
     return Promise.resolve();
   });
   if (engine) jobs.every('database-upkeep', MINUTE_MS, () => keepUp(db));
-
-  io.attach(http.server);
-  // Dropping the connection, unlike a disconnect, makes each client come back by itself.
-  http.addHook('preClose', (done) => {
-    io.engine.close();
-    done();
-  });
+  if (redis) jobs.every('share-limits', SHARE_LIMITS_MS, limits.share);
 
   return {
     services,
+    host,
     http,
     jobs,
     listen: async () => {
+      await peers?.listen({
+        heard: sessions.apply,
+        missed: () => {
+          sessions.forget('all');
+          sockets.dropAll();
+        },
+      });
       await http.listen({ host: config.host, port: config.port });
       return http.listeningOrigin;
     },
     close: async () => {
       await Promise.all([http.close(), jobs.stop()]);
       for (const close of closers) await close();
+      await peers?.close();
+      redis?.close();
     },
   };
 }

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { description, version } from '../../../package.json';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { resetPasswordCommand } from './commands/reset-password';
 import { serveCommand } from './commands/serve';
@@ -9,7 +10,14 @@ import { OperatorError } from './config';
 import { DatabaseUnavailableError } from './db/errors';
 
 program.name('freight').description(description).version(version);
-for (const command of [serveCommand, demoCommand, resetPasswordCommand, uetdsStandinCommand])
+for (const command of [
+  serveCommand,
+  demoCommand,
+  backupCommand,
+  restoreCommand,
+  resetPasswordCommand,
+  uetdsStandinCommand,
+])
   program.addCommand(command);
 
 try {

@@ -7,6 +7,7 @@ export interface Jobs {
   start: () => void;
   /** Runs the named job or all of them, now, and passes on a failure. */
   run: (name?: string) => Promise<void>;
+  onFailure: (listener: (name: string) => void) => void;
   stop: () => Promise<void>;
 }
 
@@ -31,12 +32,16 @@ function runNext(job: Entry): Promise<unknown> {
 
 export function createJobs(log: Logger): Jobs {
   const jobs = new Map<string, Entry>();
+  const failureListeners: ((name: string) => void)[] = [];
   let timers: NodeJS.Timeout[] | null = null;
 
   function wake(name: string): void {
     const job = jobs.get(name);
     if (!timers || !job || job.waiting) return;
-    runNext(job).catch((err: unknown) => log.error({ err, job: name }, 'job failed'));
+    runNext(job).catch((err: unknown) => {
+      log.error({ err, job: name }, 'job failed');
+      for (const listener of failureListeners) listener(name);
+    });
   }
 
   return {
@@ -53,6 +58,7 @@ export function createJobs(log: Logger): Jobs {
       if (name && !jobs.has(name)) throw new Error(`No job is named ${name}`);
       for (const [each, job] of jobs) if (!name || each === name) await runNext(job);
     },
+    onFailure: (listener) => failureListeners.push(listener),
     stop: async () => {
       timers?.forEach(clearInterval);
       timers = null;

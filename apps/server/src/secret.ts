@@ -16,9 +16,16 @@ export async function storeSecret(dataDir: string, secret: string): Promise<void
   await publish(draft, secretPath(dataDir));
 }
 
+export async function storedSecret(dataDir: string): Promise<string | undefined> {
+  const path = secretPath(dataDir);
+  return existsSync(path) ? (await readFile(path, 'utf8')).trim() : undefined;
+}
+
 /** `SECRET`, or else the one in the data folder, which is made at the first start. */
 export async function loadSecret({ secret, dataDir }: Settings): Promise<string> {
-  if (secret) return secret;
-  if (!existsSync(secretPath(dataDir))) await storeSecret(dataDir, newSecret());
-  return (await readFile(secretPath(dataDir), 'utf8')).trim();
+  const known = secret ?? (await storedSecret(dataDir));
+  if (known) return known;
+  const generated = newSecret();
+  await storeSecret(dataDir, generated);
+  return generated;
 }

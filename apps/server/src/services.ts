@@ -48,7 +48,7 @@ export interface Tx {
 
 export interface Realtime {
   /** Reaches sockets on every process. A socket enters a module's room with `socket.join(room)`. */
-  send: (to: Audience | { room: string }, event: string, payload: unknown) => void;
+  send: (to: Audience | { room: string | string[] }, event: string, payload: unknown) => void;
   /** Takes every socket out of a room. */
   emptyRoom: (room: string) => void;
 }

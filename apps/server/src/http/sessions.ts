@@ -5,7 +5,7 @@ import { deriveKey } from '../keys';
 import type { AccountCaller, Services, Sessions, Tx } from '../services';
 
 // Changes are announced, so this only bounds the harm of an announcement that went missing.
-export const CALLER_CACHE_MS = 10 * MINUTE_MS;
+const CALLER_CACHE_MS = 10 * MINUTE_MS;
 const RENEW_AFTER_MS = DAY_MS;
 
 export interface SessionChange {
@@ -25,20 +25,24 @@ export interface SessionStore extends Sessions {
   forget: (which: 'stale' | 'all') => void;
 }
 
+const concerns = ({ who }: SessionChange, caller: AccountCaller): boolean =>
+  'userId' in who ? caller.id === who.userId : caller.sessionId === who.sessionId;
+
 /**
  * A token is a JWT that names a row of `sessions`. The row holds the expiry, which slides while the
  * token is in use, so an app never has to swap its token.
  */
 export function createSessions(
   { config, db, clock }: Pick<Services, 'config' | 'db' | 'clock'>,
-  announce: (tx: Tx, change: SessionChange) => Promise<unknown>,
+  announce?: (tx: Tx, change: SessionChange) => Promise<unknown>,
 ): SessionStore {
   const key = deriveKey(config.secret, 'tokens');
   const sign = createSigner({ key, algorithm: 'HS256' });
   const verify = createVerifier({ key, algorithms: ['HS256'] });
   const cache = new Map<string, { caller: AccountCaller; until: number }>();
   const listeners: ((change: SessionChange) => void)[] = [];
-  let changeCount = 0;
+  /** For each lookup under way, the changes announced since it began. */
+  const lookups = new Set<SessionChange[]>();
 
   function sessionIdOf(token: string): string | null {
     try {
@@ -76,27 +80,25 @@ export function createSessions(
     const sessionId = sessionIdOf(token);
     if (!sessionId) return null;
 
-    const [now, changesBefore] = [clock().getTime(), changeCount];
-    const caller = await load(sessionId, now);
-    // The row may have been read just before a change that has been announced since.
-    if (changeCount !== changesBefore) return authenticate(token);
+    const now = clock().getTime();
+    const meanwhile: SessionChange[] = [];
+    lookups.add(meanwhile);
+    const caller = await load(sessionId, now).finally(() => lookups.delete(meanwhile));
+    if (!caller) return null;
+    if (meanwhile.some((change) => concerns(change, caller))) return authenticate(token);
     // The spread keeps a fleet that connected together from coming back to the database together.
-    if (caller)
-      cache.set(token, { caller, until: now + CALLER_CACHE_MS * (1 - Math.random() / 2) });
+    cache.set(token, { caller, until: now + CALLER_CACHE_MS * (1 - Math.random() / 2) });
     return caller;
   }
 
   function apply(change: SessionChange): void {
-    const { who } = change;
-    changeCount++;
-    for (const [token, { caller }] of cache)
-      if ('userId' in who ? caller.id === who.userId : caller.sessionId === who.sessionId)
-        cache.delete(token);
+    for (const meanwhile of lookups) meanwhile.push(change);
+    for (const [token, { caller }] of cache) if (concerns(change, caller)) cache.delete(token);
     for (const listener of listeners) listener(change);
   }
 
   async function change(tx: Tx, what: SessionChange): Promise<void> {
-    await announce(tx, what);
+    await announce?.(tx, what);
     tx.afterCommit(() => apply(what));
   }
 
