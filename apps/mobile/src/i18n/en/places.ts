@@ -21,7 +21,7 @@ export const places: typeof tr = {
     tapMap: 'Tap the map to mark the place.',
     withoutMap: 'You can choose the province and district below.',
     approximate: 'The pin is at the centre of the district. Tap the map for the exact place.',
-    check: 'Correct the province or district if it is wrong. The pin stays where it is.',
+    check: 'Correct the province or district if it is wrong.',
     province: 'Province',
     district: 'District',
     choose: 'Choose',

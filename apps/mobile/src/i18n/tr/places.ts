@@ -19,7 +19,7 @@ export const places = {
     tapMap: 'Yeri işaretlemek için haritaya dokunun.',
     withoutMap: 'İl ve ilçeyi aşağıdan seçebilirsiniz.',
     approximate: 'İşaret ilçe merkezinde. Tam yer için haritaya dokunun.',
-    check: 'İl ya da ilçe yanlışsa düzeltin. İşaret yerinde kalır.',
+    check: 'İl ya da ilçe yanlışsa düzeltin.',
     province: 'İl',
     district: 'İlçe',
     choose: 'Seçin',

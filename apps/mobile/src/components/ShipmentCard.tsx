@@ -1,0 +1,82 @@
+import {
+  formatKg,
+  formatMoment,
+  formatPlate,
+  formatTry,
+  formatWindow,
+  laneLabel,
+  type Shipment,
+  type ShipmentStatus,
+} from '@freight-match/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../i18n';
+import type { StatusTone } from '../theme';
+import { ListCard, Stack, StatusChip, Text } from '../ui';
+
+const tones: Record<ShipmentStatus, StatusTone> = {
+  assigned: 'waiting',
+  loaded: 'underWay',
+  in_transit: 'underWay',
+  delivered: 'done',
+  cancelled: 'closed',
+};
+
+export function ShipmentChip(props: { status: ShipmentStatus; testID?: string }): ReactNode {
+  const { status, testID } = props;
+  const { t } = useTranslation();
+  return (
+    <StatusChip tone={tones[status]} label={t(`shipments.status.${status}`)} testID={testID} />
+  );
+}
+
+/** The one time that matters at this stage of a shipment. */
+function useKeyTime(shipment: Shipment): { label: string; value: string } {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { status, load, etaAt, deliveredAt, cancelledAt } = shipment;
+  if (status === 'assigned')
+    return {
+      label: t('shipments.detail.pickup'),
+      value: formatWindow(load.pickupFrom, load.pickupTo, language),
+    };
+  const endedAt = deliveredAt ?? cancelledAt;
+  if (!endedAt && etaAt) return { label: t('shipments.eta'), value: formatMoment(etaAt, language) };
+  return {
+    label: t(`shipments.status.${status}`),
+    value: formatMoment(endedAt ?? shipment.loadedAt ?? shipment.createdAt, language),
+  };
+}
+
+export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
+  const { id, status, load, vehicle } = shipment;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const time = useKeyTime(shipment);
+  const lane = laneLabel(load.origin, load.destination);
+  const facts = [formatKg(load.weightKg), vehicle.plate && formatPlate(vehicle.plate)];
+
+  return (
+    <ListCard
+      testID={`shipment-card-${id}`}
+      label={[load.description, t(`shipments.status.${status}`), lane, time.label, time.value].join(
+        ', ',
+      )}
+      title={load.description}
+      chip={<ShipmentChip status={status} />}
+      route={lane}
+      caption={facts.filter(Boolean).join(' · ')}
+      figure={{ label: t('shipments.price'), value: formatTry(shipment.priceTry) }}
+      aside={
+        <Stack gap="hair" align="end" grow>
+          <Text variant="small">{time.label}</Text>
+          <Text variant="label" align="right">
+            {time.value}
+          </Text>
+        </Stack>
+      }
+      onPress={() => navigation.navigate('ShipmentDetail', { id })}
+    />
+  );
+}

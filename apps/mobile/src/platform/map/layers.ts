@@ -1,0 +1,125 @@
+// How a scene is painted, in the style language that Mapbox and MapLibre share.
+import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import { colors, mapColors } from '../../theme';
+import type { MapLine, MapMarker, SceneSource } from './scene';
+
+export type SceneLayer = LayerSpecification & { source: SceneSource };
+
+export const MARKER_LAYER = 'marker';
+
+export const markerColors: Record<MapMarker['kind'], string> = {
+  origin: mapColors.origin,
+  destination: mapColors.destination,
+  home: colors.ink,
+  load: colors.action,
+  vehicle: mapColors.vehicle,
+  ageing: colors.warning,
+  stale: mapColors.stale,
+};
+
+const kindIn = (...kinds: (MapLine | MapMarker)['kind'][]): ExpressionSpecification => [
+  'match',
+  ['get', 'kind'],
+  kinds,
+  true,
+  false,
+];
+
+const isPin = kindIn('origin', 'destination', 'home');
+const isSelected: ExpressionSpecification = ['==', ['get', 'selected'], true];
+const importance: ExpressionSpecification = ['case', isSelected, 2, isPin, 0, 1];
+
+const { stale, origin, ...otherColors } = markerColors;
+const markerColor: ExpressionSpecification = [
+  'match',
+  ['get', 'kind'],
+  'origin',
+  origin,
+  ...Object.entries(otherColors).flat(),
+  stale,
+];
+
+function line(kind: MapLine['kind'], color: string, width: number, dashed = false): SceneLayer {
+  return {
+    id: `line-${kind}`,
+    type: 'line',
+    source: 'lines',
+    filter: kindIn(kind),
+    layout: { 'line-join': 'round', 'line-cap': dashed ? 'butt' : 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': width,
+      ...(dashed && { 'line-dasharray': [1.6, 1.4] }),
+    },
+  };
+}
+
+/** Bottom to top. The font is the engine's: Mapbox serves its own, and a browser has the app's. */
+export function sceneLayers(font: string): SceneLayer[] {
+  return [
+    {
+      id: 'circle',
+      type: 'fill',
+      source: 'circles',
+      paint: { 'fill-color': mapColors.area },
+    },
+    {
+      id: 'circle-edge',
+      type: 'line',
+      source: 'circles',
+      paint: { 'line-color': colors.info, 'line-width': 1.5, 'line-opacity': 0.6 },
+    },
+    {
+      ...line('route', mapColors.halo, 7),
+      id: 'line-casing',
+      filter: kindIn('route', 'planned', 'trail'),
+    } as SceneLayer,
+    line('empty', mapColors.emptyLeg, 3, true),
+    line('planned', mapColors.route, 3),
+    line('route', mapColors.route, 4),
+    line('gap', mapColors.trail, 3, true),
+    line('trail', mapColors.trail, 4),
+    {
+      id: 'marker-halo',
+      type: 'circle',
+      source: 'markers',
+      filter: isSelected,
+      paint: { 'circle-radius': 22, 'circle-color': markerColor, 'circle-opacity': 0.2 },
+    },
+    {
+      id: MARKER_LAYER,
+      type: 'circle',
+      source: 'markers',
+      layout: { 'circle-sort-key': importance },
+      paint: {
+        'circle-radius': ['case', ['any', isPin, isSelected], 9, 7],
+        'circle-color': markerColor,
+        'circle-stroke-color': mapColors.halo,
+        'circle-stroke-width': 2.5,
+      },
+    },
+    {
+      id: 'marker-eye',
+      type: 'circle',
+      source: 'markers',
+      filter: isPin,
+      paint: { 'circle-radius': 3, 'circle-color': mapColors.halo },
+    },
+    {
+      id: 'marker-label',
+      type: 'symbol',
+      source: 'markers',
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': [font],
+        'text-size': 12,
+        'text-max-width': 16,
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 1.2,
+        // Where labels collide, the lowest key stays.
+        'symbol-sort-key': ['-', 0, importance],
+      },
+      paint: { 'text-color': colors.ink, 'text-halo-color': mapColors.halo, 'text-halo-width': 2 },
+    },
+  ];
+}

@@ -1,0 +1,136 @@
+// Only ever imported lazily: MapLibre is a third of the browser app's weight.
+import { placeRoutes } from '@freight-match/core';
+import { Map, setWorkerUrl, type GeoJSONSource, type LngLatBoundsLike } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { serverUrl, WEB_BASE_PATH } from '../../api/address';
+import { fonts, motionMs, size } from '../../theme';
+import { BASE_SOURCE, baseLayers } from './base-layers';
+import type { MapCanvasProps } from './canvas';
+import type { Frame } from './frame';
+import { MARKER_LAYER, sceneLayers } from './layers';
+import { nearestMarkerId, sceneSources, toPosition, type Scene } from './scene';
+
+setWorkerUrl(`${WEB_BASE_PATH}/vendor/maplibre-gl-worker.mjs`);
+
+/** The base map has no streets, so closer than this there is nothing more to see. */
+const MAX_ZOOM = 13;
+
+export interface GestureHints {
+  wheel: string;
+  touch: string;
+}
+
+export interface WebMap {
+  /** Brings the map up to date with the props. */
+  update: () => void;
+  remove: () => void;
+}
+
+const boundsOf = ({ southWest, northEast }: Frame): LngLatBoundsLike => [
+  toPosition(southWest),
+  toPosition(northEast),
+];
+
+function createMap(container: HTMLElement, props: MapCanvasProps, hints: GestureHints): Map {
+  const { label, scene, frame, gestures } = props;
+  const map = new Map({
+    container,
+    style: {
+      version: 8,
+      sources: {
+        [BASE_SOURCE]: { type: 'geojson', data: serverUrl + placeRoutes.baseMap.path },
+        ...Object.fromEntries(
+          sceneSources.map((source) => [source, { type: 'geojson', data: scene[source] }] as const),
+        ),
+      },
+      // With no `glyphs` address, labels are drawn from the fonts that the page has loaded.
+      layers: [...baseLayers(fonts.medium), ...sceneLayers(fonts.semibold)],
+    },
+    bounds: boundsOf(frame),
+    fitBoundsOptions: { padding: frame.inset },
+    minZoom: 2.5,
+    maxZoom: MAX_ZOOM,
+    renderWorldCopies: false,
+    interactive: gestures !== 'none',
+    cooperativeGestures: gestures === 'shared',
+    dragRotate: false,
+    touchPitch: false,
+    attributionControl: false,
+    locale: {
+      'Map.Title': label,
+      'CooperativeGesturesHandler.WindowsHelpText': hints.wheel,
+      'CooperativeGesturesHandler.MacHelpText': hints.wheel.replace('Ctrl', '⌘'),
+      'CooperativeGesturesHandler.MobileHelpText': hints.touch,
+    },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}
+
+function reportPresses(map: Map, current: () => MapCanvasProps): void {
+  const reach = size.touch / 2;
+  map.on('click', ({ point: { x, y }, lngLat: { lat, lng } }) => {
+    const { onMarkerPress, onPress } = current();
+    const touched = map.queryRenderedFeatures(
+      [
+        [x - reach, y - reach],
+        [x + reach, y + reach],
+      ],
+      { layers: [MARKER_LAYER] },
+    );
+    const id = nearestMarkerId(touched, { lat, lng });
+    if (id && onMarkerPress) onMarkerPress(id);
+    else onPress?.({ lat, lng });
+  });
+  map.on('mouseenter', MARKER_LAYER, () => {
+    if (current().onMarkerPress) map.getCanvas().style.cursor = 'pointer';
+  });
+  map.on('mouseleave', MARKER_LAYER, () => (map.getCanvas().style.cursor = ''));
+}
+
+/** Throws where the browser has no WebGL. */
+export function openMap(
+  container: HTMLElement,
+  current: () => MapCanvasProps,
+  hints: GestureHints,
+): WebMap {
+  const map = createMap(container, current(), hints);
+  const shown: Scene = { ...current().scene };
+  let framed = current().frame;
+  let movedByUser = false;
+
+  function update(): void {
+    const { scene, frame } = current();
+    for (const name of sceneSources) {
+      const source = map.getSource<GeoJSONSource>(name);
+      if (!source || scene[name] === shown[name]) continue;
+      shown[name] = scene[name];
+      void source.setData(scene[name]);
+    }
+    if (frame === framed) return;
+    framed = frame;
+    movedByUser = false;
+    map.fitBounds(boundsOf(frame), {
+      padding: frame.inset,
+      duration: motionMs.camera,
+      linear: true,
+    });
+  }
+
+  map.on('style.load', update);
+  map.on('load', () => {
+    reportPresses(map, current);
+    current().onReady();
+  });
+  map.on('error', () => current().onFail());
+  map.on('dragstart', () => (movedByUser = true));
+  map.on('zoomstart', ({ originalEvent }) => (movedByUser ||= originalEvent !== undefined));
+  map.on('resize', () => {
+    // A screen under another one has no size, and gets it back when it is shown again.
+    if (movedByUser || container.clientWidth === 0) return;
+    map.fitBounds(boundsOf(framed), { padding: framed.inset, animate: false });
+  });
+
+  return { update, remove: () => map.remove() };
+}
