@@ -8,8 +8,10 @@ export const BREAK_MIN = 45;
 export const DAILY_LIMIT_MIN = 9 * 60;
 export const DAILY_REST_MIN = 11 * 60;
 
-/** The owner is told that the truck is nearing the drop with this much road left. */
-export const NEAR_DROP_KM = 20;
+const NEAR_DROP_KM = 20;
+
+/** The road left when the owner is told that the truck is near. A short trip waits for halfway. */
+export const nearDropKm = (plannedKm: number): number => Math.min(NEAR_DROP_KM, plannedKm / 2);
 
 const STANDING_KMH = 5;
 const SLOW_TRAFFIC_KMH = 30;
