@@ -1,0 +1,35 @@
+import { formatKm, townLabel, type FoundVehicle } from '@freight-match/core';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, Row, Stack, Text, type Glyph } from '../../ui';
+import { daysName, destinationsName } from './wording';
+
+type Post = Pick<
+  FoundVehicle,
+  'provinceCode' | 'district' | 'radiusKm' | 'date' | 'dateTo' | 'destinationProvinceCodes'
+>;
+
+function Fact({ icon, text }: { icon: Glyph; text: string }): ReactNode {
+  return (
+    <Row>
+      <Icon icon={icon} size="inline" color="secondary" />
+      <Text lines={2}>{text}</Text>
+    </Row>
+  );
+}
+
+/** Where, when and which way. */
+export function PostFacts({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const area = t('availability.area', { town: townLabel(post), radius: formatKm(post.radiusKm) });
+  return (
+    <Stack gap="xs">
+      <Fact icon={MapPin} text={area} />
+      <Fact icon={CalendarDays} text={daysName(post)} />
+      <Fact icon={Signpost} text={destinationsName(post.destinationProvinceCodes)} />
+    </Stack>
+  );
+}
