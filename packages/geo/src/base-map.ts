@@ -1,4 +1,5 @@
-import { baseMap, type BaseMap } from '@freight-match/core';
+import { baseMap } from '@freight-match/core';
 import baseMapJson from '../data/odbl/base-map.json';
+import { lazy } from './lazy';
 
-export const readBaseMap = (): BaseMap => baseMap.parse(baseMapJson);
+export const readBaseMap = lazy(() => baseMap.parse(baseMapJson));
