@@ -14,6 +14,7 @@ type Feature = BaseMap['features'][number];
 type ShapeLayer = Exclude<BaseMapLayer, 'labels'>;
 
 const SURROUNDINGS: BBox = [17, 28, 54, 49];
+const BORDER_GRID = 10_000;
 
 /** The tolerance is in degrees. */
 const detail = {
@@ -65,7 +66,8 @@ function innerBorders(provinces: Rings[][]): Position[][] {
     return { type: 'MultiPolygon', coordinates };
   });
   const all: GeometryCollection = { type: 'GeometryCollection', geometries };
-  const joined = topology({ all });
+  // Snapping to a grid joins the borders whose two sides differ in their last digits.
+  const joined = topology({ all }, BORDER_GRID);
   return mesh(joined, joined.objects.all as GeometryObject, (a, b) => a !== b).coordinates;
 }
 

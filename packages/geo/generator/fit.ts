@@ -2,7 +2,7 @@
 import type { Point } from '@freight-match/core';
 import { type BridgeName, itemAt, type RoadKind, type RoadsFile } from '../src/files';
 import { indexByPosition } from '../src/nearest';
-import { Network, type Road, toUnits, UNITS_PER_KM } from '../src/roads/network';
+import { Network, type Road, UNITS_PER_KM } from '../src/roads/network';
 
 /** KGM's figures go round the Gulf of İzmit: İstanbul to Bursa is 244 km. */
 export const closedInKgmTable: BridgeName[] = ['osmangazi'];
@@ -36,7 +36,7 @@ export function fitRoads(file: RoadsFile, seats: Point[], known: KnownDistance[]
   const factorOf = (road: Road): number => factors.get(road) ?? startingFactor(road.kind);
 
   for (let round = 0; round < ROUNDS; round++) {
-    for (const road of network.roads) road.units = toUnits(road.lineKm * factorOf(road));
+    network.stretch(factorOf);
     const reaches = seatJunctions.map((junction) => network.reachFrom(junction));
 
     const votes = new Map<Road, { error: number; weight: number }>();

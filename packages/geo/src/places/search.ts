@@ -22,6 +22,7 @@ function matcher(words: string[]): (entry: Entry) => Match | null {
   const wantsNeighbourhoods = key.length >= MIN_NEIGHBOURHOOD_LETTERS;
   let context = '';
   let own = { words: starts, key };
+  let keyBesideContext = key;
 
   return (entry) => {
     if (entry.kind === 'neighbourhood' && !wantsNeighbourhoods) return null;
@@ -30,8 +31,11 @@ function matcher(words: string[]): (entry: Entry) => Match | null {
       context = entry.context;
       const rest = starts.filter((start) => !context.includes(start));
       own = { words: rest, key: rest.join('').replaceAll(' ', '') };
+      // In "Çan, Çanakkale" the name is itself the start of a word of the context.
+      keyBesideContext = words.filter((word) => !context.includes(` ${word} `)).join('');
     }
-    if (entry.key === key || entry.key === own.key) return 'exact';
+    if (entry.key === key || entry.key === own.key || entry.key === keyBesideContext)
+      return 'exact';
     if (entry.key.startsWith(key)) return 'start';
     const hasWord = (start: string): boolean => entry.words.includes(start);
     if (own.words.length === 0) return starts.some(hasWord) ? 'start' : 'inside';

@@ -25,13 +25,14 @@ export interface Road {
   units: number;
 }
 
-export const toUnits = (km: number): number => Math.max(1, Math.round(km * UNITS_PER_KM));
+const toUnits = (km: number): number => Math.max(1, Math.round(km * UNITS_PER_KM));
 
 /** The roads that one kind of vehicle may use, and the shortest ways along them. */
 export class Network {
   readonly junctions: Junction[];
   /** In the order of the file, closed bridges included. */
   readonly roads: Road[];
+  private packed: PackedExits;
 
   constructor(file: RoadsFile, closedBridges: readonly BridgeName[]) {
     this.junctions = file.junctions.map((cell, id) => {
@@ -48,27 +49,54 @@ export class Network {
       road.from.exits.push({ road, to: road.to });
       road.to.exits.push({ road, to: road.from });
     }
+    this.packed = pack(this.junctions);
   }
 
   /** Dijkstra's search, to every junction. */
   reachFrom(source: Junction): Reach {
+    const { starts, targets, lengths } = this.packed;
     const units = new Uint16Array(this.junctions.length).fill(UNREACHED);
-    const settled = new Uint8Array(this.junctions.length);
-    const queue = new FlatQueue<Junction>();
+    const queue = new FlatQueue<number>();
     units[source.id] = 0;
-    for (let here: Junction | undefined = source; here; here = queue.pop()) {
-      if (settled[here.id]) continue;
-      settled[here.id] = 1;
-      const soFar = units[here.id] ?? UNREACHED;
-      for (const { road, to } of here.exits) {
-        const total = soFar + road.units;
-        if (total >= (units[to.id] ?? UNREACHED)) continue;
-        units[to.id] = total;
+    queue.push(source.id, 0);
+    while (queue.length > 0) {
+      const soFar = queue.peekValue() ?? 0;
+      const here = queue.pop() ?? 0;
+      if (soFar !== units[here]) continue;
+      for (let exit = starts[here] ?? 0, end = starts[here + 1] ?? 0; exit < end; exit++) {
+        const to = targets[exit] ?? 0;
+        const total = soFar + (lengths[exit] ?? 0);
+        if (total >= (units[to] ?? 0)) continue;
+        units[to] = total;
         queue.push(to, total);
       }
     }
     return new Reach(units);
   }
+
+  /** Gives the roads new lengths, as fitting does each round. */
+  stretch(factorOf: (road: Road) => number): void {
+    for (const road of this.roads) road.units = toUnits(road.lineKm * factorOf(road));
+    this.packed = pack(this.junctions);
+  }
+}
+
+/** All exits side by side in memory, where a search reads them fastest. */
+interface PackedExits {
+  /** By junction, the position of its first exit. */
+  starts: Uint32Array;
+  targets: Uint16Array;
+  lengths: Uint16Array;
+}
+
+function pack(junctions: Junction[]): PackedExits {
+  const exits = junctions.flatMap((junction) => junction.exits);
+  let end = 0;
+  return {
+    starts: new Uint32Array([0, ...junctions.map((junction) => (end += junction.exits.length))]),
+    targets: new Uint16Array(exits.map(({ to }) => to.id)),
+    lengths: new Uint16Array(exits.map(({ road }) => road.units)),
+  };
 }
 
 /** The shortest ways between one junction, the source, and all others. */
