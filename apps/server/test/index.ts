@@ -1,2 +1,3 @@
+export * from './folder';
 export * from './person';
 export * from './server';

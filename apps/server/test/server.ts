@@ -27,6 +27,7 @@ export interface ServerOptions extends Pick<
 > {
   config?: Partial<Config>;
   now?: Moment;
+  beforeListening?: (app: App) => void;
 }
 
 export interface TestServer {
@@ -68,6 +69,7 @@ function createClock(start: Moment): TestClock {
 export async function startServer({
   config: given,
   now = START,
+  beforeListening,
   ...options
 }: ServerOptions = {}): Promise<TestServer> {
   const store = await borrowStore();
@@ -95,6 +97,7 @@ export async function startServer({
       clock: clock.now,
       ...options,
     });
+    beforeListening?.(launched);
     config.port = Number(new URL(await launched.listen()).port);
     return launched;
   }

@@ -27,7 +27,7 @@ export async function serveBrowserApp(http: FastifyInstance, folder: string): Pr
   for (const path of ['/', '/app']) http.get(path, (_, reply) => reply.redirect(PREFIX));
 
   http.get<{ Params: { '*': string } }>(`${PREFIX}*`, ({ params: { '*': path } }, reply) => {
-    const isFile = extname(path) !== '' && existsSync(join(folder, path));
+    const isFile = extname(path) !== '' && !path.includes('..') && existsSync(join(folder, path));
     if (!isFile && /^(_expo|assets|vendor)\//.test(path)) return reply.callNotFound();
     if (!isFile && !existsSync(join(folder, 'index.html'))) throw notBuilt();
     const lasts = isFile && HASHED_NAME.test(path);
