@@ -1,6 +1,7 @@
 // Serves a route of the contract: guard, limit, parse, handle, and reply through its schema.
 import { fileDownload, fileUpload, type Route } from '@freight-match/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Host } from '../services';
 import { guard } from './access';
 import { MAX_UPLOAD_BYTES, readUpload, sendFile } from './files';
@@ -17,6 +18,8 @@ declare module 'fastify' {
   }
 }
 
+const DRAIN_CHECK_MS = 20;
+
 type AnyCall = Record<keyof Call<Route>, unknown>;
 
 interface Plumbing {
@@ -29,6 +32,12 @@ export function routeServer(
   http: FastifyInstance,
   { sessions, limits, idempotency }: Plumbing,
 ): Host['handle'] {
+  // Fastify waits for connections, but a handler may outlive a client that gave up.
+  let answering = 0;
+  http.addHook('onClose', async () => {
+    while (answering > 0) await sleep(DRAIN_CHECK_MS);
+  });
+
   function serve(
     route: Route,
     handler: (call: AnyCall) => unknown,
@@ -82,7 +91,10 @@ export function routeServer(
       config: { contract: route },
       bodyLimit: maxBytes,
       onRequest: guard(route.access, sessions, limits),
-      handler: answer,
+      handler: (request, reply) => {
+        answering++;
+        return answer(request, reply).finally(() => answering--);
+      },
     });
   }
 

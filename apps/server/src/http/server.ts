@@ -12,6 +12,7 @@ const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_PATH_PART_LENGTH = 500;
 // Long enough for a 5 MB photo on a weak mobile link.
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+const IDLE_SWEEP_MS = 50;
 const PREFLIGHT_LIFE_MS = 10 * MINUTE_MS;
 
 // The Expo development server. The built app shares the API's origin, and phones have none.
@@ -47,6 +48,15 @@ function acceptEmptyJson(http: FastifyInstance): void {
   );
 }
 
+/** Node closes only those that are idle when draining begins, and the rest linger for a minute. */
+function closeConnectionsAsTheyFallIdle(http: FastifyInstance): void {
+  http.addHook('preClose', (done) => {
+    const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    http.server.once('close', () => clearInterval(sweep));
+    done();
+  });
+}
+
 /** Fastify with everything that does not depend on the route. */
 export async function createHttpServer({
   config,
@@ -60,12 +70,14 @@ export async function createHttpServer({
     routerOptions: { maxParamLength: MAX_PATH_PART_LENGTH },
     // A request that arrives while draining is served, and its connection closed.
     return503OnClosing: false,
+    forceCloseConnections: false,
     frameworkErrors: sendError,
   });
   http.decorateRequest('caller', null);
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   acceptEmptyJson(http);
+  closeConnectionsAsTheyFallIdle(http);
 
   await http.register(helmet, {
     contentSecurityPolicy,

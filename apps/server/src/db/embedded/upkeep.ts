@@ -6,6 +6,7 @@ import type { Db } from '../tables';
  * so it takes only the tables that autovacuum's own thresholds would pick, one at a time.
  */
 export async function keepUp(db: Db): Promise<void> {
+  await sql`select pg_stat_force_next_flush()`.execute(db);
   const { rows: worn } = await sql<{ name: string }>`
     select s.relname as name
     from pg_stat_user_tables s join pg_class c on c.oid = s.relid
