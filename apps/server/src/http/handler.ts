@@ -51,4 +51,6 @@ export interface HandlerOptions {
   maxBytes?: number;
   /** The `Cache-Control` of a success. Without it, nothing is cached. */
   cacheControl?: string;
+  /** The reply is the same for every call, so it is made and compressed once. */
+  constant?: true;
 }

@@ -182,3 +182,17 @@ test('only a page on this machine may call from another origin', async () => {
   expect(await allowed('http://localhost:8081')).toBe('http://localhost:8081');
   expect(await allowed('http://localhost.example.com')).toBeNull();
 });
+
+test('a constant reply is sent compressed, and not again to a client that has it', async () => {
+  const { stranger } = await startServer();
+  const plain = await stranger.fetch('/basemap', { headers: { 'accept-encoding': 'identity' } });
+  const packed = await stranger.fetch('/basemap', { headers: { 'accept-encoding': 'gzip, br' } });
+  expect([plain, packed].map(({ headers }) => headers.get('content-encoding'))).toEqual([
+    null,
+    'br',
+  ]);
+  expect(await packed.text()).toBe(await plain.text());
+
+  const headers = { 'if-none-match': plain.headers.get('etag')! };
+  expect((await stranger.fetch('/basemap', { headers })).status).toBe(304);
+});

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Host } from '../services';
 import { guard } from './access';
+import { prepareConstant, type ConstantSender } from './constant';
 import { MAX_UPLOAD_BYTES, readUpload, sendFile } from './files';
 import type { Call, DownloadedFile, HandlerOptions, UploadedFile } from './handler';
 import type { Idempotency } from './idempotency';
@@ -41,12 +42,14 @@ export function routeServer(
   function serve(
     route: Route,
     handler: (call: AnyCall) => unknown,
-    { limit, maxBytes, cacheControl = 'no-store' }: HandlerOptions,
+    { limit, maxBytes, cacheControl = 'no-store', constant }: HandlerOptions,
   ): void {
     const name = `${route.method} ${route.path}`;
     const takesFile = route.body === fileUpload;
     // Parsing drops every field that the schema does not list, so nothing leaks by accident.
     const serialize = (result: unknown): string => JSON.stringify(route.response.parse(result));
+
+    let sendConstant: ConstantSender | undefined;
 
     function once(request: FastifyRequest, key: string, call: AnyCall): Promise<string> {
       const input = takesFile ? (call.body as UploadedFile).bytes : JSON.stringify([call.body]);
@@ -81,6 +84,10 @@ export function routeServer(
         return sendFile(reply, (await handler(call)) as DownloadedFile);
 
       reply.type('application/json; charset=utf-8');
+      if (constant) {
+        sendConstant ??= await prepareConstant(serialize(await handler(call)));
+        return sendConstant(request, reply);
+      }
       const key = route.creates && headers['idempotency-key'];
       return key ? once(request, String(key), call) : serialize(await handler(call));
     }

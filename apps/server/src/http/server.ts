@@ -70,7 +70,6 @@ export async function createHttpServer({
     routerOptions: { maxParamLength: MAX_PATH_PART_LENGTH },
     // A request that arrives while draining is served, and its connection closed.
     return503OnClosing: false,
-    forceCloseConnections: false,
     frameworkErrors: sendError,
   });
   http.decorateRequest('caller', null);

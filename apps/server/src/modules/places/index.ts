@@ -33,6 +33,7 @@ export const placesModule: Module = ({ geo }, host) => {
   });
 
   host.handle(placeRoutes.baseMap, readBaseMap, {
+    constant: true,
     cacheControl: `public, max-age=${BASE_MAP_LIFE_MS / SECOND_MS}`,
   });
 };

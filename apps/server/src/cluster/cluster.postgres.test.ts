@@ -1,0 +1,106 @@
+// Two real processes on one PostgreSQL and one Redis.
+import { sessionRoutes } from '@freight-match/core';
+import { afterAll, afterEach, beforeAll, expect, inject, test, vi } from 'vitest';
+import { nextEvent, PASSWORD, signUpAt, visit } from '../../test';
+import { startRedis, startRelay, type Service } from '../../test/outages';
+import { createDatabase } from '../../test/postgres';
+import { spawnServer, type ServerProcess } from '../../test/process';
+import { CALLS_PER_USER } from '../http/limits';
+import { newSecret } from '../secret';
+
+const { me, signIn, signOut } = sessionRoutes;
+const patiently = { timeout: 20_000 };
+
+let redis: Service, database: Service, one: ServerProcess, other: ServerProcess;
+let env: Record<string, string>;
+
+const readiness = async ({ url }: ServerProcess) => (await visit(url).fetch('/ready')).json();
+
+async function recover(): Promise<void> {
+  await Promise.all([redis.start(), database.start()]);
+  for (const server of [one, other])
+    await expect.poll(() => readiness(server), patiently).toEqual({ ok: true, redis: true });
+}
+
+beforeAll(async () => {
+  redis = await startRedis();
+  database = await startRelay(
+    await createDatabase(process.env.TEST_DATABASE_URL!, inject('databasePrefix')),
+  );
+  env = { DATABASE_URL: database.url, REDIS_URL: redis.url, SECRET: newSecret() };
+  [one, other] = await Promise.all([spawnServer({ env }), spawnServer({ env })]);
+});
+
+afterEach(recover);
+
+afterAll(async () => {
+  const codes = await Promise.all([one.stop(), other.stop()]);
+  await Promise.all([redis.stop(), database.stop()]);
+  expect(codes).toEqual([0, 0]);
+});
+
+test('a token revoked on one process dies on the other, with its socket', async () => {
+  const ayse = await signUpAt(one.url, 'cargo');
+  const there = visit(other.url, ayse.token);
+  const closed = nextEvent(await there.socket(), 'disconnect');
+
+  await ayse.call(signOut);
+
+  expect(await closed).toBe('io server disconnect');
+  expect(await there.refused(me)).toMatchObject({ status: 401 });
+});
+
+test('guesses at a password are counted across processes', async () => {
+  const body = { email: 'guessed@example.com', password: PASSWORD };
+  const statuses: number[] = [];
+  for (let guess = 0; guess < 12; guess++)
+    statuses.push((await visit((guess % 2 ? one : other).url).refused(signIn, { body })).status);
+  expect(statuses).toEqual([...Array(10).fill(401), 429, 429]);
+});
+
+test("a user's general limit, used up on one process, soon holds on the other", async () => {
+  const ayse = await signUpAt(one.url, 'cargo');
+  for (let made = 0; made < CALLS_PER_USER.max; made += 50)
+    await Promise.all(Array.from({ length: 50 }, async () => (await ayse.fetch('/me')).text()));
+
+  const there = visit(other.url, ayse.token);
+  await expect
+    .poll(async () => (await there.fetch('/me')).status, { ...patiently, interval: 200 })
+    .toBe(429);
+});
+
+test('without Redis, sockets are dropped so that apps poll, and all else goes on', async () => {
+  const [ayse, leaver] = [await signUpAt(one.url, 'cargo'), await signUpAt(one.url, 'cargo')];
+  const dropped = nextEvent(await ayse.socket(), 'disconnect');
+  await visit(other.url, leaver.token).call(me);
+
+  await redis.stop();
+  expect(await dropped).toBe('transport close');
+  expect(await readiness(one)).toEqual({ ok: true, redis: false });
+  expect((await visit(one.url).call(signIn, { body: ayse })).user).toEqual(ayse.user);
+  await leaver.call(signOut);
+  await vi.waitFor(() => visit(other.url, leaver.token).refused(me), patiently);
+
+  await recover();
+  expect((await ayse.socket()).connected).toBe(true);
+});
+
+test('without PostgreSQL, calls get 503, and service returns with no restart', async () => {
+  const ayse = await signUpAt(one.url, 'cargo');
+  const there = visit(other.url, ayse.token);
+  await there.call(me);
+  const inFlight = Array.from({ length: 50 }, async () => (await ayse.fetch('/me')).status);
+  await inFlight[0];
+
+  await database.stop();
+  expect(
+    (await Promise.all(inFlight)).filter((status) => status !== 200 && status !== 503),
+  ).toEqual([]);
+  expect(await ayse.refused(signOut)).toMatchObject({ status: 503, code: 'unavailable' });
+  expect((await ayse.fetch('/ready')).status).toBe(503);
+
+  await recover();
+  expect(await ayse.call(me)).toEqual(ayse.user);
+  await ayse.call(signOut);
+  await vi.waitFor(() => there.refused(me), patiently);
+});
