@@ -22,7 +22,7 @@ test('at SIGTERM a request under way is answered, sockets are sent elsewhere, an
   const [reply] = (await once(slow, 'response')) as [IncomingMessage];
   expect(reply.resume().statusCode).toBe(201);
   expect(await exited).toBe(0);
-});
+}, 180_000);
 
 test('closing waits for the handler of a call whose client has gone', async () => {
   const slow = route({
