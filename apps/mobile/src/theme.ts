@@ -27,6 +27,7 @@ export const colors = {
   action: '#D62828',
   actionPressed: '#B01F1F',
   actionTint: '#FEE2E2',
+  actionTintPressed: '#FDD5D5',
   accent: '#C2410C',
   accentTint: '#FFF7ED',
   success: '#15803D',

@@ -13,7 +13,7 @@ const variants = {
   main: { fill: 'action', active: 'actionPressed', outline: 'clear', text: 'onDark' },
   second: { fill: 'page', active: 'soft', outline: 'ink', text: 'ink' },
   soft: { fill: 'soft', active: 'pressed', outline: 'clear', text: 'ink' },
-  danger: { fill: 'actionTint', active: 'pressed', outline: 'clear', text: 'error' },
+  danger: { fill: 'actionTint', active: 'actionTintPressed', outline: 'clear', text: 'error' },
 } as const satisfies Record<string, Record<string, Color>>;
 
 export interface ButtonProps extends Named {
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: stroke.thick,
   },
-  compact: { minHeight: size.touch, paddingHorizontal: space.lg },
+  compact: { minHeight: size.touch, paddingHorizontal: space.md },
   hidden: { opacity: 0 },
 });

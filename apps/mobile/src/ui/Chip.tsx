@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, stroke } from '../theme';
 import { optionTestId, type ChoiceProps } from './choice';
 import { Icon, type Glyph } from './Icon';
@@ -37,7 +37,7 @@ export function Chip({ selected, role = 'checkbox', icon, ...rest }: ChipProps):
 
 function ChipRow(props: Named & { role: 'radiogroup' | 'group'; children: ReactNode }): ReactNode {
   const { label, ...rest } = props;
-  return <Row {...rest} aria-label={label} wrap style={styles.row} />;
+  return <View {...rest} aria-label={label} style={styles.row} />;
 }
 
 /** Chips of which one is chosen. */
@@ -97,7 +97,7 @@ export function MultiChips<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: {
     minHeight: size.touch,
     maxWidth: '100%',

@@ -35,7 +35,7 @@ export function ChoiceRows<Value extends string | number>({
             testID={optionTestId(testID, option.value)}
             onPress={() => onChange(option.value)}
             style={[cardStyles.outlined, chosen && cardStyles.selected]}
-            activeStyle={cardStyles.selected}
+            activeStyle={cardStyles.active}
           >
             <Row gap="md" padding="md">
               {option.icon && <IconTile icon={option.icon} tint={chosen ? 'action' : 'neutral'} />}

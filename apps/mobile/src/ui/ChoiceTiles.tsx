@@ -35,7 +35,7 @@ export function ChoiceTiles<Value extends string | number>({
               testID={optionTestId(testID, option.value)}
               onPress={() => onChange(option.value)}
               style={[cardStyles.outlined, styles.tile, chosen && cardStyles.selected]}
-              activeStyle={cardStyles.selected}
+              activeStyle={cardStyles.active}
             >
               {option.icon && (
                 <IconTile icon={option.icon} scale="small" tint={chosen ? 'action' : 'neutral'} />

@@ -19,7 +19,10 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      {/* It takes the focus first: a held Enter must not confirm, nor a rising sheet scroll the page. */}
+      <View tabIndex={-1} style={styles.layer}>
+        {children}
+      </View>
     </Modal>
   );
 }
@@ -45,6 +48,7 @@ export function Dialog({ maxWidth, onClose, children }: DialogProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
   panel: {

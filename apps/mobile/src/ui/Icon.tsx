@@ -1,9 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, iconSize, type Color, type IconSize } from '../theme';
 
-export type Glyph = LucideIcon;
+/** A Lucide icon, or one of ours drawn in the same way. */
+export type Glyph = ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
 
 interface IconProps {
   icon: Glyph;

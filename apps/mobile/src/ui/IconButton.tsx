@@ -10,7 +10,7 @@ const variants = {
   soft: { fill: 'soft', active: 'pressed', icon: 'ink' },
   plain: { fill: 'clear', active: 'soft', icon: 'secondary' },
   main: { fill: 'action', active: 'actionPressed', icon: 'onDark' },
-  danger: { fill: 'actionTint', active: 'pressed', icon: 'error' },
+  danger: { fill: 'actionTint', active: 'actionTintPressed', icon: 'error' },
   floating: { fill: 'page', active: 'soft', icon: 'ink' },
 } as const satisfies Record<string, Record<string, Color>>;
 

@@ -78,7 +78,7 @@ export function Page(props: PageProps & { header: ReactNode; aboveTabs?: boolean
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: homeBar + space.md }]}>
-          <Stack gap="sm" style={column}>
+          <Stack gap="sm" style={[column, width === 'wide' && { maxWidth: size.column }]}>
             {footer}
           </Stack>
         </View>

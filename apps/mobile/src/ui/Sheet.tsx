@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space } from '../theme';
+import { colors, size, space, stroke } from '../theme';
 import { Dialog, Layer, Scrim } from './Dialog';
 import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
@@ -19,7 +19,7 @@ interface SheetProps {
   title: string;
   testID: string;
   onClose: () => void;
-  /** The buttons that end the sheet. */
+  /** The buttons that end the sheet. They stay in view while the rest scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -40,9 +40,19 @@ export function Sheet({ open, title, testID, onClose, footer, children }: SheetP
         <IconButton icon={X} label={t('ui.close')} testID={`${testID}-close`} onPress={onClose} />
       </Row>
       {children}
-      {footer ? <Stack gap="sm">{footer}</Stack> : null}
     </Stack>
   );
+  const foot = footer ? (
+    <Stack
+      gap="sm"
+      style={[
+        styles.foot,
+        roomy ? styles.footInDialog : { paddingBottom: insets.bottom + space.md },
+      ]}
+    >
+      {footer}
+    </Stack>
+  ) : null;
   return (
     <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -52,24 +62,28 @@ export function Sheet({ open, title, testID, onClose, footer, children }: SheetP
         {roomy ? (
           <Dialog maxWidth={size.sheet} onClose={onClose}>
             <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+            {foot}
           </Dialog>
         ) : (
-          <GestureHandlerRootView style={styles.fill}>
-            <Scrim onPress={onClose} />
-            <BottomSheet
-              {...sheetLook}
-              enablePanDownToClose
-              topInset={insets.top + space.xxl}
-              onClose={onClose}
-            >
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: insets.bottom }}
+          <>
+            <GestureHandlerRootView style={styles.fill}>
+              <Scrim onPress={onClose} />
+              <BottomSheet
+                {...sheetLook}
+                enablePanDownToClose
+                topInset={insets.top + space.xxl}
+                onClose={onClose}
               >
-                {content}
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </GestureHandlerRootView>
+                <BottomSheetScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={{ paddingBottom: foot ? 0 : insets.bottom }}
+                >
+                  {content}
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </GestureHandlerRootView>
+            {foot}
+          </>
         )}
       </KeyboardAvoidingView>
       <Overlays />
@@ -78,7 +92,15 @@ export function Sheet({ open, title, testID, onClose, footer, children }: SheetP
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
+  foot: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: stroke.thin,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.page,
+  },
+  footInDialog: { paddingHorizontal: space.xxl, paddingBottom: space.lg },
   inDialog: { padding: space.xxl },
   inSheet: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

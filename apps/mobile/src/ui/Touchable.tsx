@@ -15,7 +15,7 @@ interface TouchableProps extends Named {
   disabled?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
-  /** Added while pressed, and under a mouse. */
+  /** Added while pressed, and under a mouse. Without one, a press dims the control. */
   activeStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -39,7 +39,7 @@ export function Touchable({
   disabled = false,
   busy = false,
   style,
-  activeStyle = { opacity: opacity.pressed },
+  activeStyle,
   ...rest
 }: TouchableProps): ReactNode {
   const inert = disabled || busy;
@@ -55,6 +55,7 @@ export function Touchable({
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         (pressed || hovered) && !inert && activeStyle,
+        pressed && activeStyle === undefined && { opacity: opacity.pressed },
         disabled && { opacity: opacity.disabled },
       ]}
     />

@@ -1,25 +1,35 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import { radius, shadow, size, space, type NoticeTone } from '../theme';
 import { Notice } from './Notice';
 import { Touchable } from './Touchable';
+import { useLayout } from './use-layout';
 
 type Show = (title: string, more?: { text?: string; onPress?: () => void }) => void;
 
+let showing: ToastShowParams | undefined;
+
 const shower =
   (type: 'success' | 'info' | 'error'): Show =>
-  (title, { text, onPress } = {}) =>
-    Toast.show({
+  (title, { text, onPress } = {}) => {
+    showing = {
       type,
       text1: title,
       text2: text,
+      onHide: () => (showing = undefined),
       onPress() {
         Toast.hide();
         onPress?.();
       },
-    });
+    };
+    Toast.show(showing);
+  };
 
 export const toast = { success: shower('success'), info: shower('info'), error: shower('error') };
 
@@ -48,7 +58,11 @@ const config: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + space.md} />;
+  // On a phone it would cover the back button and the screen's actions, so it sits under them.
+  const drop = useLayout().roomy ? space.lg : size.touch + space.xxl;
+  // A sheet often says "done" and closes, so the host beneath it takes its toast over.
+  useEffect(() => () => showing && Toast.show(showing), []);
+  return <Toast config={config} topOffset={insets.top + drop} />;
 }
 
 const styles = StyleSheet.create({

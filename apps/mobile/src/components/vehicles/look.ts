@@ -10,20 +10,18 @@ import {
   type VehicleBody,
   type VehicleType,
 } from '@freight-match/core';
-import CarFront from 'lucide-react-native/icons/car-front';
-import Container from 'lucide-react-native/icons/container';
 import Shapes from 'lucide-react-native/icons/shapes';
-import Trailer from 'lucide-react-native/icons/trailer';
 import Truck from 'lucide-react-native/icons/truck';
 import Van from 'lucide-react-native/icons/van';
 import type { Glyph, Option } from '../../ui';
+import { Articulated, SemiTrailer, TowTruck } from './glyphs';
 
 export const vehicleIcons: Record<VehicleType, Glyph> = {
-  truck: Container,
+  truck: Articulated,
   lorry: Truck,
   van: Van,
-  trailer: Trailer,
-  tow: CarFront,
+  trailer: SemiTrailer,
+  tow: TowTruck,
   other: Shapes,
 };
 
