@@ -11,6 +11,8 @@ interface LoadCardProps {
   load: Load & { pendingOffers?: number };
   /** The vehicle that the carrier's offer form starts with. */
   vehicleId?: string;
+  /** Where that vehicle starts, as `lat,lng`. */
+  from?: string;
   selected?: boolean;
   /** More Tags, after the load's own. */
   children?: ReactNode;
@@ -23,7 +25,7 @@ export const loadCaption = ({ origin, destination, description }: Load): string 
     : `${townName(origin)} → ${townName(destination)} · ${description}`;
 
 /** A load in a list. Pressing it opens Load Detail. */
-export function LoadCard({ load, vehicleId, selected, children }: LoadCardProps): ReactNode {
+export function LoadCard({ load, selected, children, ...start }: LoadCardProps): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
   const navigation = useNavigation();
@@ -34,7 +36,7 @@ export function LoadCard({ load, vehicleId, selected, children }: LoadCardProps)
       caption={loadCaption(load)}
       testID={`load-${id}`}
       selected={selected}
-      onPress={() => navigation.navigate('LoadDetail', { id, ...(vehicleId && { vehicleId }) })}
+      onPress={() => navigation.navigate('LoadDetail', { id, ...start })}
       chip={(role === 'cargo' || status !== 'open') && <LoadStatusChip status={status} />}
       figure={{
         label: t('loads.targetPrice'),

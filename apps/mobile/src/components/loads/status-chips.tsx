@@ -15,16 +15,24 @@ const tones: Record<LoadStatus | OfferStatus, StatusTone> = {
   withdrawn: 'closed',
 };
 
-export function LoadStatusChip({ status }: { status: LoadStatus }): ReactNode {
+export function LoadStatusChip({
+  status,
+  testID,
+}: {
+  status: LoadStatus;
+  testID?: string;
+}): ReactNode {
   const { t } = useTranslation();
-  return (
-    <StatusChip tone={tones[status]} label={t(`loads.status.${status}`)} testID="load-status" />
-  );
+  return <StatusChip tone={tones[status]} label={t(`loads.status.${status}`)} testID={testID} />;
 }
 
-export function OfferStatusChip({ status }: { status: OfferStatus }): ReactNode {
+export function OfferStatusChip({
+  status,
+  testID,
+}: {
+  status: OfferStatus;
+  testID?: string;
+}): ReactNode {
   const { t } = useTranslation();
-  return (
-    <StatusChip tone={tones[status]} label={t(`offers.status.${status}`)} testID="offer-status" />
-  );
+  return <StatusChip tone={tones[status]} label={t(`offers.status.${status}`)} testID={testID} />;
 }

@@ -28,6 +28,7 @@ export const loads: typeof tr = {
     assigned: 'An offer has been accepted for this load.',
     closed: 'This load no longer takes offers.',
     postAgain: 'Post again',
+    postSimilar: 'Post a similar load',
     cancel: 'Cancel the load',
     cancelTitle: 'Cancel this load?',
     cancelMessage: 'Pending offers are rejected. You can post the load again later.',
@@ -41,7 +42,6 @@ export const loads: typeof tr = {
     publish: 'Publish the load',
     published: 'Your load is published',
     cargo: {
-      name: 'Cargo and photos',
       question: 'What is being carried?',
       help: 'Carriers read this before they make an offer.',
       full: 'The whole vehicle is for this load',
@@ -50,7 +50,6 @@ export const loads: typeof tr = {
       example: 'For example: 18 pallets of tiles, loaded by forklift',
     },
     stops: {
-      name: 'Route and recipient',
       question: 'From where to where?',
       help: 'Carriers see only the district until you accept an offer.',
       more: 'Add addresses and a recipient',
@@ -62,7 +61,6 @@ export const loads: typeof tr = {
       recipientIdHint: 'Used only in the U-ETDS report.',
     },
     size: {
-      name: 'Weight and time',
       question: 'How much, and when?',
       help: 'The load closes by itself when the pickup window ends. Times are Türkiye’s.',
       day: 'Pickup day',
@@ -72,17 +70,15 @@ export const loads: typeof tr = {
       to: 'Latest pickup',
     },
     vehicle: {
-      name: 'Vehicle and body',
       question: 'Which vehicle do you need?',
       help: 'Only vehicles of this type with enough capacity can make an offer.',
-      bodies: 'Body',
+      missing: 'Choose a vehicle type.',
       bodiesHint: 'Choose all that suit. With none chosen, any body will do.',
     },
     review: {
-      name: 'Price',
       question: 'One last check',
       help: 'Give a price if you have one in mind. Without one, the load is open to offers.',
-      change: 'Change',
+      summary: 'Summary',
     },
   },
   find: {

@@ -35,6 +35,5 @@ export const offers: typeof tr = {
   note: 'Note',
   noteExample: 'For example: I can be at the pickup at 08:00',
   from: 'Where the vehicle starts',
-  fromHint: 'Optional. It serves only the CO₂ estimate and is shown to nobody.',
-  needsVehicle: 'Add a vehicle before you make an offer.',
+  fromHint: 'It serves only the CO₂ estimate and is shown to nobody.',
 };

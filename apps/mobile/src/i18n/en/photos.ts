@@ -3,6 +3,8 @@ import type { photos as tr } from '../tr/photos';
 export const photos: typeof tr = {
   label_one: 'Photo',
   label_other: 'Photos',
+  count_one: '{{count}} photo',
+  count_other: '{{count}} photos',
   hint: 'Up to {{most}} photos. Their location data is removed.',
   numbered: 'Photo {{number}}',
   remove: 'Remove photo {{number}}',

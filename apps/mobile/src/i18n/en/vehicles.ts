@@ -16,7 +16,7 @@ export const vehicles: typeof tr = {
   volume: 'Load volume',
   body: 'Body',
   homeBase: 'Home base',
-  homeBaseHint: 'Optional. Return loads and the CO₂ estimate are worked out from here.',
+  homeBaseHint: 'Return loads and the CO₂ estimate are worked out from here.',
   clearHomeBase: 'Remove the home base',
   saved: 'The vehicle is saved',
   remove: 'Delete the vehicle',

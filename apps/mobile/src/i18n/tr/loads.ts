@@ -26,11 +26,12 @@ export const loads = {
   },
   detail: {
     title: 'Yük ilanı',
-    posted: '{{ago}} yayınlandı',
+    posted: 'İlan {{ago}} verildi',
     openShipment: 'Sevkiyatı aç',
     assigned: 'Bu yük için bir teklif kabul edildi.',
     closed: 'Bu ilan artık teklif almıyor.',
     postAgain: 'Yeniden ilan ver',
+    postSimilar: 'Benzer ilan ver',
     cancel: 'İlanı iptal et',
     cancelTitle: 'İlan iptal edilsin mi?',
     cancelMessage: 'Bekleyen teklifler reddedilir. İlanı daha sonra yeniden verebilirsiniz.',
@@ -44,7 +45,6 @@ export const loads = {
     publish: 'İlanı yayınla',
     published: 'İlanınız yayında',
     cargo: {
-      name: 'Yük ve fotoğraflar',
       question: 'Ne taşınacak?',
       help: 'Araç sahipleri teklif vermeden önce bunu okur.',
       full: 'Aracın tamamı bu yüke ayrılır',
@@ -53,7 +53,6 @@ export const loads = {
       example: 'Örneğin: 18 palet seramik, forkliftle yüklenecek',
     },
     stops: {
-      name: 'Güzergâh ve alıcı',
       question: 'Nereden nereye?',
       help: 'Bir teklifi kabul edene kadar araç sahipleri yalnızca ilçeyi görür.',
       more: 'Açık adres ve alıcı ekle',
@@ -65,7 +64,6 @@ export const loads = {
       recipientIdHint: 'Yalnızca U-ETDS bildiriminde kullanılır.',
     },
     size: {
-      name: 'Ağırlık ve zaman',
       question: 'Ne kadar, ne zaman?',
       help: 'İlan, yükleme aralığı bitince kendiliğinden kapanır. Saatler Türkiye saatidir.',
       day: 'Yükleme günü',
@@ -75,17 +73,15 @@ export const loads = {
       to: 'En geç yükleme',
     },
     vehicle: {
-      name: 'Araç ve kasa',
       question: 'Hangi araç gerekiyor?',
       help: 'Yalnızca bu tipte ve yeterli kapasitede araçlar teklif verebilir.',
-      bodies: 'Kasa tipi',
+      missing: 'Bir araç tipi seçin.',
       bodiesHint: 'Uyanların hepsini seçin. Seçmezseniz her kasa uyar.',
     },
     review: {
-      name: 'Fiyat',
       question: 'Son bir kontrol',
       help: 'Aklınızda bir fiyat varsa yazın. Yazmazsanız ilan teklife açık görünür.',
-      change: 'Değiştir',
+      summary: 'Özet',
     },
   },
   find: {

@@ -33,6 +33,5 @@ export const offers = {
   note: 'Not',
   noteExample: 'Örneğin: sabah 08:00’de yüklemede olabilirim',
   from: 'Aracın çıkış noktası',
-  fromHint: 'İsteğe bağlı. Yalnızca CO₂ tahmini içindir, kimseye gösterilmez.',
-  needsVehicle: 'Teklif vermek için önce bir araç ekleyin.',
+  fromHint: 'Yalnızca CO₂ tahmini içindir, kimseye gösterilmez.',
 };

@@ -1,6 +1,8 @@
 export const photos = {
   label_one: 'Fotoğraf',
   label_other: 'Fotoğraflar',
+  count_one: '{{count}} fotoğraf',
+  count_other: '{{count}} fotoğraf',
   hint: 'En çok {{most}} fotoğraf. Konum bilgisi fotoğraftan silinir.',
   numbered: 'Fotoğraf {{number}}',
   remove: 'Fotoğraf {{number}}: kaldır',

@@ -14,7 +14,7 @@ export const vehicles = {
   volume: 'Kasa hacmi',
   body: 'Kasa tipi',
   homeBase: 'Garaj',
-  homeBaseHint: 'İsteğe bağlı. Dönüş yükü ve CO₂ tahmini bu noktaya göre hesaplanır.',
+  homeBaseHint: 'Dönüş yükü ve CO₂ tahmini bu noktaya göre hesaplanır.',
   clearHomeBase: 'Garajı kaldır',
   saved: 'Araç kaydedildi',
   remove: 'Aracı sil',
