@@ -20,6 +20,9 @@ function describeError(error: unknown): object {
   };
 }
 
+const holdsError = (entry: unknown): entry is object =>
+  entry instanceof Error || (entry instanceof Object && 'err' in entry);
+
 export function createLog(
   level: Settings['logLevel'],
   destination: DestinationStream = pino.destination({
@@ -28,5 +31,18 @@ export function createLog(
     periodicFlush: SECOND_MS / 4,
   }),
 ): Logger {
-  return pino({ level, serializers: { err: describeError, error: describeError } }, destination);
+  return pino(
+    {
+      level,
+      serializers: { err: describeError, error: describeError },
+      // Given no message, pino takes the error's own, past the serializer.
+      hooks: {
+        logMethod(args, write) {
+          const [first] = args;
+          write.apply(this, args.length === 1 && holdsError(first) ? [first, 'error'] : args);
+        },
+      },
+    },
+    destination,
+  );
 }

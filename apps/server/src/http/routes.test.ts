@@ -37,7 +37,7 @@ const MAX_FILE_BYTES = 65_536;
 
 const testRoutes: Module = (_, host) => {
   host.handle(echo, ({ body }) => ({ ...body, loadingCode: '004217' }));
-  host.handle(forCarriers, () => ({ ok: true }));
+  host.handle(forCarriers, () => ({ ok: true as const }));
   host.handle(broken, () => ({ ok: 'the hidden reason' }) as never);
   host.handle(mirror, ({ body }) => body, { maxBytes: MAX_FILE_BYTES });
 };
