@@ -1,1 +1,4 @@
+export * from './AmountField';
+export * from './leave-guard';
+export * from './TextField';
 export * from './use-form';

@@ -50,6 +50,8 @@ export type ScreenEntry = {
     path: string;
     /** Only this role has the screen. A name may be listed once for each role. */
     role?: Role;
+    /** For the screens that come before being signed in. */
+    stage?: 'signedOut' | 'roleSetup';
     /** Also open to someone who is signed out. */
     public?: true;
   };

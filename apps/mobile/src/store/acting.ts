@@ -1,7 +1,7 @@
 import type { Route, RouteInput, RouteResult } from '@freight-match/core';
 import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useLayoutEffect, useRef } from 'react';
-import Toast from 'react-native-toast-message';
+import { toast } from '../ui/toast';
 import { isFinal, type Failure, type Outcome } from '../api/failure';
 import { server } from './server';
 
@@ -24,7 +24,7 @@ export interface Action<R extends Route> {
 function report(failure: Failure, { form, silent }: ActionOptions): void {
   if (failure.fields && form?.showErrors(failure.fields)) return;
   const [firstField] = Object.values(failure.fields ?? {});
-  if (!silent) Toast.show({ type: 'error', text1: firstField ?? failure.message });
+  if (!silent) toast.error(firstField ?? failure.message);
 }
 
 /** Calls a route that changes something, then refreshes its topics. */

@@ -1,19 +1,19 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+
+/** Something suggests that the server has come or gone, so it is asked. */
+export const connectionDoubted = createAction('connection/doubted');
 
 export const connection = createSlice({
   name: 'connection',
-  initialState: { hasNetwork: true, serverAnswers: true },
+  initialState: { online: true },
   reducers: {
-    networkChanged(state, { payload }: PayloadAction<boolean>) {
-      state.hasNetwork = payload;
-    },
-    serverAnswered(state, { payload }: PayloadAction<boolean>) {
-      state.serverAnswers = payload;
+    probed(state, { payload: answered }: PayloadAction<boolean>) {
+      state.online = answered;
     },
   },
-  selectors: { isOnline: (state) => state.hasNetwork && state.serverAnswers },
+  selectors: { isOnline: (state) => state.online },
 });
 
-/** False when the device has no network or the server does not answer. */
+/** False while the server does not answer, whether the device or the server is to blame. */
 export const useOnline = (): boolean => useSelector(connection.selectors.isOnline);

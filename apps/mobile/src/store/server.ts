@@ -1,4 +1,4 @@
-import type { CallOptions, Page, Route, RouteInput, Topic } from '@freight-match/core';
+import { session as sessionReply, type CallOptions, type Page, type Route, type RouteInput, type Session, type Topic } from '@freight-match/core';
 import {
   createApi,
   defaultSerializeQueryArgs,
@@ -7,7 +7,7 @@ import {
 import { client } from '../api/client';
 import { failureOf, type Failure } from '../api/failure';
 import { tokenStore } from '../platform/token-store';
-import { connection } from './connection';
+import { connectionDoubted } from './connection';
 import { tokenRefused } from './session';
 
 export interface Call {
@@ -20,21 +20,16 @@ export interface Call {
 export const EVERYTHING = 'everything';
 
 const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, { dispatch }) => {
-  const readToken = (): Promise<string | null> => tokenStore.read().catch(() => null);
-  const tokenAtStart = readToken();
+  const { route, input, options } = call;
+  const tokenAtStart = tokenStore.read().catch(() => null);
   try {
-    const data = await client.call(call.route, call.input as RouteInput<Route>, call.options);
-    dispatch(connection.actions.serverAnswered(true));
+    const data = await client.call(route, input as RouteInput<Route>, options);
+    if (route.response === sessionReply) await tokenStore.write((data as Session).token);
     return { data };
   } catch (cause) {
     const error = failureOf(cause);
-    // One slow call does not prove that the server is gone, and its retry button must stay usable.
-    if (error.kind !== 'timeout')
-      dispatch(connection.actions.serverAnswered(error.kind === 'refused'));
-    if (error.status === 401 && call.route.access !== 'public') {
-      // A late answer to an earlier token must not end the session that replaced it.
-      if ((await tokenAtStart) === (await readToken())) dispatch(tokenRefused());
-    }
+    if (error.kind !== 'refused') dispatch(connectionDoubted());
+    if (error.status === 401 && route.access !== 'public') dispatch(tokenRefused(await tokenAtStart));
     return { error };
   }
 };

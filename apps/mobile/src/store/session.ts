@@ -6,8 +6,8 @@ export type SessionState =
   | { stage: 'starting' | 'unreachable' | 'signedOut' | 'roleSetup'; user: null }
   | { stage: 'signedIn'; user: User };
 
-/** The server no longer accepts the token. */
-export const tokenRefused = createAction('session/tokenRefused');
+/** The server no longer accepts this token. */
+export const tokenRefused = createAction<string | null>('session/tokenRefused');
 
 export const session = createSlice({
   name: 'session',

@@ -1,2 +1,5 @@
+export * from './company';
+export * from './health';
+export * from './profile';
 export * from './session';
 export * from './user';

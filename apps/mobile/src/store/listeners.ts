@@ -1,0 +1,94 @@
+import { healthRoute, SECOND_MS, session as sessionReply, user as userReply, type Session, type User } from '@freight-match/core';
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { toast } from '../ui/toast';
+import { client } from '../api/client';
+import { failureOf } from '../api/failure';
+import { i18n } from '../i18n/language';
+import { tokenStore } from '../platform/token-store';
+import { connection, connectionDoubted } from './connection';
+import { deviceCopy } from './device-copy';
+import { saved } from './saved';
+import { EVERYTHING, server } from './server';
+import { session, tokenRefused } from './session';
+import { endSession } from './session-tasks';
+import type { Dispatch, State } from './state';
+
+const PROBE_EVERY_MS = 3 * SECOND_MS;
+const PROBE_PATIENCE_MS = 5 * SECOND_MS;
+const SAVE_AFTER_MS = 300;
+
+/** What the store does by itself, whichever screen is open. */
+export const listeners = createListenerMiddleware<State, Dispatch>();
+const { startListening } = listeners;
+
+const serverAnswers = (): Promise<boolean> =>
+  client.call(healthRoute, {}).then(
+    () => true,
+    (error: unknown) => failureOf(error).kind === 'refused',
+  );
+
+// Only this probe decides, so one failing route cannot flip the app on and off line.
+startListening({
+  actionCreator: connectionDoubted,
+  effect: async (_, { cancelActiveListeners, delay, dispatch, fork, pause }) => {
+    cancelActiveListeners();
+    fork(async (task) => {
+      await task.delay(PROBE_PATIENCE_MS);
+      dispatch(connection.actions.probed(false));
+    });
+    while (!(await pause(serverAnswers()))) {
+      dispatch(connection.actions.probed(false));
+      await delay(PROBE_EVERY_MS);
+    }
+    dispatch(connection.actions.probed(true));
+  },
+});
+
+startListening({
+  predicate: (_, now, before) => now.connection.online && !before.connection.online,
+  effect: (_, { dispatch }) => void dispatch(server.util.invalidateTags([EVERYTHING])),
+});
+
+startListening({
+  actionCreator: tokenRefused,
+  effect: async ({ payload: refused }, { dispatch, getState }) => {
+    // A password change kills the old token a moment before its reply brings the new one.
+    await Promise.all(dispatch(server.util.getRunningMutationsThunk()));
+    const isCurrent = refused === (await tokenStore.read().catch(() => undefined));
+    if (!isCurrent || getState().session.stage === 'signedOut') return;
+    await dispatch(endSession());
+    toast.info(i18n.t('common.sessionEnded'));
+  },
+});
+
+const isAnswer = isAnyOf(server.endpoints.read.matchFulfilled, server.endpoints.act.matchFulfilled);
+
+startListening({
+  predicate: isAnswer,
+  effect: ({ meta, payload }, { dispatch, getState }) => {
+    const { response } = meta.arg.originalArgs.route;
+    if (response === sessionReply) dispatch(session.actions.opened((payload as Session).user));
+    else if (response === userReply && getState().session.stage !== 'signedOut')
+      dispatch(session.actions.opened(payload as User));
+  },
+});
+
+// No answer may outlive the user or the role that it was given to.
+startListening({
+  predicate: (_, { session: now }, { session: before }) =>
+    before.user !== null && (now.user?.id !== before.user.id || now.user.role !== before.user.role),
+  effect: (_, { dispatch }) => {
+    dispatch(saved.actions.restored({}));
+    dispatch(server.util.resetApiState());
+  },
+});
+
+startListening({
+  predicate: (_, now, before) => now.saved !== before.saved || now.session !== before.session,
+  effect: async (_, { cancelActiveListeners, delay, getState }) => {
+    cancelActiveListeners();
+    await delay(SAVE_AFTER_MS);
+    const { session: current, saved: answers } = getState();
+    if (current.user) await deviceCopy.write({ user: current.user, answers });
+  },
+});
