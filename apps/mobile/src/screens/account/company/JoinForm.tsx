@@ -1,0 +1,23 @@
+import { companyRoutes } from '@freight-match/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField, useForm } from '../../../forms';
+import { useAction } from '../../../store';
+import { Button, Section, toast } from '../../../ui';
+import { FailureNotice } from '../fields';
+
+export function JoinForm(): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm(companyRoutes.join.body, { code: '' });
+  const join = useAction(companyRoutes.join, { form, silent: true });
+  const submit = form.handleSubmit(async (body) => {
+    if ((await join.run({ body })).ok) toast.success(t('accounts.company.join.done'));
+  });
+  return (
+    <Section title={t('accounts.company.join.title')}>
+      <TextField control={form.control} name="code" label={t('accounts.company.invite.code')} hint={t('accounts.company.join.hint')} testID="company-code" autoCapitalize="characters" autoCorrect={false} onSubmitEditing={() => void submit()} />
+      <FailureNotice error={join.error} />
+      <Button variant="second" label={t('accounts.company.join.action')} testID="join-company" busy={join.isBusy} onPress={submit} needsConnection />
+    </Section>
+  );
+}
