@@ -9,7 +9,13 @@ const looks = {
   disc: { fill: colors.page, ink: colors.action, corner: radius.round, share: 0.6 },
 };
 
-export function Mark({ side, look = 'tile' }: { side: number; look?: keyof typeof looks }): ReactNode {
+export function Mark({
+  side,
+  look = 'tile',
+}: {
+  side: number;
+  look?: keyof typeof looks;
+}): ReactNode {
   const { fill, ink, corner, share } = looks[look];
   return (
     <Stack

@@ -1,4 +1,14 @@
-import { formatKg, formatKm, formatM3, formatTonnes, formatTry, typedKg, typedKm, typedM3, typedTry } from '@freight-match/core';
+import {
+  formatKg,
+  formatKm,
+  formatM3,
+  formatTonnes,
+  formatTry,
+  typedKg,
+  typedKm,
+  typedM3,
+  typedTry,
+} from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';

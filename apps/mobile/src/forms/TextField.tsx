@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Field, type FieldProps } from '../ui';
 
-export interface TextFieldProps<Input extends FieldValues, Output>
-  extends Omit<FieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
+export interface TextFieldProps<Input extends FieldValues, Output> extends Omit<
+  FieldProps,
+  'value' | 'onChangeText' | 'error' | 'ref'
+> {
   control: Control<Input, unknown, Output>;
   name: Path<Input>;
 }

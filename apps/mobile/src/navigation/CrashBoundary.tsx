@@ -41,7 +41,11 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
               {i18n.t('common.crashed.message')}
             </Text>
           </Stack>
-          <Button label={i18n.t('common.crashed.back')} testID="crashed-back" onPress={this.leave} />
+          <Button
+            label={i18n.t('common.crashed.back')}
+            testID="crashed-back"
+            onPress={this.leave}
+          />
         </Stack>
       </Screen>
     );

@@ -81,7 +81,12 @@ export function Rail({ user, tabs, current, onChoose }: TabChoice & { user: User
 }
 
 const styles = StyleSheet.create({
-  rail: { width: size.rail, gap: space.xxl, paddingHorizontal: space.md, backgroundColor: colors.rail },
+  rail: {
+    width: size.rail,
+    gap: space.xxl,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.rail,
+  },
   brand: { paddingHorizontal: space.xs },
   item: {
     minHeight: size.touch,
@@ -93,5 +98,10 @@ const styles = StyleSheet.create({
   },
   pointed: { backgroundColor: colors.onDarkFill },
   chosen: { backgroundColor: colors.railActive },
-  dot: { width: size.dot, height: size.dot, borderRadius: radius.round, backgroundColor: colors.action },
+  dot: {
+    width: size.dot,
+    height: size.dot,
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+  },
 });

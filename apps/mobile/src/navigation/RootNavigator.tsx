@@ -60,7 +60,13 @@ export function RootNavigator({ session }: { session: SessionState }): ReactNode
         // A link opened while signed out is followed after sign-in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         UNSTABLE_router={returningToTabs}
-        layout={({ children, state: { routes: [first] }, navigation }) => (
+        layout={({
+          children,
+          state: {
+            routes: [first],
+          },
+          navigation,
+        }) => (
           <View style={styles.frame}>
             {user && wide && (
               <Rail
@@ -70,7 +76,9 @@ export function RootNavigator({ session }: { session: SessionState }): ReactNode
                 onChoose={(screen) => navigation.navigate('Tabs', { screen })}
               />
             )}
-            <View role="main" style={styles.page}>{children}</View>
+            <View role="main" style={styles.page}>
+              {children}
+            </View>
           </View>
         )}
         screenLayout={({ children, route, navigation }) => (

@@ -48,5 +48,11 @@ const styles = StyleSheet.create({
     borderTopColor: colors.outline,
     boxShadow: shadow.tabBar,
   },
-  tab: { flex: 1, minHeight: size.logo, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  tab: {
+    flex: 1,
+    minHeight: size.logo,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
 });

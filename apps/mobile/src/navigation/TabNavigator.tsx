@@ -40,7 +40,12 @@ export function TabNavigator(): ReactNode {
       }
     >
       {tabs.map(({ name, component, label }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={{ title: t(`common.tabs.${label}`) }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(`common.tabs.${label}`) }}
+        />
       ))}
     </Tabs.Navigator>
   );

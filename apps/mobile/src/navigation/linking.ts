@@ -1,8 +1,9 @@
-import { getPathFromState, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { WEB_BASE_PATH } from '../api/address';
 import { screens } from './screens';
 import { isTab } from './tabs';
+import type { StackParams } from './types';
 
 type State = Parameters<typeof getPathFromState>[0];
 
@@ -24,7 +25,7 @@ const withTextParams = (state: State): State =>
     })),
   }) as State;
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<Pick<StackParams, 'Tabs'>> = {
   prefixes: ['freightmatch://'],
   config: {
     path: Platform.OS === 'web' ? WEB_BASE_PATH.slice(1) : undefined,

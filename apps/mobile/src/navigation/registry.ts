@@ -8,7 +8,7 @@ import type { ScreenEntry } from './types';
 /** An entry as a navigator takes it, after `ScreenEntry` has matched its component to its params. */
 export interface Registered {
   name: string;
-  component: ComponentType;
+  component: ComponentType<{ navigation: never; route: never }>;
 }
 
 function isOpen(entry: ScreenEntry, { stage, user }: SessionState): boolean {
@@ -20,10 +20,10 @@ function isOpen(entry: ScreenEntry, { stage, user }: SessionState): boolean {
 export const stackScreens = (session: SessionState): Registered[] =>
   screens
     .filter((entry) => !isTab(entry.name) && isOpen(entry, session))
-    .sort((a, b) => Number(a.public ?? false) - Number(b.public ?? false)) as Registered[];
+    .sort((a, b) => Number(a.public ?? false) - Number(b.public ?? false));
 
 export const tabScreens = (role: Role): (Tab & Registered)[] =>
   tabsByRole[role].flatMap((tab) => {
     const entry = screens.find((one) => one.name === tab.name && (one.role ?? role) === role);
-    return entry ? [{ ...tab, component: entry.component as ComponentType }] : [];
+    return entry ? [{ ...tab, component: entry.component }] : [];
   });

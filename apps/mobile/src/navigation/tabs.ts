@@ -37,6 +37,8 @@ export const tabsByRole: Record<Role, Tab[]> = {
   ],
 };
 
-const tabNames = new Set<string>(Object.values(tabsByRole).flatMap((tabs) => tabs.map((tab) => tab.name)));
+const tabNames = new Set<string>(
+  Object.values(tabsByRole).flatMap((tabs) => tabs.map((tab) => tab.name)),
+);
 
 export const isTab = (name: string): boolean => tabNames.has(name);

@@ -16,7 +16,11 @@ const RECONNECT_AFTER_MS = 2 * SECOND_MS;
 function openSocket(dispatch: Dispatch): { socket: Socket; close: () => void } {
   const socket = io(serverUrl, {
     transports: ['websocket'],
-    auth: (send) => void tokenStore.read().then((token) => send({ token }), () => send({})),
+    auth: (send) =>
+      void tokenStore.read().then(
+        (token) => send({ token }),
+        () => send({}),
+      ),
   });
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -32,7 +36,9 @@ function openSocket(dispatch: Dispatch): { socket: Socket; close: () => void } {
   socket
     // Whatever changed while there was no socket was not announced.
     .on('connect', () => dispatch(server.util.invalidateTags([EVERYTHING])))
-    .on('changed', ({ topics }: { topics: Topic[] }) => dispatch(server.util.invalidateTags(topics)))
+    .on('changed', ({ topics }: { topics: Topic[] }) =>
+      dispatch(server.util.invalidateTags(topics)),
+    )
     .on('disconnect', onLost)
     .on('connect_error', onLost);
 
@@ -44,7 +50,13 @@ function openSocket(dispatch: Dispatch): { socket: Socket; close: () => void } {
 }
 
 /** Gives screens the user and their socket, and keeps both current. */
-export function UserProvider({ user, children }: { user: User | null; children: ReactNode }): ReactElement {
+export function UserProvider({
+  user,
+  children,
+}: {
+  user: User | null;
+  children: ReactNode;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const [socket, setSocket] = useState<Socket | null>(null);
   const userId = user?.id;

@@ -1,4 +1,11 @@
-import { healthRoute, SECOND_MS, session as sessionReply, user as userReply, type Session, type User } from '@freight-match/core';
+import {
+  healthRoute,
+  SECOND_MS,
+  session as sessionReply,
+  user as userReply,
+  type Session,
+  type User,
+} from '@freight-match/core';
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { toast } from '../ui/toast';
 import { client } from '../api/client';

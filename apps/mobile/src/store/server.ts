@@ -1,4 +1,12 @@
-import { session as sessionReply, type CallOptions, type Page, type Route, type RouteInput, type Session, type Topic } from '@freight-match/core';
+import {
+  session as sessionReply,
+  type CallOptions,
+  type Page,
+  type Route,
+  type RouteInput,
+  type Session,
+  type Topic,
+} from '@freight-match/core';
 import {
   createApi,
   defaultSerializeQueryArgs,
@@ -29,7 +37,8 @@ const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, { dispatch }
   } catch (cause) {
     const error = failureOf(cause);
     if (error.kind !== 'refused') dispatch(connectionDoubted());
-    if (error.status === 401 && route.access !== 'public') dispatch(tokenRefused(await tokenAtStart));
+    if (error.status === 401 && route.access !== 'public')
+      dispatch(tokenRefused(await tokenAtStart));
     return { error };
   }
 };

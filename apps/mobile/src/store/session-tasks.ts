@@ -11,13 +11,17 @@ const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** Forgets the user on this device. */
 export const endSession = (): Task => async (dispatch) => {
+  // First, because location sharing stops when it finds the screens gone and no token.
+  await tokenStore.clear().catch(() => undefined);
   dispatch(session.actions.ended());
-  await Promise.allSettled([tokenStore.clear(), deviceCopy.clear()]);
+  await deviceCopy.clear();
 };
 
 /** Works offline too: the token is then erased here and left to expire on the server. */
 export const signOut = (): Task => async (dispatch) => {
-  await client.call(sessionRoutes.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => null);
+  await client
+    .call(sessionRoutes.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
+    .catch(() => null);
   await dispatch(endSession());
 };
 

@@ -106,7 +106,8 @@ export const accounts: typeof tr = {
     invite: {
       action: 'Invite a colleague',
       code: 'Invitation code',
-      terms: 'It admits one person, until {{until}}. Your colleague enters it under Profile, My team.',
+      terms:
+        'It admits one person, until {{until}}. Your colleague enters it under Profile, My team.',
       copy: 'Copy the code',
       copied: 'The code is copied',
       revoke: 'Cancel the invitation',

@@ -11,7 +11,11 @@ export const common: typeof tr = {
   retry: 'Try again',
   loading: 'Loading',
   sessionEnded: 'Your session has ended. Sign in again.',
-  crashed: { title: 'Something went wrong', message: 'This screen closed unexpectedly. What you saved is safe.', back: 'Back to Home' },
+  crashed: {
+    title: 'Something went wrong',
+    message: 'This screen closed unexpectedly. What you saved is safe.',
+    back: 'Back to Home',
+  },
   failure: {
     timeout: 'The server did not answer in 15 seconds. Try again.',
     network: 'The server cannot be reached. Check your connection and try again.',

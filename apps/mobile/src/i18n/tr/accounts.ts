@@ -104,7 +104,8 @@ export const accounts = {
     invite: {
       action: 'Ekip arkadaşı davet et',
       code: 'Davet kodu',
-      terms: 'Bir kişi kullanabilir. Son kullanım: {{until}}. Arkadaşınız kodu Profil, Ekibim sayfasına yazar.',
+      terms:
+        'Bir kişi kullanabilir. Son kullanım: {{until}}. Arkadaşınız kodu Profil, Ekibim sayfasına yazar.',
       copy: 'Kodu kopyala',
       copied: 'Kod kopyalandı',
       revoke: 'Daveti iptal et',

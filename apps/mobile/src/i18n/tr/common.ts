@@ -9,7 +9,11 @@ export const common = {
   retry: 'Tekrar dene',
   loading: 'Yükleniyor',
   sessionEnded: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
-  crashed: { title: 'Bir şeyler ters gitti', message: 'Bu ekran beklenmedik biçimde kapandı. Kaydettikleriniz yerinde duruyor.', back: 'Ana sayfaya dön' },
+  crashed: {
+    title: 'Bir şeyler ters gitti',
+    message: 'Bu ekran beklenmedik biçimde kapandı. Kaydettikleriniz yerinde duruyor.',
+    back: 'Ana sayfaya dön',
+  },
   failure: {
     timeout: 'Sunucu 15 saniyede yanıt vermedi. Tekrar deneyin.',
     network: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edip tekrar deneyin.',

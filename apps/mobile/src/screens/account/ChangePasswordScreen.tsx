@@ -21,11 +21,32 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     <Screen
       testID="password-screen"
       title={t('accounts.password.title')}
-      footer={<Button label={t('common.save')} testID="submit" busy={change.isBusy} onPress={submit} needsConnection />}
+      footer={
+        <Button
+          label={t('common.save')}
+          testID="submit"
+          busy={change.isBusy}
+          onPress={submit}
+          needsConnection
+        />
+      }
     >
       <Text color="secondary">{t('accounts.password.line')}</Text>
-      <PasswordField control={form.control} name="currentPassword" label={t('accounts.fields.currentPassword')} testID="current-password" onSubmitEditing={() => form.setFocus('newPassword')} />
-      <PasswordField control={form.control} name="newPassword" label={t('accounts.fields.newPassword')} testID="new-password" isNew onSubmitEditing={() => void submit()} />
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('accounts.fields.currentPassword')}
+        testID="current-password"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('accounts.fields.newPassword')}
+        testID="new-password"
+        isNew
+        onSubmitEditing={() => void submit()}
+      />
     </Screen>
   );
 }

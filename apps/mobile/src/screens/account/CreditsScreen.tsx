@@ -5,7 +5,11 @@ import { Linking } from 'react-native';
 import { Icon, Menu, MenuItem, Screen } from '../../ui';
 
 const sources = [
-  { key: 'openStreetMap', name: '© OpenStreetMap contributors', url: 'https://www.openstreetmap.org/copyright' },
+  {
+    key: 'openStreetMap',
+    name: '© OpenStreetMap contributors',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
   { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org/' },
   { key: 'naturalEarth', name: 'Natural Earth', url: 'https://www.naturalearthdata.com/' },
   { key: 'kgm', name: 'Karayolları Genel Müdürlüğü', url: 'https://www.kgm.gov.tr/' },

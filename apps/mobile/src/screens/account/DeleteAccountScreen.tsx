@@ -27,11 +27,25 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen testID="deletion-screen" title={t('accounts.deletion.title')}>
       <Card gap="lg">
         <Paragraph title={t('accounts.deletion.atOnce')} text={t('accounts.deletion.atOnceText')} />
-        <Paragraph title={t('accounts.deletion.later', { days })} text={t('accounts.deletion.laterText')} />
+        <Paragraph
+          title={t('accounts.deletion.later', { days })}
+          text={t('accounts.deletion.laterText')}
+        />
         <Paragraph title={t('accounts.deletion.kept')} text={t('accounts.deletion.keptText')} />
       </Card>
-      <Notice tone="danger" title={t('accounts.deletion.finalTitle')} text={t('accounts.deletion.finalText')} />
-      <Field label={t('accounts.deletion.confirm', { word })} testID="deletion-word" value={typed} onChangeText={setTyped} autoCapitalize="characters" autoCorrect={false} />
+      <Notice
+        tone="danger"
+        title={t('accounts.deletion.finalTitle')}
+        text={t('accounts.deletion.finalText')}
+      />
+      <Field
+        label={t('accounts.deletion.confirm', { word })}
+        testID="deletion-word"
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FailureNotice error={deletion.error} />
       <Button
         variant="danger"

@@ -10,7 +10,12 @@ import { DetailFields } from './fields';
 export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>): ReactNode {
   const { t } = useTranslation();
   const { name, phone, companyName, taxOrIdNo, email } = useUser();
-  const form = useForm(userDetails, { name, phone: formatPhone(phone), companyName: companyName ?? '', taxOrIdNo });
+  const form = useForm(userDetails, {
+    name,
+    phone: formatPhone(phone),
+    companyName: companyName ?? '',
+    taxOrIdNo,
+  });
   const leave = useLeaveGuard(form.formState.isDirty);
   const update = useAction(profileRoutes.update, { form });
   const submit = form.handleSubmit(async (body) => {
@@ -24,7 +29,15 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>): R
       testID="details-screen"
       title={t('accounts.details.title')}
       caption={email}
-      footer={<Button label={t('common.save')} testID="submit" busy={update.isBusy} onPress={submit} needsConnection />}
+      footer={
+        <Button
+          label={t('common.save')}
+          testID="submit"
+          busy={update.isBusy}
+          onPress={submit}
+          needsConnection
+        />
+      }
     >
       <DetailFields control={form.control} />
     </Screen>

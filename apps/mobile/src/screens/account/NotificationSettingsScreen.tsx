@@ -11,7 +11,9 @@ export function NotificationSettingsScreen(): ReactNode {
   const update = useAction(profileRoutes.update);
   const [saving, setSaving] = useState<NotificationGroup[]>();
   const muted = saving ?? user.mutedNotifications;
-  const groups = notificationGroup.options.filter((group) => group !== 'reports' || user.role === 'carrier');
+  const groups = notificationGroup.options.filter(
+    (group) => group !== 'reports' || user.role === 'carrier',
+  );
 
   async function turn(group: NotificationGroup, on: boolean): Promise<void> {
     const mutedNotifications = on ? muted.filter((other) => other !== group) : [...muted, group];

@@ -23,11 +23,16 @@ export function PrivacyScreen(): ReactNode {
         <Card key={kind}>
           <Row gap="md">
             <IconTile icon={icon} />
-            <Text variant="cardTitle" heading={2}>{t(`accounts.privacy.${kind}.title`)}</Text>
+            <Text variant="cardTitle" heading={2}>
+              {t(`accounts.privacy.${kind}.title`)}
+            </Text>
           </Row>
           <Text>{t(`accounts.privacy.${kind}.what`)}</Text>
           <Paragraph title={t('accounts.privacy.why')} text={t(`accounts.privacy.${kind}.why`)} />
-          <Paragraph title={t('accounts.privacy.howLong')} text={t(`accounts.privacy.${kind}.howLong`, { days: ERASED_WITHIN_DAYS })} />
+          <Paragraph
+            title={t('accounts.privacy.howLong')}
+            text={t(`accounts.privacy.${kind}.howLong`, { days: ERASED_WITHIN_DAYS })}
+          />
         </Card>
       ))}
     </Screen>

@@ -29,7 +29,8 @@ function useRoleChange(): { change: () => Promise<void>; isBusy: boolean } {
       message: t(`accounts.role.to.${role}.message`),
       confirmLabel: t(`accounts.role.to.${role}.action`),
     });
-    if (agreed && (await update.run({ body: { role } })).ok) toast.success(t('accounts.role.changed'));
+    if (agreed && (await update.run({ body: { role } })).ok)
+      toast.success(t('accounts.role.changed'));
   }
   return { change, isBusy: update.isBusy };
 }
@@ -48,35 +49,94 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         <Row gap="lg">
           <Avatar name={user.name} large />
           <Stack gap="hair" grow>
-            <Text variant="section" testID="profile-name">{user.name}</Text>
-            <Text variant="value" testID="profile-role">{[roleName, user.companyName].filter(Boolean).join(' · ')}</Text>
-            <Text variant="caption" lines={1}>{user.email}</Text>
+            <Text variant="section" testID="profile-name">
+              {user.name}
+            </Text>
+            <Text variant="value" testID="profile-role">
+              {[roleName, user.companyName].filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="caption" lines={1}>
+              {user.email}
+            </Text>
           </Stack>
         </Row>
       </Card>
 
       <Menu title={t('accounts.profile.account')}>
-        <MenuItem icon={IdCard} label={t('accounts.details.title')} testID="open-details" onPress={() => navigation.navigate('EditDetails')} />
+        <MenuItem
+          icon={IdCard}
+          label={t('accounts.details.title')}
+          testID="open-details"
+          onPress={() => navigation.navigate('EditDetails')}
+        />
         {user.role === 'cargo' && (
-          <MenuItem icon={Users} label={t('accounts.company.title')} testID="open-company" onPress={() => navigation.navigate('Company')} />
+          <MenuItem
+            icon={Users}
+            label={t('accounts.company.title')}
+            testID="open-company"
+            onPress={() => navigation.navigate('Company')}
+          />
         )}
-        <MenuItem icon={KeyRound} label={t('accounts.password.title')} testID="open-password" onPress={() => navigation.navigate('ChangePassword')} />
-        <MenuItem icon={ArrowLeftRight} label={t('accounts.role.title')} testID="change-role" disabled={roleChange.isBusy} onPress={roleChange.change} />
+        <MenuItem
+          icon={KeyRound}
+          label={t('accounts.password.title')}
+          testID="open-password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <MenuItem
+          icon={ArrowLeftRight}
+          label={t('accounts.role.title')}
+          testID="change-role"
+          disabled={roleChange.isBusy}
+          onPress={roleChange.change}
+        />
       </Menu>
 
       <Menu title={t('accounts.profile.preferences')}>
-        <MenuItem icon={Bell} label={t('accounts.notifications.title')} testID="open-notification-settings" onPress={() => navigation.navigate('NotificationSettings')} />
-        <MenuItem icon={Languages} label={t('accounts.profile.language')} value={languageNames[language]} testID="switch-language" onPress={() => chooseLanguage(language === 'tr' ? 'en' : 'tr')} />
+        <MenuItem
+          icon={Bell}
+          label={t('accounts.notifications.title')}
+          testID="open-notification-settings"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <MenuItem
+          icon={Languages}
+          label={t('accounts.profile.language')}
+          value={languageNames[language]}
+          testID="switch-language"
+          onPress={() => chooseLanguage(language === 'tr' ? 'en' : 'tr')}
+        />
       </Menu>
 
       <Menu title={t('accounts.profile.data')}>
-        <MenuItem icon={ShieldCheck} label={t('accounts.privacy.title')} testID="open-privacy" onPress={() => navigation.navigate('Privacy')} />
-        <MenuItem icon={Database} label={t('accounts.credits.title')} testID="open-credits" onPress={() => navigation.navigate('Credits')} />
-        <MenuItem icon={Trash} label={t('accounts.deletion.title')} testID="open-deletion" danger onPress={() => navigation.navigate('DeleteAccount')} />
+        <MenuItem
+          icon={ShieldCheck}
+          label={t('accounts.privacy.title')}
+          testID="open-privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <MenuItem
+          icon={Database}
+          label={t('accounts.credits.title')}
+          testID="open-credits"
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <MenuItem
+          icon={Trash}
+          label={t('accounts.deletion.title')}
+          testID="open-deletion"
+          danger
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Menu>
 
       <Menu>
-        <MenuItem icon={LogOut} label={t('accounts.signOut.action')} testID="sign-out" onPress={signOut} />
+        <MenuItem
+          icon={LogOut}
+          label={t('accounts.signOut.action')}
+          testID="sign-out"
+          onPress={signOut}
+        />
       </Menu>
     </Screen>
   );

@@ -21,9 +21,20 @@ export function ForgotPasswordScreen(): ReactNode {
       <EmailField control={form.control} name="email" onSubmitEditing={() => void submit()} />
       <FailureNotice error={request.error} />
       {sentTo !== undefined && (
-        <Notice tone="success" testID="reset-link-sent" title={t('accounts.forgot.sentTitle')} text={t('accounts.forgot.sent', { email: sentTo })} />
+        <Notice
+          tone="success"
+          testID="reset-link-sent"
+          title={t('accounts.forgot.sentTitle')}
+          text={t('accounts.forgot.sent', { email: sentTo })}
+        />
       )}
-      <Button label={t('accounts.forgot.action')} testID="submit" busy={request.isBusy} onPress={submit} needsConnection />
+      <Button
+        label={t('accounts.forgot.action')}
+        testID="submit"
+        busy={request.isBusy}
+        onPress={submit}
+        needsConnection
+      />
     </Screen>
   );
 }

@@ -16,7 +16,15 @@ interface Props {
 export function LaunchScreen({ named, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Stack grow align="center" justify="center" gap="xxl" padding="xxl" testID="launch-screen" style={styles.page}>
+    <Stack
+      grow
+      align="center"
+      justify="center"
+      gap="xxl"
+      padding="xxl"
+      testID="launch-screen"
+      style={styles.page}
+    >
       <StatusBar style="light" />
       <Mark side={mapSizes.badge} look="disc" />
       <Text variant="section" color="onDark" heading={1} style={styles.name}>
@@ -27,7 +35,12 @@ export function LaunchScreen({ named, onRetry }: Props): ReactNode {
           <Text color="onDark" align="center" role="alert">
             {t('common.failure.network')}
           </Text>
-          <Button variant="soft" label={t('common.retry')} testID="launch-retry" onPress={onRetry} />
+          <Button
+            variant="soft"
+            label={t('common.retry')}
+            testID="launch-retry"
+            onPress={onRetry}
+          />
         </Stack>
       ) : (
         <Spinner inline color="onDark" />

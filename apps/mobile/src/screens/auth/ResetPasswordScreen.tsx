@@ -10,7 +10,10 @@ import { AuthPage } from './AuthPage';
 
 const schema = passwordRoutes.reset.body.omit({ token: true });
 
-export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>): ReactNode {
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ResetPassword'>): ReactNode {
   const { t } = useTranslation();
   const form = useForm(schema, { newPassword: '' });
   const reset = useAction(passwordRoutes.reset, { form, silent: true });
@@ -23,7 +26,11 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
   });
 
   return (
-    <AuthPage testID="reset-password-screen" title={t('accounts.reset.title')} line={t('accounts.reset.line')}>
+    <AuthPage
+      testID="reset-password-screen"
+      title={t('accounts.reset.title')}
+      line={t('accounts.reset.line')}
+    >
       <PasswordField
         control={form.control}
         name="newPassword"
@@ -33,9 +40,19 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
         onSubmitEditing={() => void submit()}
       />
       <FailureNotice error={reset.error} />
-      <Button label={t('accounts.reset.action')} testID="submit" busy={reset.isBusy} onPress={submit} />
+      <Button
+        label={t('accounts.reset.action')}
+        testID="submit"
+        busy={reset.isBusy}
+        onPress={submit}
+      />
       {reset.error?.code === 'reset_link_dead' && (
-        <Link align="center" label={t('accounts.reset.again')} testID="ask-again" onPress={() => navigation.navigate('ForgotPassword')} />
+        <Link
+          align="center"
+          label={t('accounts.reset.again')}
+          testID="ask-again"
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
       )}
     </AuthPage>
   );

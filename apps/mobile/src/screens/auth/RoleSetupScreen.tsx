@@ -13,7 +13,13 @@ import { AuthPage } from './AuthPage';
 export function RoleSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const form = useForm(newUser, { role: 'cargo', name: '', phone: '', companyName: '', taxOrIdNo: '' });
+  const form = useForm(newUser, {
+    role: 'cargo',
+    name: '',
+    phone: '',
+    companyName: '',
+    taxOrIdNo: '',
+  });
   const { field: chosen } = useController({ control: form.control, name: 'role' });
   const setUp = useAction(sessionRoutes.setUpRole, { form, silent: true });
   const submit = form.handleSubmit(async (body) => {
@@ -23,7 +29,11 @@ export function RoleSetupScreen(): ReactNode {
   });
 
   return (
-    <AuthPage testID="role-setup-screen" title={t('accounts.roleSetup.title')} line={t('accounts.roleSetup.line')}>
+    <AuthPage
+      testID="role-setup-screen"
+      title={t('accounts.roleSetup.title')}
+      line={t('accounts.roleSetup.line')}
+    >
       <Stack gap="sm">
         <Segmented
           label={t('accounts.fields.role')}
@@ -38,7 +48,12 @@ export function RoleSetupScreen(): ReactNode {
       </Stack>
       <DetailFields control={form.control} />
       <FailureNotice error={setUp.error} />
-      <Button label={t('accounts.roleSetup.action')} testID="submit" busy={setUp.isBusy} onPress={submit} />
+      <Button
+        label={t('accounts.roleSetup.action')}
+        testID="submit"
+        busy={setUp.isBusy}
+        onPress={submit}
+      />
       <Link
         align="center"
         color="secondary"

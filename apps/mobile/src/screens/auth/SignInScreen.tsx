@@ -20,8 +20,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const submit = form.handleSubmit((body) => action.run({ body }));
 
   return (
-    <AuthPage testID="sign-in-screen" title={t(`accounts.${mode}.title`)} line={t(`accounts.${mode}.line`)}>
-      <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
+    <AuthPage
+      testID="sign-in-screen"
+      title={t(`accounts.${mode}.title`)}
+      line={t(`accounts.${mode}.line`)}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <PasswordField
         control={form.control}
         name="password"
@@ -31,7 +39,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         onSubmitEditing={() => void submit()}
       />
       <FailureNotice error={action.error} />
-      <Button label={t(`accounts.${mode}.action`)} testID="submit" busy={action.isBusy} onPress={submit} />
+      <Button
+        label={t(`accounts.${mode}.action`)}
+        testID="submit"
+        busy={action.isBusy}
+        onPress={submit}
+      />
       <Stack gap="none">
         <Link
           align="center"

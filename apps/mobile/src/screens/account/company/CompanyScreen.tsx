@@ -19,7 +19,16 @@ function LeaveButton(): ReactNode {
     });
     if (agreed) await leave.run({});
   }
-  return <Button variant="danger" label={t('accounts.company.leave.action')} testID="leave-company" busy={leave.isBusy} onPress={ask} needsConnection />;
+  return (
+    <Button
+      variant="danger"
+      label={t('accounts.company.leave.action')}
+      testID="leave-company"
+      busy={leave.isBusy}
+      onPress={ask}
+      needsConnection
+    />
+  );
 }
 
 export function CompanyScreen(): ReactNode {
@@ -36,10 +45,18 @@ export function CompanyScreen(): ReactNode {
             <>
               <Menu title={t('accounts.company.members')}>
                 {members.map((member) => (
-                  <MemberRow key={member.id} member={member} removable={isFounder && member.id !== id} />
+                  <MemberRow
+                    key={member.id}
+                    member={member}
+                    removable={isFounder && member.id !== id}
+                  />
                 ))}
               </Menu>
-              {isFounder ? <Invitation invitation={invitation} /> : <Text variant="caption">{t('accounts.company.onlyFounder')}</Text>}
+              {isFounder ? (
+                <Invitation invitation={invitation} />
+              ) : (
+                <Text variant="caption">{t('accounts.company.onlyFounder')}</Text>
+              )}
               {members.length > 1 ? <LeaveButton /> : <JoinForm />}
             </>
           );

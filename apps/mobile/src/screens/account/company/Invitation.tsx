@@ -14,7 +14,16 @@ export function Invitation({ invitation }: Pick<Company, 'invitation'>): ReactNo
   const invite = useAction(companyRoutes.invite);
   const revoke = useAction(companyRoutes.revokeInvitation);
   if (!invitation)
-    return <Button icon={UserPlus} label={t('accounts.company.invite.action')} testID="invite-colleague" busy={invite.isBusy} onPress={() => invite.run({})} needsConnection />;
+    return (
+      <Button
+        icon={UserPlus}
+        label={t('accounts.company.invite.action')}
+        testID="invite-colleague"
+        busy={invite.isBusy}
+        onPress={() => invite.run({})}
+        needsConnection
+      />
+    );
 
   const code = formatCompanyCode(invitation.code);
   async function copy(): Promise<void> {
@@ -22,13 +31,31 @@ export function Invitation({ invitation }: Pick<Company, 'invitation'>): ReactNo
   }
   return (
     <Card tone="dark" padding="xl">
-      <Text variant="overline" color="onDarkSecondary">{t('accounts.company.invite.code')}</Text>
-      <Text variant="title" color="onDark" testID="invitation-code" selectable>{code}</Text>
-      <Text variant="caption" color="onDarkSecondary">
-        {t('accounts.company.invite.terms', { until: formatMoment(invitation.expiresAt, language) })}
+      <Text variant="overline" color="onDarkSecondary">
+        {t('accounts.company.invite.code')}
       </Text>
-      <Button icon={Copy} label={t('accounts.company.invite.copy')} testID="copy-invitation" onPress={copy} />
-      <Link align="center" color="onDarkSecondary" label={t('accounts.company.invite.revoke')} testID="revoke-invitation" disabled={revoke.isBusy} onPress={() => revoke.run({})} />
+      <Text variant="title" color="onDark" testID="invitation-code" selectable>
+        {code}
+      </Text>
+      <Text variant="caption" color="onDarkSecondary">
+        {t('accounts.company.invite.terms', {
+          until: formatMoment(invitation.expiresAt, language),
+        })}
+      </Text>
+      <Button
+        icon={Copy}
+        label={t('accounts.company.invite.copy')}
+        testID="copy-invitation"
+        onPress={copy}
+      />
+      <Link
+        align="center"
+        color="onDarkSecondary"
+        label={t('accounts.company.invite.revoke')}
+        testID="revoke-invitation"
+        disabled={revoke.isBusy}
+        onPress={() => revoke.run({})}
+      />
     </Card>
   );
 }

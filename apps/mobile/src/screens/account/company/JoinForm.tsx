@@ -15,9 +15,25 @@ export function JoinForm(): ReactNode {
   });
   return (
     <Section title={t('accounts.company.join.title')}>
-      <TextField control={form.control} name="code" label={t('accounts.company.invite.code')} hint={t('accounts.company.join.hint')} testID="company-code" autoCapitalize="characters" autoCorrect={false} onSubmitEditing={() => void submit()} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('accounts.company.invite.code')}
+        hint={t('accounts.company.join.hint')}
+        testID="company-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={() => void submit()}
+      />
       <FailureNotice error={join.error} />
-      <Button variant="second" label={t('accounts.company.join.action')} testID="join-company" busy={join.isBusy} onPress={submit} needsConnection />
+      <Button
+        variant="second"
+        label={t('accounts.company.join.action')}
+        testID="join-company"
+        busy={join.isBusy}
+        onPress={submit}
+        needsConnection
+      />
     </Section>
   );
 }

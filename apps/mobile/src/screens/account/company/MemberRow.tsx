@@ -6,7 +6,13 @@ import { useLanguage } from '../../../i18n';
 import { useAction, useUser } from '../../../store';
 import { Avatar, confirm, IconButton, Row, Stack, Text } from '../../../ui';
 
-export function MemberRow({ member, removable }: { member: CompanyMember; removable: boolean }): ReactNode {
+export function MemberRow({
+  member,
+  removable,
+}: {
+  member: CompanyMember;
+  removable: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { id, name } = member;
   const isMe = useUser().id === id;
@@ -28,10 +34,19 @@ export function MemberRow({ member, removable }: { member: CompanyMember; remova
       <Avatar name={name} />
       <Stack gap="hair" grow>
         <Text variant="item">{isMe ? t('accounts.company.you', { name }) : name}</Text>
-        <Text variant="small">{member.isFounder ? t('accounts.company.founder') : t('accounts.company.joined', { day })}</Text>
+        <Text variant="small">
+          {member.isFounder ? t('accounts.company.founder') : t('accounts.company.joined', { day })}
+        </Text>
       </Stack>
       {removable && (
-        <IconButton icon={UserMinus} variant="danger" label={t('accounts.company.remove.label', { name })} testID={`remove-member-${id}`} busy={remove.isBusy} onPress={ask} />
+        <IconButton
+          icon={UserMinus}
+          variant="danger"
+          label={t('accounts.company.remove.label', { name })}
+          testID={`remove-member-${id}`}
+          busy={remove.isBusy}
+          onPress={ask}
+        />
       )}
     </Row>
   );
