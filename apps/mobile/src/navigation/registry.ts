@@ -8,7 +8,7 @@ import type { ScreenEntry } from './types';
 /** An entry as a navigator takes it, after `ScreenEntry` has matched its component to its params. */
 export interface Registered {
   name: string;
-  component: ComponentType<{ navigation: never; route: never }>;
+  component: ComponentType<{ navigation: unknown; route: unknown }>;
 }
 
 function isOpen(entry: ScreenEntry, { stage, user }: SessionState): boolean {
@@ -20,10 +20,10 @@ function isOpen(entry: ScreenEntry, { stage, user }: SessionState): boolean {
 export const stackScreens = (session: SessionState): Registered[] =>
   screens
     .filter((entry) => !isTab(entry.name) && isOpen(entry, session))
-    .sort((a, b) => Number(a.public ?? false) - Number(b.public ?? false));
+    .sort((a, b) => Number(a.public ?? false) - Number(b.public ?? false)) as Registered[];
 
 export const tabScreens = (role: Role): (Tab & Registered)[] =>
   tabsByRole[role].flatMap((tab) => {
     const entry = screens.find((one) => one.name === tab.name && (one.role ?? role) === role);
-    return entry ? [{ ...tab, component: entry.component }] : [];
+    return entry ? [{ ...tab, component: entry.component as Registered['component'] }] : [];
   });

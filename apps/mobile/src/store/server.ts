@@ -50,12 +50,28 @@ export const cacheKey = (endpointName: string, { route, input }: Call): string =
     endpointDefinition: {} as never,
   });
 
+// A record, so that a new topic in core fails to compile until it is listed.
+const everyTopic: Record<Topic, true> = {
+  me: true,
+  company: true,
+  vehicles: true,
+  loads: true,
+  offers: true,
+  shipments: true,
+  tracking: true,
+  availability: true,
+  invites: true,
+  searches: true,
+  notifications: true,
+  etds: true,
+};
+
 const tagsOf = ({ route }: Call): (Topic | typeof EVERYTHING)[] => [...route.topics, EVERYTHING];
 
 export const server = createApi({
   reducerPath: 'server',
   baseQuery,
-  tagTypes: [] as (Topic | typeof EVERYTHING)[],
+  tagTypes: [...(Object.keys(everyTopic) as Topic[]), EVERYTHING],
   refetchOnMountOrArgChange: true,
   serializeQueryArgs: ({ endpointName, queryArgs }) => cacheKey(endpointName, queryArgs as Call),
   endpoints: (build) => ({
