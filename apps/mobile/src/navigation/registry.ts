@@ -1,5 +1,5 @@
 import type { Role } from '@freight-match/core';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 import type { SessionState } from '../store/session';
 import { screens } from './screens';
 import { isTab, tabsByRole, type Tab } from './tabs';
@@ -8,7 +8,7 @@ import type { ScreenEntry } from './types';
 /** An entry as a navigator takes it, after `ScreenEntry` has matched its component to its params. */
 export interface Registered {
   name: string;
-  component: ComponentType<{ navigation: unknown; route: unknown }>;
+  component: FunctionComponent<{ navigation: unknown; route: unknown }>;
 }
 
 function isOpen(entry: ScreenEntry, { stage, user }: SessionState): boolean {

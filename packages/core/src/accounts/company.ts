@@ -73,7 +73,8 @@ export const companyRoutes = {
   join: route({
     method: 'POST',
     path: '/company/join',
-    summary: 'Join by a code. Refused to someone with colleagues, open loads or active shipments',
+    summary:
+      'Join by a code, cancelling own open loads. Refused with colleagues or an active shipment',
     access: 'cargo',
     topics: companyRecords,
     body: z.object({ code: companyCode }),

@@ -115,6 +115,9 @@ export const accounts: typeof tr = {
     join: {
       title: 'Join a team',
       hint: 'Ask the team’s founder for the code. Your earlier loads are not shared, and come back if you leave.',
+      question: 'Join the team?',
+      message:
+        'Your open loads are cancelled and your saved searches removed. You cannot join during a shipment.',
       action: 'Join the team',
       done: 'You have joined the team',
     },

@@ -113,6 +113,9 @@ export const accounts = {
     join: {
       title: 'Bir ekibe katılın',
       hint: 'Kodu ekibin kurucusundan isteyin. Önceki yükleriniz ekiple paylaşılmaz, ayrılınca yeniden görünür.',
+      question: 'Ekibe katılıyor musunuz?',
+      message:
+        'Açık yük ilanlarınız iptal edilir, kayıtlı aramalarınız silinir. Süren bir sevkiyatınız varken katılamazsınız.',
       action: 'Ekibe katıl',
       done: 'Ekibe katıldınız',
     },

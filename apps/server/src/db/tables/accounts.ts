@@ -13,9 +13,18 @@ export interface AccountsTables {
     accountId: string;
     expiresAt: Date;
   };
+  passwordResets: {
+    accountId: string;
+    tokenHash: Buffer;
+    expiresAt: Date;
+  };
   /** Every cargo owner is in one. A lone owner is a company of one. */
   companies: {
     id: string;
+    invitationCode: string | null;
+    invitationExpiresAt: Date | null;
+    /** Set while it is empty. Its history returns to this user, or is erased with them. */
+    lastMemberId: string | null;
     createdAt: Date;
   };
   /** Made at Role Setup, with the id of its account. */
@@ -32,6 +41,7 @@ export interface AccountsTables {
     mutedNotifications: Generated<NotificationGroup[]>;
     completedTrips: Generated<number>;
     deletionRequestedAt: Date | null;
+    purgedAt: Date | null;
     createdAt: Date;
   };
 }

@@ -13,9 +13,10 @@ export interface Departure {
 /** Deletion was requested: close what is open. */
 export const accountClosed = defineEvent<Departure>('accountClosed');
 
-/** The time has come to erase what is left. */
+/** The time has come to erase what is left. It is emitted again for each company they left empty. */
 export const accountPurged = defineEvent<Departure>('accountPurged');
 
+/** A user takes the other role, or gives up their company of one to join another. */
 export const roleChanging = defineEvent<Departure>('roleChanging');
 
 export const memberRemoved = defineEvent<{ userId: string; companyId: string }>('memberRemoved');

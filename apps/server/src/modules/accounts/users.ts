@@ -1,7 +1,7 @@
-import type { newUser, User } from '@freight-match/core';
+import type { newUser, Role, User } from '@freight-match/core';
 import type * as z from 'zod';
 import { newId, type Db } from '../../db';
-import { Refusal } from '../../http';
+import { notFound, Refusal, unauthenticated } from '../../http';
 import type { Tx } from '../../services';
 
 /** Null until Role Setup. */
@@ -14,6 +14,36 @@ export async function findUser(db: Db, id: string): Promise<User | null> {
     .where('users.id', '=', id)
     .executeTakeFirst();
   return row ? { ...row, createdAt: row.createdAt.toISOString() } : null;
+}
+
+export async function getUser(db: Db, id: string): Promise<User> {
+  const user = await findUser(db, id);
+  if (!user) throw notFound();
+  return user;
+}
+
+/** Where a user stands. Unlike a caller's, it cannot change before the transaction ends. */
+export interface Standing {
+  userId: string;
+  role: Role;
+  companyId: string | null;
+}
+
+export async function lockUser({ db }: Tx, id: string): Promise<Standing> {
+  const standing = await db
+    .selectFrom('users')
+    .select(['id as userId', 'role', 'companyId'])
+    .where('id', '=', id)
+    .where('deletionRequestedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(unauthenticated);
+  await db
+    .selectFrom('companies')
+    .select('id')
+    .where('id', '=', standing.companyId)
+    .forNoKeyUpdate()
+    .execute();
+  return standing;
 }
 
 export async function foundCompany({ db, now }: Tx): Promise<string> {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, useForm } from '../../../forms';
 import { useAction } from '../../../store';
-import { Button, Section, toast } from '../../../ui';
+import { Button, confirm, Section, toast } from '../../../ui';
 import { FailureNotice } from '../fields';
 
 export function JoinForm(): ReactNode {
@@ -11,7 +11,12 @@ export function JoinForm(): ReactNode {
   const form = useForm(companyRoutes.join.body, { code: '' });
   const join = useAction(companyRoutes.join, { form, silent: true });
   const submit = form.handleSubmit(async (body) => {
-    if ((await join.run({ body })).ok) toast.success(t('accounts.company.join.done'));
+    const agreed = await confirm({
+      title: t('accounts.company.join.question'),
+      message: t('accounts.company.join.message'),
+      confirmLabel: t('accounts.company.join.action'),
+    });
+    if (agreed && (await join.run({ body })).ok) toast.success(t('accounts.company.join.done'));
   });
   return (
     <Section title={t('accounts.company.join.title')}>
