@@ -1,7 +1,7 @@
 import type { newUser, Role, User } from '@freight-match/core';
 import type * as z from 'zod';
 import { newId, type Db } from '../../db';
-import { notFound, Refusal, unauthenticated } from '../../http';
+import { notFound, Refusal } from '../../http';
 import type { Tx } from '../../services';
 
 /** Null until Role Setup. */
@@ -36,7 +36,7 @@ export async function lockUser({ db }: Tx, id: string): Promise<Standing> {
     .where('id', '=', id)
     .where('deletionRequestedAt', 'is', null)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(unauthenticated);
+    .executeTakeFirstOrThrow(notFound);
   await db
     .selectFrom('companies')
     .select('id')
