@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { freeText, id, priceTry, instant, properName, timestamp, volumeM3, weightKg } from '../api';
 import { phone, taxOrIdNo } from '../identifiers';
-import { place } from '../places';
+import { place, type Point } from '../places';
 import { says, type Text } from '../text';
 import { DAY_MS, epochMs, type Moment } from '../time';
 import { loadType, photoUrl, vehicleBody, vehicleType } from '../vehicles';
@@ -44,24 +44,26 @@ export const loadFields = z.object({
     .nullish(),
 });
 
-export const newLoad = loadFields
-  .refine(
-    ({ origin, destination }) => origin.lat !== destination.lat || origin.lng !== destination.lng,
-    says(
-      {
-        tr: 'Teslim yeri yükleme yerinden farklı olmalı. Aynı ilçedeyse haritadan seçin.',
-        en: 'The destination must differ from the origin. Within one town, pick it on the map.',
-      },
-      'destination',
-    ),
-  )
-  .refine(
-    ({ pickupFrom, pickupTo }) => epochMs(pickupTo) > epochMs(pickupFrom),
-    says(
-      { tr: 'Bitiş, başlangıçtan sonra olmalı.', en: 'The end must be later than the start.' },
-      'pickupTo',
-    ),
-  );
+export const stopsDiffer = z.refine<{ origin: Point; destination: Point }>(
+  ({ origin, destination }) => origin.lat !== destination.lat || origin.lng !== destination.lng,
+  says(
+    {
+      tr: 'Teslim yeri yükleme yerinden farklı olmalı. Aynı ilçedeyse haritadan seçin.',
+      en: 'The destination must differ from the origin. Within one town, pick it on the map.',
+    },
+    'destination',
+  ),
+);
+
+export const windowInOrder = z.refine<{ pickupFrom: string; pickupTo: string }>(
+  ({ pickupFrom, pickupTo }) => epochMs(pickupTo) > epochMs(pickupFrom),
+  says(
+    { tr: 'Bitiş, başlangıçtan sonra olmalı.', en: 'The end must be later than the start.' },
+    'pickupTo',
+  ),
+);
+
+export const newLoad = loadFields.check(stopsDiffer, windowInOrder);
 export type NewLoad = z.output<typeof newLoad>;
 
 /** What is wrong with the end of a pickup window at this moment, if anything. */

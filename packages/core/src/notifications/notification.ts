@@ -2,6 +2,9 @@ import * as z from 'zod';
 import type { NotificationGroup } from '../accounts';
 import { done, id, pageOf, pageQuery, route, timestamp } from '../api';
 import type { Text } from '../text';
+import { DAY_MS } from '../time';
+
+export const INBOX_KEPT_MS = 90 * DAY_MS;
 
 interface Kind {
   group: NotificationGroup;

@@ -1,9 +1,13 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import codec from '@mapbox/polyline';
 import type { Point } from './point';
 
 const PRECISION = 5;
 
-export const encodePolyline = (line: Point[]): string => encode(line, PRECISION);
+export const encodePolyline = (line: Point[]): string =>
+  codec.encode(
+    line.map(({ lat, lng }) => [lat, lng]),
+    PRECISION,
+  );
 
 export const decodePolyline = (polyline: string, precision = PRECISION): Point[] =>
-  decode(polyline, precision).map(([lat, lng]) => ({ lat, lng }));
+  codec.decode(polyline, precision).map(([lat, lng]) => ({ lat, lng }));

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { says } from '../text';
 import { epochMs, MINUTE_MS, type Moment } from '../time';
+import { aboardStatuses, type ShipmentStatus } from './steps';
 
 export const CODE_LENGTH = 6;
 export const CODE_TRIES = 5;
@@ -40,4 +41,10 @@ export const deliveryQrText = (shipmentId: string, code: string): string =>
 export function readDeliveryQr(text: string): { shipmentId: string; code: string } | null {
   const [, shipmentId, code] = /^freight-match:delivery:([\da-f-]{36}):(\d+)$/.exec(text) ?? [];
   return shipmentId && code?.length === CODE_LENGTH ? { shipmentId, code } : null;
+}
+
+/** The codes that a shipment in this state still needs. */
+export function unusedCodes(status: ShipmentStatus): readonly CodeKind[] {
+  if (status === 'assigned') return codeKind.options;
+  return aboardStatuses.includes(status) ? ['delivery'] : [];
 }

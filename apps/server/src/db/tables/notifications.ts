@@ -1,1 +1,14 @@
-export type NotificationsTables = Record<never, never>;
+import type { NotificationSubject, NotificationType, Text } from '@freight-match/core';
+import type { JSONColumnType } from 'kysely';
+
+export interface NotificationsTables {
+  notifications: {
+    id: string;
+    userId: string;
+    type: NotificationType;
+    text: JSONColumnType<Text>;
+    subject: JSONColumnType<NotificationSubject>;
+    createdAt: Date;
+    readAt: Date | null;
+  };
+}
