@@ -23,6 +23,8 @@ interface RoutePreviewProps {
   /** Asked of the server when left out. */
   route?: RoadRoute;
   vehicleType?: VehicleType;
+  /** The road that was really taken, drawn over the plan. */
+  driven?: MapLine[];
 }
 
 export function endPins(origin: Place, destination: Place): MapMarker[] {
@@ -40,7 +42,7 @@ export const townsLabel = ({
   `${townName(origin)} → ${townName(destination)}`;
 
 export function RoutePreview(props: RoutePreviewProps): ReactNode {
-  const { origin, destination, vehicleType } = props;
+  const { origin, destination, vehicleType, driven } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { roomy } = useLayout();
@@ -51,8 +53,10 @@ export function RoutePreview(props: RoutePreviewProps): ReactNode {
   const polyline = route?.polyline;
   const lines = useMemo(
     (): MapLine[] =>
-      polyline ? [{ id: 'route', kind: 'route', points: decodePolyline(polyline) }] : [],
-    [polyline],
+      polyline
+        ? [{ id: 'route', kind: 'route', points: decodePolyline(polyline) }, ...(driven ?? [])]
+        : [],
+    [polyline, driven],
   );
   const markers = useMemo(() => endPins(origin, destination), [origin, destination]);
 

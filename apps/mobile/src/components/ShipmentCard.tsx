@@ -9,11 +9,15 @@ import {
   type ShipmentStatus,
 } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n';
 import type { StatusTone } from '../theme';
-import { ListCard, Stack, StatusChip, Text } from '../ui';
+import { ListCard, Row, StatusChip, Tag } from '../ui';
+import { loadCaption } from './LoadCard';
+import { vehicleIcons } from './vehicles/look';
 
 const tones: Record<ShipmentStatus, StatusTone> = {
   assigned: 'waiting',
@@ -38,7 +42,7 @@ function useKeyTime(shipment: Shipment): { label: string; value: string } {
   const { status, load, etaAt, deliveredAt, cancelledAt } = shipment;
   if (status === 'assigned')
     return {
-      label: t('shipments.detail.pickup'),
+      label: t('loads.facts.pickup'),
       value: formatWindow(load.pickupFrom, load.pickupTo, language),
     };
   const endedAt = deliveredAt ?? cancelledAt;
@@ -55,7 +59,6 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
   const navigation = useNavigation();
   const time = useKeyTime(shipment);
   const lane = laneLabel(load.origin, load.destination);
-  const facts = [formatKg(load.weightKg), vehicle.plate && formatPlate(vehicle.plate)];
 
   return (
     <ListCard
@@ -63,20 +66,19 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
       label={[load.description, t(`shipments.status.${status}`), lane, time.label, time.value].join(
         ', ',
       )}
-      title={load.description}
+      title={lane}
       chip={<ShipmentChip status={status} />}
-      route={lane}
-      caption={facts.filter(Boolean).join(' · ')}
+      caption={loadCaption(load)}
       figure={{ label: t('shipments.price'), value: formatTry(shipment.priceTry) }}
-      aside={
-        <Stack gap="hair" align="end" grow>
-          <Text variant="small">{time.label}</Text>
-          <Text variant="label" align="right">
-            {time.value}
-          </Text>
-        </Stack>
-      }
       onPress={() => navigation.navigate('ShipmentDetail', { id })}
-    />
+    >
+      <Row gap="tight" wrap>
+        <Tag icon={Clock} label={`${time.label}: ${time.value}`} />
+        <Tag icon={Weight} label={formatKg(load.weightKg)} />
+        {vehicle.plate && (
+          <Tag icon={vehicleIcons[vehicle.type]} label={formatPlate(vehicle.plate)} />
+        )}
+      </Row>
+    </ListCard>
   );
 }
