@@ -1,4 +1,4 @@
-import type { Place } from '@freight-match/core';
+import type { Place, Point } from '@freight-match/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { MapPick, type Pin } from './place-picker/MapPick';
 import { PlaceSearch } from './place-picker/PlaceSearch';
 
 interface PlacePickerProps extends LabelledProps {
-  value: Place | null | undefined;
+  value: (Point & { label: string }) | null | undefined;
   /** Only ever given a place with a point, a province and a district, and nothing more. */
   onChange: (place: Place) => void;
   placeholder?: string;

@@ -23,8 +23,6 @@ export const shipments: typeof tr = {
     noPastTitle: 'Nothing in the past yet',
     noPast: 'Delivered and cancelled jobs are kept here.',
     noneCurrent: 'Nothing under way',
-    noLoadsTitle: 'No loads yet — post your first load',
-    noLoads: 'You follow your loads and shipments from here.',
     noTripsTitle: 'No trips yet',
     noTrips: 'The offers you make and the jobs you win appear here.',
   },

@@ -21,8 +21,6 @@ export const shipments = {
     noPastTitle: 'Geçmiş kayıt yok',
     noPast: 'Teslim edilen ve iptal edilen işler burada saklanır.',
     noneCurrent: 'Şu an süren bir iş yok',
-    noLoadsTitle: 'Henüz yük yok — ilk yük ilanınızı verin',
-    noLoads: 'İlanlarınızı ve sevkiyatlarınızı buradan izlersiniz.',
     noTripsTitle: 'Henüz sefer yok',
     noTrips: 'Verdiğiniz teklifler ve aldığınız işler burada görünür.',
   },

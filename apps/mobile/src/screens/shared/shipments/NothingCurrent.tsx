@@ -19,8 +19,8 @@ function NoLoads({ isNew }: NothingCurrentProps): ReactNode {
   return (
     <EmptyState
       icon={Package}
-      title={t(isNew ? 'shipments.list.noLoadsTitle' : 'shipments.list.noneCurrent')}
-      caption={t('shipments.list.noLoads')}
+      title={t(isNew ? 'home.cargo.noneTitle' : 'home.cargo.noneNowTitle')}
+      caption={t('home.cargo.none')}
     >
       <Button
         label={t('loads.post.title')}
