@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ReturnLoadOffer } from '../../components/availability/ReturnLoadOffer';
 import { referenceOf } from '../../components/shipment/reference';
 import type { ScreenProps } from '../../navigation/types';
 import { useQuery } from '../../store';
@@ -34,6 +35,7 @@ export function DeliveredScreen({ route, navigation }: ScreenProps<'Delivered'>)
               </Text>
               <Tag label={t('shipments.detail.reference', { reference: referenceOf(id) })} />
             </Stack>
+            <ReturnLoadOffer shipment={shipment} />
             <Stack gap="sm">
               <Button
                 variant="second"
