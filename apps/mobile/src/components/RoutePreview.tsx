@@ -4,7 +4,6 @@ import {
   formatKm,
   placeRoutes,
   pointText,
-  townName,
   type Place,
   type RoadRoute,
   type VehicleType,
@@ -27,19 +26,22 @@ interface RoutePreviewProps {
   driven?: MapLine[];
 }
 
+/** "Gebze OSB", of "Gebze OSB, Gebze, Kocaeli". */
+const shortName = ({ label }: Place): string => label.replace(/,.*/, '');
+
 export function endPins(origin: Place, destination: Place): MapMarker[] {
   return [
-    { id: 'origin', kind: 'origin', point: origin, label: townName(origin) },
-    { id: 'destination', kind: 'destination', point: destination, label: townName(destination) },
+    { id: 'origin', kind: 'origin', point: origin, label: shortName(origin) },
+    { id: 'destination', kind: 'destination', point: destination, label: shortName(destination) },
   ];
 }
 
-/** "Gebze → Çankaya" */
+/** "Gebze → Ankara" */
 export const townsLabel = ({
   origin,
   destination,
 }: Pick<RoutePreviewProps, 'origin' | 'destination'>): string =>
-  `${townName(origin)} → ${townName(destination)}`;
+  `${shortName(origin)} → ${shortName(destination)}`;
 
 export function RoutePreview(props: RoutePreviewProps): ReactNode {
   const { origin, destination, vehicleType, driven } = props;

@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n';
 import { MapView, markerColors, type MapLine, type MapMarker } from '../../platform/map';
 import { useNow } from '../../store';
-import { mapColors, mapSizes, radius, size } from '../../theme';
+import { mapColors, mapSizes, radius } from '../../theme';
 import { Card, Figure, Grid, Row, Stack, Text } from '../../ui';
 import { endPins, townsLabel } from '../RoutePreview';
 import { AGEING_TICK_MS, describeFreshness, markerKinds, stateOf } from './freshness';
@@ -84,7 +84,6 @@ export function LivePanel(props: LivePanelProps): ReactNode {
         lines={lines}
         markers={markers}
         fitKey={String(position !== null)}
-        inset={{ top: size.smallTile }}
         style={{ height: mapSizes.live }}
       >
         <MapPill

@@ -15,7 +15,7 @@ export const places: typeof tr = {
     nothingTitle: 'Nothing found for “{{text}}”',
     nothing: 'Try the name of the district, or pick the place on the map.',
     onMap: 'Pick on the map',
-    here: 'Use my location',
+    here: 'My location',
     noPosition: 'Your location is not available. Allow location access, or search for the place.',
     mapTitle: 'Pick on the map',
     tapMap: 'Tap the map to mark the place.',

@@ -13,7 +13,7 @@ export const places = {
     nothingTitle: '“{{text}}” bulunamadı',
     nothing: 'İlçenin adını deneyin ya da yeri haritadan seçin.',
     onMap: 'Haritadan seç',
-    here: 'Konumumu kullan',
+    here: 'Konumum',
     noPosition: 'Konumunuz alınamadı. Konum iznini açın ya da yeri arayın.',
     mapTitle: 'Haritadan seç',
     tapMap: 'Yeri işaretlemek için haritaya dokunun.',

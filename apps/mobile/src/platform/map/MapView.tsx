@@ -55,12 +55,13 @@ function frameOf(props: MapViewProps): Frame {
     ...markers.map((marker) => marker.point),
     ...circles.flatMap(outlineOf),
   ];
-  // The margins leave room for the label of a marker at the edge.
+  // The margins leave room for the label of a marker at the edge, and for the buttons above it.
+  const side = points.length > 0 ? size.touch : space.sm;
   return frameAround(points, {
-    top: top + (still ? space.xxxl : size.touch),
-    right: right + size.touch,
+    top: top + (still ? space.xxl : size.touch + space.xxl),
+    right: right + side,
     bottom: bottom + size.touch,
-    left: left + size.touch,
+    left: left + side,
   });
 }
 

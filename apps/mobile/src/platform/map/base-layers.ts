@@ -1,9 +1,27 @@
 // The browser's base map: the server's own GeoJSON, kept quiet so that routes and markers lead.
-import type { BaseMapLayer } from '@freight-match/core';
-import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import { placeRoutes, type BaseMapLayer } from '@freight-match/core';
+import type { ExpressionSpecification, LayerSpecification, SourceSpecification } from 'maplibre-gl';
+import { serverUrl } from '../../api/address';
 import { colors, mapColors } from '../../theme';
 
-export const BASE_SOURCE = 'base';
+const BASE_SOURCE = 'base';
+
+const ring = (west: number, south: number, east: number, north: number): number[][] => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+  [west, south],
+];
+
+export const baseSources: Record<string, SourceSpecification> = {
+  [BASE_SOURCE]: { type: 'geojson', data: serverUrl + placeRoutes.baseMap.path },
+  // The data ends around Türkiye's neighbours, and the rest of the world must not look like sea.
+  beyond: {
+    type: 'geojson',
+    data: { type: 'Polygon', coordinates: [ring(-180, -85, 180, 85), ring(17, 28, 54, 49)] },
+  },
+};
 
 const only = (layer: BaseMapLayer): { source: string; filter: ExpressionSpecification } => ({
   source: BASE_SOURCE,
@@ -67,6 +85,7 @@ function townLayers(font: string): LayerSpecification[] {
 export function baseLayers(font: string): LayerSpecification[] {
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': mapColors.water } },
+    { id: 'beyond', type: 'fill', source: 'beyond', paint: { 'fill-color': mapColors.neighbour } },
     {
       ...only('neighbours'),
       id: 'neighbours',

@@ -106,6 +106,19 @@ export function sceneLayers(font: string): SceneLayer[] {
       paint: { 'circle-radius': 3, 'circle-color': mapColors.halo },
     },
     {
+      // Only symbols push labels aside, so an unseen one keeps town names from under each marker.
+      id: 'marker-room',
+      type: 'symbol',
+      source: 'markers',
+      layout: {
+        'text-field': 'O',
+        'text-font': [font],
+        'text-size': 14,
+        'text-allow-overlap': true,
+      },
+      paint: { 'text-opacity': 0 },
+    },
+    {
       id: 'marker-label',
       type: 'symbol',
       source: 'markers',

@@ -1,10 +1,9 @@
 // Only ever imported lazily: MapLibre is a third of the browser app's weight.
-import { placeRoutes } from '@freight-match/core';
 import { Map, setWorkerUrl, type GeoJSONSource, type LngLatBoundsLike } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { serverUrl, WEB_BASE_PATH } from '../../api/address';
+import { WEB_BASE_PATH } from '../../api/address';
 import { fonts, motionMs, size } from '../../theme';
-import { BASE_SOURCE, baseLayers } from './base-layers';
+import { baseLayers, baseSources } from './base-layers';
 import type { MapCanvasProps } from './canvas';
 import type { Frame } from './frame';
 import { MARKER_LAYER, sceneLayers } from './layers';
@@ -38,7 +37,7 @@ function createMap(container: HTMLElement, props: MapCanvasProps, hints: Gesture
     style: {
       version: 8,
       sources: {
-        [BASE_SOURCE]: { type: 'geojson', data: serverUrl + placeRoutes.baseMap.path },
+        ...baseSources,
         ...Object.fromEntries(
           sceneSources.map((source) => [source, { type: 'geojson', data: scene[source] }] as const),
         ),

@@ -2,6 +2,7 @@ import { DEFAULT_PAGE_SIZE, formatNumber } from '@freight-match/core';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Button, ChipGroup, EmptyState, List, MapSheet, Search, Stack } from '../../../ui';
 import { FleetCard } from './FleetCard';
 import type { FleetRow, FleetView } from './use-fleet-view';
@@ -22,16 +23,18 @@ function Filters({ view }: FleetListProps): ReactNode {
         value={view.search}
         onChangeText={view.setSearch}
       />
-      <ChipGroup
-        label={t('shipments.fleet.filter')}
-        testID="fleet-filter"
-        options={filters.map((value) => ({
-          value,
-          label: `${t(`shipments.fleet.states.${value}`)} ${formatNumber(view.counts[value])}`,
-        }))}
-        value={view.filter}
-        onChange={view.setFilter}
-      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ChipGroup
+          label={t('shipments.fleet.filter')}
+          testID="fleet-filter"
+          options={filters.map((value) => ({
+            value,
+            label: `${t(`shipments.fleet.states.${value}`)} ${formatNumber(view.counts[value])}`,
+          }))}
+          value={view.filter}
+          onChange={view.setFilter}
+        />
+      </ScrollView>
     </Stack>
   );
 }

@@ -1,11 +1,12 @@
-import { formatPlate, type Freshness, type TrackedVehicle } from '@freight-match/core';
-import { useMemo, useState } from 'react';
 import {
-  AGEING_TICK_MS,
-  describeFreshness,
-  markerKinds,
-  stateOf,
-} from '../../../components/shipment/freshness';
+  formatClock,
+  formatPlate,
+  freshnessNames,
+  type Freshness,
+  type TrackedVehicle,
+} from '@freight-match/core';
+import { useMemo, useState } from 'react';
+import { AGEING_TICK_MS, markerKinds, stateOf } from '../../../components/shipment/freshness';
 import { useLanguage } from '../../../i18n';
 import { matchesSearch } from '../../../live/fleet';
 import { useFleet } from '../../../live/use-fleet';
@@ -57,7 +58,8 @@ export function useFleetView(): FleetView {
 
     const markers = rows.flatMap(({ id, state, vehicle: { plate, position } }): MapMarker[] => {
       if (!position) return [];
-      const age = state === 'fresh' ? '' : `\n${describeFreshness(position, now, language)}`;
+      const age =
+        state === 'fresh' ? '' : `\n${freshnessNames[state][language]} ${formatClock(position.at)}`;
       const label = formatPlate(plate) + age;
       return [
         { id, point: position, kind: markerKinds[state], label, selected: id === selectedId },
