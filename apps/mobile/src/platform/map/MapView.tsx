@@ -132,7 +132,8 @@ export function MapView(props: MapViewProps): ReactNode {
         frame={frame}
         gestures={still ? 'none' : props.inPage ? 'shared' : 'all'}
         coveredFoot={inset?.bottom ?? 0}
-        onReady={() => setState('ready')}
+        // A map whose base failed to load still goes on to report that it is ready.
+        onReady={() => setState((was) => (was === 'failed' ? was : 'ready'))}
         onFail={() => setState('failed')}
         onMarkerPress={props.onMarkerPress}
         onPress={props.onPress}

@@ -5,7 +5,8 @@ import type { MapLine, MapMarker, SceneSource } from './scene';
 
 export type SceneLayer = LayerSpecification & { source: SceneSource };
 
-export const MARKER_LAYER = 'marker';
+/** The layers that can be pressed. */
+export const MARKER_LAYERS = ['pin', 'vehicle'];
 
 export const markerColors: Record<MapMarker['kind'], string> = {
   origin: mapColors.origin,
@@ -54,6 +55,22 @@ function line(kind: MapLine['kind'], color: string, width: number, dashed = fals
   };
 }
 
+function discs(id: string, filter: ExpressionSpecification): SceneLayer {
+  return {
+    id,
+    type: 'circle',
+    source: 'markers',
+    filter,
+    layout: { 'circle-sort-key': importance },
+    paint: {
+      'circle-radius': ['case', ['any', isPin, isSelected], 9, 7.5],
+      'circle-color': markerColor,
+      'circle-stroke-color': mapColors.halo,
+      'circle-stroke-width': 2.5,
+    },
+  };
+}
+
 /** Bottom to top. The font is the engine's: Mapbox serves its own, and a browser has the app's. */
 export function sceneLayers(font: string): SceneLayer[] {
   return [
@@ -86,25 +103,15 @@ export function sceneLayers(font: string): SceneLayer[] {
       filter: isSelected,
       paint: { 'circle-radius': 22, 'circle-color': markerColor, 'circle-opacity': 0.2 },
     },
+    discs('pin', isPin),
     {
-      id: MARKER_LAYER,
-      type: 'circle',
-      source: 'markers',
-      layout: { 'circle-sort-key': importance },
-      paint: {
-        'circle-radius': ['case', ['any', isPin, isSelected], 9, 7],
-        'circle-color': markerColor,
-        'circle-stroke-color': mapColors.halo,
-        'circle-stroke-width': 2.5,
-      },
-    },
-    {
-      id: 'marker-eye',
+      id: 'pin-eye',
       type: 'circle',
       source: 'markers',
       filter: isPin,
       paint: { 'circle-radius': 3, 'circle-color': mapColors.halo },
     },
+    discs('vehicle', ['!', isPin]),
     {
       // Only symbols push labels aside, so an unseen one keeps town names from under each marker.
       id: 'marker-room',

@@ -6,7 +6,7 @@ import { fonts, motionMs, size } from '../../theme';
 import { baseLayers, baseSources } from './base-layers';
 import type { MapCanvasProps } from './canvas';
 import type { Frame } from './frame';
-import { MARKER_LAYER, sceneLayers } from './layers';
+import { MARKER_LAYERS, sceneLayers } from './layers';
 import { nearestMarkerId, sceneSources, toPosition, type Scene } from './scene';
 
 setWorkerUrl(`${WEB_BASE_PATH}/vendor/maplibre-gl-worker.mjs`);
@@ -76,16 +76,16 @@ function reportPresses(map: Map, current: () => MapCanvasProps): void {
         [x - reach, y - reach],
         [x + reach, y + reach],
       ],
-      { layers: [MARKER_LAYER] },
+      { layers: MARKER_LAYERS },
     );
     const id = nearestMarkerId(touched, { lat, lng });
     if (id && onMarkerPress) onMarkerPress(id);
     else onPress?.({ lat, lng });
   });
-  map.on('mouseenter', MARKER_LAYER, () => {
+  map.on('mouseenter', MARKER_LAYERS, () => {
     if (current().onMarkerPress) map.getCanvas().style.cursor = 'pointer';
   });
-  map.on('mouseleave', MARKER_LAYER, () => (map.getCanvas().style.cursor = ''));
+  map.on('mouseleave', MARKER_LAYERS, () => (map.getCanvas().style.cursor = ''));
 }
 
 /** Throws where the browser has no WebGL. */

@@ -71,7 +71,7 @@ export function FleetColumn({ view }: FleetListProps): ReactNode {
   return (
     <Stack grow>
       <Filters view={view} />
-      {view.selected && card(view.selected)}
+      {view.selected && <Stack testID="fleet-selected">{card(view.selected)}</Stack>}
       <List
         testID="fleet-list"
         query={{ ...view.query, items: unselected(view) }}
@@ -90,7 +90,7 @@ export function FleetSheet({ view }: FleetListProps): ReactNode {
   const rows = unselected(view);
   return (
     <MapSheet testID="fleet-list">
-      {view.selected && card(view.selected)}
+      {view.selected && <Stack testID="fleet-selected">{card(view.selected)}</Stack>}
       <Filters view={view} />
       {view.rows.length === 0 && <NoMatch />}
       {rows.slice(0, shown).map(card)}
