@@ -23,7 +23,6 @@ test('a marker on Tracking ages by itself, and a press on it picks its vehicle',
   await report(driver, moving.id, gebze);
   await expect(freshness).toHaveText('Canlı');
   await expect.poll(() => findMarker(map, markerColours.fresh)).not.toBeNull();
-  await expectAccessible(owner.page);
 
   await owner.byId('fleet-filter-fresh').click();
   await expect(owner.byId(`fleet-vehicle-${unheard.vehicleId}`)).toBeHidden();
@@ -36,6 +35,12 @@ test('a marker on Tracking ages by itself, and a press on it picks its vehicle',
   await expect.poll(() => findMarker(map, markerColours.silent)).not.toBeNull();
 
   await map.click({ position: (await findMarker(map, markerColours.silent))! });
+  await owner.byId('fleet-selected').hover({ position: { x: 100, y: 10 } });
+  await owner.page.mouse.down();
+  await owner.page.mouse.move(100, 100, { steps: 10 });
+  await owner.page.mouse.up();
+  await expect(owner.byId(`fleet-vehicle-${unheard.vehicleId}`)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(owner.page);
   await owner.byId('fleet-selected').getByTestId(`fleet-shipment-${moving.id}`).click();
   await expect(owner.byId('live-freshness')).toContainText('Son görülme');
 });

@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapView, type MapMarker } from '../../platform/map';
 import { skipToken, useQuery } from '../../store';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import { Button, Grid, PickerRow, Stack, Text } from '../../ui';
 import { useBottomInset } from '../../ui/Page';
 import { inDistrict } from './correct';
@@ -48,13 +48,13 @@ export function MapPick({ from, onChoose }: MapPickProps): ReactNode {
   return (
     <Stack grow style={{ paddingBottom: homeBar + space.md }}>
       <MapView
+        framed
         label={t('places.picker.mapTitle')}
         testID="place-map"
         fallback={t('places.picker.withoutMap')}
         markers={markers}
         fitKey={corrections}
         onPress={setPin}
-        style={{ borderRadius: radius.panel }}
       />
       <Text
         variant="caption"

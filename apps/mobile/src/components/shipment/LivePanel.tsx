@@ -123,7 +123,9 @@ export function LivePanel(props: LivePanelProps): ReactNode {
               color={mapColors.route}
               label={t(`shipments.live.${props.routeEstimated ? 'plannedEstimate' : 'planned'}`)}
             />
-            <LineKey color={mapColors.trail} label={t('shipments.live.driven')} />
+            {trail.some(({ gap }) => !gap) && (
+              <LineKey color={mapColors.trail} label={t('shipments.live.driven')} />
+            )}
             {trail.some(({ gap }) => gap) && (
               <LineKey dashed color={mapColors.trail} label={t('shipments.live.gap')} />
             )}

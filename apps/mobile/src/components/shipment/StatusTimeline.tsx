@@ -15,7 +15,7 @@ interface Stage {
   at: string | null;
 }
 
-export function stagesOf(shipment: Shipment): Stage[] {
+function stagesOf(shipment: Shipment): Stage[] {
   const { createdAt, loadedAt, startedAt, deliveredAt, cancelledAt } = shipment;
   const stages: Stage[] = [
     { name: 'assigned', at: createdAt },
@@ -47,7 +47,7 @@ export function StatusTimeline({ shipment }: { shipment: Shipment }): ReactNode 
     ...stage,
     title: t(`shipments.timeline.${stage.name}`),
     time: stage.at ? formatMoment(stage.at, language) : t('shipments.timeline.pending'),
-    lineColor: stages[index + 1]?.at ? colors.successTint : colors.soft,
+    lineColor: stages[index + 1]?.at ? colors.success : colors.outline,
     eventContainerStyle: { paddingBottom: index < stages.length - 1 ? space.lg : 0 },
   }));
   type StageRow = (typeof rows)[number];

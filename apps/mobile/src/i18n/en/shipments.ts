@@ -168,6 +168,7 @@ export const shipments: typeof tr = {
     search: 'Search plate, carrier or place',
     map: 'Map of the vehicles in transit',
     fallback: 'The vehicles and their arrival times are in the list.',
+    showAll: 'Show all vehicles',
     showOnMap: 'Show {{plate}} on the map',
     emptyTitle: 'No vehicles in transit',
     empty: 'A vehicle appears here, live, when its driver starts the trip.',

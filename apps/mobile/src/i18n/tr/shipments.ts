@@ -164,6 +164,7 @@ export const shipments = {
     search: 'Plaka, taşıyıcı ya da il ara',
     map: 'Yoldaki araçların haritası',
     fallback: 'Araçlar ve varış saatleri listede.',
+    showAll: 'Bütün araçları göster',
     showOnMap: '{{plate}} aracını haritada göster',
     emptyTitle: 'Yolda araç yok',
     empty: 'Şoför sefere başlayınca araç burada canlı görünür.',

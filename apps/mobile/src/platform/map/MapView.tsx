@@ -4,7 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, size, space } from '../../theme';
+import { colors, radius, size, space, stroke } from '../../theme';
 import { Icon, IconButton, Link, Row, Spinner, Stack, Text } from '../../ui';
 import { frameAround, type Frame, type Inset } from './frame';
 import { canDrawMaps, MapCanvas } from './MapCanvas';
@@ -35,6 +35,8 @@ export interface MapViewProps {
   inset?: Partial<Inset>;
   /** A picture: no gestures and no buttons. */
   still?: boolean;
+  /** Rounded and outlined, for a map that is not inside a card. */
+  framed?: boolean;
   /** For a map in a page that scrolls. */
   inPage?: boolean;
   onMarkerPress?: (id: string) => void;
@@ -90,6 +92,7 @@ export function MapView(props: MapViewProps): ReactNode {
   };
   const box = [
     styles.box,
+    props.framed && styles.framed,
     StyleSheet.flatten(props.style)?.height ? null : styles.fill,
     props.style,
   ];
@@ -161,6 +164,7 @@ export function MapView(props: MapViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   box: { overflow: 'hidden', backgroundColor: colors.soft },
+  framed: { borderRadius: radius.panel, borderWidth: stroke.thin, borderColor: colors.outline },
   fill: { flex: 1 },
   untouchable: { pointerEvents: 'none' },
   recentre: { position: 'absolute', top: space.md, left: space.md },

@@ -1,6 +1,7 @@
 import { formatMoment, formatPlate, laneLabel, type TrackedVehicle } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFreshness, markerKinds, stateOf } from '../../../components/shipment/freshness';
@@ -13,7 +14,7 @@ interface FleetCardProps {
   vehicle: TrackedVehicle;
   now: number;
   selected: boolean;
-  onSelect: (vehicleId: string) => void;
+  onSelect: (vehicleId: string | null) => void;
 }
 
 /** A vehicle, and under it each shipment that it carries for the company. */
@@ -40,14 +41,14 @@ export const FleetCard = memo(function FleetCard(props: FleetCardProps): ReactNo
             </Text>
           </Row>
         </Stack>
-        {position && (
-          <IconButton
-            icon={LocateFixed}
-            label={t('shipments.fleet.showOnMap', { plate })}
-            testID={`fleet-locate-${vehicleId}`}
-            onPress={() => onSelect(vehicleId)}
-          />
-        )}
+        <IconButton
+          icon={selected ? X : LocateFixed}
+          label={
+            selected ? t('shipments.fleet.showAll') : t('shipments.fleet.showOnMap', { plate })
+          }
+          testID={`fleet-locate-${vehicleId}`}
+          onPress={() => onSelect(selected ? null : vehicleId)}
+        />
       </Row>
       {vehicle.shipments.map(({ id, origin, destination, etaAt }) => (
         <Stack key={id} gap="none">
