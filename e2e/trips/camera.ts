@@ -9,12 +9,10 @@ const [WIDTH, HEIGHT] = [640, 480];
 const NO_COLOUR = 128;
 const video = join(tmpdir(), `freight-camera-${process.pid}.y4m`);
 
-export const fakeCamera = {
-  launchOptions: {
-    executablePath: '/usr/bin/chromium',
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`],
-  },
-};
+export const fakeCameraArgs = [
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-video-capture=${video}`,
+];
 
 /** Holds a part of someone's screen up to the camera. */
 export async function showToCamera(shown: Locator): Promise<void> {

@@ -1,10 +1,8 @@
 import { CODE_LOCK_MS, shipmentRoutes } from '@freight-match/core';
-import { expect, expectAccessible, test } from '../harness';
-import { fakeCamera, showToCamera } from './camera';
+import { expect, expectAccessible, test } from './fixtures';
+import { showToCamera } from './camera';
 import { deal, drive, enterCode, gebze, roadOf, standAt, wrongCodeFor } from './deal';
 import { findMarker, markerColours } from './marker';
-
-test.use(fakeCamera);
 
 test('five wrong codes lock entry for 15 minutes, until the owner issues a new code', async ({
   person,

@@ -1,11 +1,9 @@
 // The core job from end to end, with nothing done through the API but reading.
 import { shipmentRoutes } from '@freight-match/core';
-import { expect, test, type Person } from '../harness';
-import { fakeCamera, showToCamera } from './camera';
+import { expect, test, type Person } from './fixtures';
+import { showToCamera } from './camera';
 import { drive, enterCode, gebze, newPlate, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';
-
-test.use(fakeCamera);
 
 async function pickPlace({ byId }: Person, field: string, name: string) {
   await byId(field).click();

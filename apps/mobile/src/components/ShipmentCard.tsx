@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n';
 import type { StatusTone } from '../theme';
-import { ListCard, Row, StatusChip, Tag } from '../ui';
+import { ListCard, Row, StatusChip, Tag, useLayout } from '../ui';
 import { loadCaption } from './LoadCard';
 import { vehicleIcons } from './vehicles/look';
 
@@ -35,22 +35,26 @@ export function ShipmentChip(props: { status: ShipmentStatus; testID?: string })
   );
 }
 
+/** Screen props that show a status beside the title, or under it where the title needs the room. */
+export function useHeaderStatus(status: ShipmentStatus | undefined): {
+  actions?: ReactNode;
+  pinned?: ReactNode;
+} {
+  const { narrow } = useLayout();
+  if (!status) return {};
+  const chip = <ShipmentChip status={status} testID="shipment-status" />;
+  return narrow ? { pinned: <Row>{chip}</Row> } : { actions: chip };
+}
+
 /** The one time that matters at this stage of a shipment. */
-function useKeyTime(shipment: Shipment): { label: string; value: string } {
+function useKeyTime(shipment: Shipment): string {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { status, load, etaAt, deliveredAt, cancelledAt } = shipment;
-  if (status === 'assigned')
-    return {
-      label: t('loads.facts.pickup'),
-      value: formatWindow(load.pickupFrom, load.pickupTo, language),
-    };
+  const { status, load, etaAt, deliveredAt, cancelledAt, loadedAt, createdAt } = shipment;
+  if (status === 'assigned') return formatWindow(load.pickupFrom, load.pickupTo, language);
   const endedAt = deliveredAt ?? cancelledAt;
-  if (!endedAt && etaAt) return { label: t('shipments.eta'), value: formatMoment(etaAt, language) };
-  return {
-    label: t(`shipments.status.${status}`),
-    value: formatMoment(endedAt ?? shipment.loadedAt ?? shipment.createdAt, language),
-  };
+  if (!endedAt && etaAt) return `${t('shipments.eta')} ${formatMoment(etaAt, language)}`;
+  return formatMoment(endedAt ?? loadedAt ?? createdAt, language);
 }
 
 export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
@@ -63,9 +67,7 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
   return (
     <ListCard
       testID={`shipment-card-${id}`}
-      label={[load.description, t(`shipments.status.${status}`), lane, time.label, time.value].join(
-        ', ',
-      )}
+      label={[load.description, t(`shipments.status.${status}`), lane, time].join(', ')}
       title={lane}
       chip={<ShipmentChip status={status} />}
       caption={loadCaption(load)}
@@ -73,7 +75,7 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
       onPress={() => navigation.navigate('ShipmentDetail', { id })}
     >
       <Row gap="tight" wrap>
-        <Tag icon={Clock} label={`${time.label}: ${time.value}`} />
+        <Tag icon={Clock} label={time} />
         <Tag icon={Weight} label={formatKg(load.weightKg)} />
         {vehicle.plate && (
           <Tag icon={vehicleIcons[vehicle.type]} label={formatPlate(vehicle.plate)} />

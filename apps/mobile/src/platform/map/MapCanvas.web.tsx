@@ -39,7 +39,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   return (
     <>
       <div ref={container} style={{ position: 'absolute', inset: 0 }} />
-      <Text variant="small" lines={1} style={[styles.credits, { bottom: props.coveredFoot }]}>
+      <Text variant="small" style={[styles.credits, { bottom: props.coveredFoot }]}>
         {MAP_CREDITS}
       </Text>
     </>

@@ -1,6 +1,6 @@
 import Mapbox from '@rnmapbox/maps';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderPart } from '../../../test/render';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import '../../i18n';
 import { MapView, type MapMarker, type MapViewProps } from '.';
 
 const mockSetCamera = jest.fn();
@@ -31,7 +31,7 @@ const source = (id: string) => screen.UNSAFE_getByProps({ id });
 beforeEach(() => mockSetCamera.mockClear());
 
 test('Mapbox gets its token, and all markers as one source with longitude first', () => {
-  renderPart(map({ markers: [truckAt('a', 29.4), truckAt('b', 30)] }));
+  render(map({ markers: [truckAt('a', 29.4), truckAt('b', 30)] }));
   expect(Mapbox.setAccessToken).toHaveBeenCalledWith('pk.test');
   expect(source('markers').props.shape.features).toMatchObject([
     { properties: { id: 'a' }, geometry: { coordinates: [29.4, 40.8] } },
@@ -40,12 +40,12 @@ test('Mapbox gets its token, and all markers as one source with longitude first'
 });
 
 test('a line of one point is left out', () => {
-  renderPart(map({ lines: [{ id: 'trail', kind: 'trail', points: [{ lat: 40.8, lng: 29.4 }] }] }));
+  render(map({ lines: [{ id: 'trail', kind: 'trail', points: [{ lat: 40.8, lng: 29.4 }] }] }));
   expect(source('lines').props.shape.features).toEqual([]);
 });
 
 test('a moving marker leaves the camera alone until the user recentres', () => {
-  renderPart(map({ markers: [truckAt('a', 29), truckAt('b', 30)] }));
+  render(map({ markers: [truckAt('a', 29), truckAt('b', 30)] }));
   mockSetCamera.mockClear();
   screen.rerender(map({ markers: [truckAt('a', 29), truckAt('b', 32)] }));
   expect(mockSetCamera).not.toHaveBeenCalled();
@@ -58,7 +58,7 @@ test('a moving marker leaves the camera alone until the user recentres', () => {
 
 test('a press between two markers picks the nearer', () => {
   const onMarkerPress = jest.fn();
-  renderPart(map({ markers: [truckAt('a', 29.4), truckAt('b', 29.5)], onMarkerPress }));
+  render(map({ markers: [truckAt('a', 29.4), truckAt('b', 29.5)], onMarkerPress }));
   const { features } = source('markers').props.shape;
   fireEvent.press(source('markers'), {
     features,
@@ -68,7 +68,7 @@ test('a press between two markers picks the nearer', () => {
 });
 
 test('a style that does not load gives way to the facts in words, and can be tried again', () => {
-  renderPart(map({}));
+  render(map({}));
   fireEvent(screen.getByTestId('mapbox-map'), 'mapLoadingError');
   expect(screen.getByTestId('map-failed')).toHaveTextContent(/Gebze → Ankara/);
   fireEvent.press(screen.getByTestId('map-retry'));
@@ -76,7 +76,7 @@ test('a style that does not load gives way to the facts in words, and can be tri
 });
 
 test('a missing tile does not take a working map away', () => {
-  renderPart(map({}));
+  render(map({}));
   fireEvent(screen.getByTestId('mapbox-map'), 'didFinishLoadingStyle');
   fireEvent(screen.getByTestId('mapbox-map'), 'mapLoadingError');
   expect(screen.queryByTestId('map-failed')).toBeNull();

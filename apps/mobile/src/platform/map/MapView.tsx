@@ -58,7 +58,7 @@ function frameOf(props: MapViewProps): Frame {
     ...circles.flatMap(outlineOf),
   ];
   // The margins leave room for the label of a marker at the edge, and for the buttons above it.
-  const side = points.length > 0 ? size.touch : space.sm;
+  const side = points.length > 0 ? size.touch + space.md : space.sm;
   return frameAround(points, {
     top: top + (still ? space.xxl : size.touch + space.xxl),
     right: right + side,

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { renderPart } from '../../../test/render';
+import { render, screen } from '@testing-library/react-native';
+import '../../i18n';
 import { MapView } from '.';
 
 jest.mock('@rnmapbox/maps', () => {
@@ -8,7 +8,7 @@ jest.mock('@rnmapbox/maps', () => {
 });
 
 test('without a token Mapbox is never mounted, and the facts are shown in words', () => {
-  renderPart(<MapView label="Harita" testID="map" fallback="Gebze → Ankara" />);
+  render(<MapView label="Harita" testID="map" fallback="Gebze → Ankara" />);
   expect(screen.queryByTestId('mapbox-map')).toBeNull();
   expect(screen.getByTestId('map-failed')).toHaveTextContent(/Gebze → Ankara/);
   expect(screen.queryByTestId('map-retry')).toBeNull();

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
-import { renderPart } from '../../../test/render';
+import '../../i18n';
 import { Scanner } from './Scanner';
 
+jest.mock('../../store/connection', () => ({ useOnline: () => true }));
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 
 const ask = jest.fn();
@@ -11,7 +12,7 @@ const onRead = jest.fn();
 
 async function openScanner(permission: { granted: boolean; canAskAgain?: boolean }) {
   (useCameraPermissions as jest.Mock).mockReturnValue([permission, ask, jest.fn()]);
-  renderPart(<Scanner onRead={onRead} />);
+  render(<Scanner onRead={onRead} />);
   await act(() => Promise.resolve());
 }
 

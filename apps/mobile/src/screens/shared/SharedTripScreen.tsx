@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HandoverCode } from '../../components/shipment/HandoverCode';
 import { LivePanel } from '../../components/shipment/LivePanel';
-import { ShipmentChip } from '../../components/ShipmentCard';
+import { useHeaderStatus } from '../../components/ShipmentCard';
 import { useText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useQuery } from '../../store';
@@ -48,6 +48,7 @@ export function SharedTripScreen({ route }: ScreenProps<'SharedTrip'>): ReactNod
   );
   const hasEnded = query.error?.status === 404 || query.error?.status === 422;
   const trip = hasEnded ? undefined : query.data;
+  const status = useHeaderStatus(trip?.status);
 
   return (
     <Screen
@@ -58,7 +59,7 @@ export function SharedTripScreen({ route }: ScreenProps<'SharedTrip'>): ReactNod
           ? `${formatPlate(trip.plate)} · ${text(vehicleTypeNames[trip.vehicleType])}`
           : t('common.appName')
       }
-      actions={trip && <ShipmentChip status={trip.status} testID="shipment-status" />}
+      {...status}
       onRefresh={query.refetch}
     >
       {hasEnded ? (

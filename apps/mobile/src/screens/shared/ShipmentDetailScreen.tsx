@@ -20,7 +20,7 @@ import { ShareLinkCard } from '../../components/shipment/ShareLinkCard';
 import { ShipmentFacts } from '../../components/shipment/ShipmentFacts';
 import { ShipmentMap } from '../../components/shipment/ShipmentMap';
 import { StatusTimeline } from '../../components/shipment/StatusTimeline';
-import { ShipmentChip } from '../../components/ShipmentCard';
+import { useHeaderStatus } from '../../components/ShipmentCard';
 import type { ScreenProps } from '../../navigation/types';
 import { SharingStatus } from '../../sharing';
 import { useQuery, useSocketConnected, useUser } from '../../store';
@@ -97,6 +97,7 @@ export function ShipmentDetailScreen({
     { pollMs: isPushed ? undefined : POSITION_POLL_MS },
   );
   const shipment = query.data;
+  const status = useHeaderStatus(shipment?.status);
 
   return (
     <Screen
@@ -108,7 +109,7 @@ export function ShipmentDetailScreen({
           : t('shipments.detail.title')
       }
       caption={shipment && t('shipments.detail.reference', { reference: referenceOf(id) })}
-      actions={shipment && <ShipmentChip status={shipment.status} testID="shipment-status" />}
+      {...status}
       onRefresh={query.refetch}
     >
       <Loaded query={query}>
