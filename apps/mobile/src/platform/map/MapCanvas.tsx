@@ -7,7 +7,7 @@ import type { Frame } from './frame';
 import { sceneLayers } from './layers';
 import { nearestMarkerId, sceneSources, toPoint, toPosition } from './scene';
 
-const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN as string | undefined;
+const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 if (token) void Mapbox.setAccessToken(token);
 
 /** Android throws on creating a map without a token, so the canvas must not be mounted then. */

@@ -93,7 +93,7 @@ export function MapView(props: MapViewProps): ReactNode {
   const box = [
     styles.box,
     props.framed && styles.framed,
-    StyleSheet.flatten(props.style)?.height ? null : styles.fill,
+    StyleSheet.flatten([props.style]).height ? null : styles.fill,
     props.style,
   ];
 

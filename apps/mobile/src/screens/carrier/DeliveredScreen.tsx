@@ -21,21 +21,26 @@ export function DeliveredScreen({ route, navigation }: ScreenProps<'Delivered'>)
       <Loaded query={query}>
         {(shipment) => (
           <>
-            <Stack align="center" style={styles.news}>
-              <Stack aria-hidden align="center" justify="center" style={styles.disc}>
-                <Check size={space.huge} strokeWidth={stroke.active} color={colors.onDark} />
-              </Stack>
-              <Text variant="title" heading={1} align="center" testID="screen-title">
-                {t('shipments.delivered.title')}
-              </Text>
-              <Text color="secondary" align="center">
-                {t('shipments.delivered.message', {
-                  lane: laneLabel(shipment.load.origin, shipment.load.destination),
-                })}
-              </Text>
-              <Tag label={t('shipments.detail.reference', { reference: referenceOf(id) })} />
-            </Stack>
-            <ReturnLoadOffer shipment={shipment} />
+            {shipment.status === 'delivered' && (
+              <>
+                {' '}
+                <Stack align="center" style={styles.news}>
+                  <Stack aria-hidden align="center" justify="center" style={styles.disc}>
+                    <Check size={space.huge} strokeWidth={stroke.active} color={colors.onDark} />
+                  </Stack>
+                  <Text variant="title" heading={1} align="center" testID="screen-title">
+                    {t('shipments.delivered.title')}
+                  </Text>
+                  <Text color="secondary" align="center">
+                    {t('shipments.delivered.message', {
+                      lane: laneLabel(shipment.load.origin, shipment.load.destination),
+                    })}
+                  </Text>
+                  <Tag label={t('shipments.detail.reference', { reference: referenceOf(id) })} />
+                </Stack>
+                <ReturnLoadOffer shipment={shipment} />
+              </>
+            )}
             <Stack gap="sm">
               <Button
                 variant="second"
