@@ -56,6 +56,12 @@ function line(kind: MapLine['kind'], color: string, width: number, dashed = fals
 }
 
 function discs(id: string, filter: ExpressionSpecification): SceneLayer {
+  const radius = (plain: number): ExpressionSpecification => [
+    'case',
+    ['any', isPin, isSelected],
+    9,
+    plain,
+  ];
   return {
     id,
     type: 'circle',
@@ -63,10 +69,11 @@ function discs(id: string, filter: ExpressionSpecification): SceneLayer {
     filter,
     layout: { 'circle-sort-key': importance },
     paint: {
-      'circle-radius': ['case', ['any', isPin, isSelected], 9, 7.5],
+      // Smaller from afar, where a fleet would otherwise be one blot.
+      'circle-radius': ['interpolate', ['linear'], ['zoom'], 3, radius(4), 6, radius(7.5)],
       'circle-color': markerColor,
       'circle-stroke-color': mapColors.halo,
-      'circle-stroke-width': 2.5,
+      'circle-stroke-width': 2,
     },
   };
 }
@@ -113,19 +120,6 @@ export function sceneLayers(font: string): SceneLayer[] {
     },
     discs('vehicle', ['!', isPin]),
     {
-      // Only symbols push labels aside, so an unseen one keeps town names from under each marker.
-      id: 'marker-room',
-      type: 'symbol',
-      source: 'markers',
-      layout: {
-        'text-field': 'O',
-        'text-font': [font],
-        'text-size': 14,
-        'text-allow-overlap': true,
-      },
-      paint: { 'text-opacity': 0 },
-    },
-    {
       id: 'marker-label',
       type: 'symbol',
       source: 'markers',
@@ -140,6 +134,19 @@ export function sceneLayers(font: string): SceneLayer[] {
         'symbol-sort-key': ['-', 0, importance],
       },
       paint: { 'text-color': colors.ink, 'text-halo-color': mapColors.halo, 'text-halo-width': 2 },
+    },
+    {
+      // Only symbols push labels aside, so an unseen one keeps all names off each marker.
+      id: 'marker-room',
+      type: 'symbol',
+      source: 'markers',
+      layout: {
+        'text-field': 'O',
+        'text-font': [font],
+        'text-size': 14,
+        'text-allow-overlap': true,
+      },
+      paint: { 'text-opacity': 0 },
     },
   ];
 }

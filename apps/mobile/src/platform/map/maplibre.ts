@@ -50,6 +50,8 @@ function createMap(container: HTMLElement, props: MapCanvasProps, hints: Gesture
     minZoom: 2.5,
     maxZoom: MAX_ZOOM,
     renderWorldCopies: false,
+    // Fading labels would keep the whole map repainting for a third of every second.
+    fadeDuration: 0,
     interactive: gestures !== 'none',
     cooperativeGestures: gestures === 'shared',
     dragRotate: false,

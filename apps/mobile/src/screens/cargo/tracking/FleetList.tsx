@@ -3,7 +3,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Button, ChipGroup, EmptyState, List, MapSheet, Search, Stack } from '../../../ui';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  List,
+  MapSheet,
+  Search,
+  Stack,
+  useLayout,
+} from '../../../ui';
 import { FleetCard } from './FleetCard';
 import type { FleetRow, FleetView } from './use-fleet-view';
 
@@ -14,6 +23,7 @@ interface FleetListProps {
 const filters = ['all', 'fresh', 'ageing', 'silent'] as const;
 
 function Filters({ view }: FleetListProps): ReactNode {
+  const { wide } = useLayout();
   const { t } = useTranslation();
   return (
     <Stack gap="xs">
@@ -23,7 +33,8 @@ function Filters({ view }: FleetListProps): ReactNode {
         value={view.search}
         onChangeText={view.setSearch}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {/* A mouse cannot scroll sideways, so on a desk the chips wrap. */}
+      <ScrollView horizontal={!wide} showsHorizontalScrollIndicator={false}>
         <ChipGroup
           label={t('shipments.fleet.filter')}
           testID="fleet-filter"
