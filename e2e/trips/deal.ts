@@ -13,7 +13,7 @@ import {
   type Shipment,
 } from '@freight-match/core';
 import { randomInt } from 'node:crypto';
-import { expect, type Person } from './fixtures';
+import { expect, type Person } from '../harness';
 
 export const gebze = {
   lat: 40.8,

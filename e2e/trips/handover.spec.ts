@@ -1,5 +1,5 @@
 import { CODE_LOCK_MS, shipmentRoutes } from '@freight-match/core';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test } from '../harness';
 import { showToCamera } from './camera';
 import { deal, drive, enterCode, gebze, roadOf, standAt, wrongCodeFor } from './deal';
 import { findMarker, markerColours } from './marker';

@@ -1,6 +1,6 @@
 // The core job from end to end, with nothing done through the API but reading.
 import { shipmentRoutes } from '@freight-match/core';
-import { expect, test, type Person } from './fixtures';
+import { expect, test, type Person } from '../harness';
 import { showToCamera } from './camera';
 import { drive, enterCode, gebze, newPlate, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';

@@ -1,5 +1,5 @@
 import { MINUTE_MS, placeRoutes, POSITION_POLL_MS, shipmentRoutes } from '@freight-match/core';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test } from '../harness';
 import { deal, gebze, izmit, makeOffer, postLoad, report, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';
 

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     right: 0,
     maxWidth: '100%',
     fontSize: typography.tab.fontSize - 2,
+    letterSpacing: typography.price.letterSpacing,
     paddingHorizontal: space.tight,
     borderTopLeftRadius: radius.thumbnail,
     backgroundColor: colors.page,

@@ -6,8 +6,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fromBuild, spawnServer } from '../../apps/server/test/process';
-import { fakeCameraArgs } from './camera';
+import { fromBuild, spawnServer } from '../apps/server/test/process';
+import { fakeCameraArgs } from './trips/camera';
 
 export interface Person {
   page: Page;
