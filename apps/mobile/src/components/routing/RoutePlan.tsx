@@ -127,7 +127,11 @@ export function RoutePlan(props: RoutePlanProps): ReactNode {
             label={t('routing.plan.offer')}
             testID="open-load"
             onPress={() =>
-              navigation.navigate('LoadDetail', { id: load.id, vehicleId: vehicle.id })
+              navigation.navigate('LoadDetail', {
+                id: load.id,
+                vehicleId: vehicle.id,
+                from: pointText(from),
+              })
             }
           />
         )}
