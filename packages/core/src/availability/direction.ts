@@ -21,12 +21,13 @@ export function directionOf(
   drop: Point & { provinceCode: number },
   roads: Roads,
 ): Direction {
+  const toDrops: Partial<Record<VehicleType, number>> = {};
   function onTheWayTo(provinceCode: number, vehicleType: VehicleType): boolean {
     const seat = roads.provinceSeat(provinceCode);
     const direct = roads.roadKm(pickup, seat, vehicleType);
     const onward = roads.roadKm(drop, seat, vehicleType);
     if (direct === null || onward === null || onward >= direct) return false;
-    const toDrop = roads.roadKm(pickup, drop, vehicleType) ?? Infinity;
+    const toDrop = (toDrops[vehicleType] ??= roads.roadKm(pickup, drop, vehicleType) ?? Infinity);
     return toDrop + onward - direct <= Math.max(ON_THE_WAY_KM, direct * ON_THE_WAY_SHARE);
   }
   return { dropProvinceCode: drop.provinceCode, onTheWayTo };

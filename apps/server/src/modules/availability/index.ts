@@ -1,3 +1,166 @@
-import type { Module } from '../../services';
+import {
+  availabilityRoutes,
+  DAY_MS,
+  HOUR_MS,
+  inviteRoutes,
+  MINUTE_MS,
+  savedSearchRoutes,
+  vehicleSearchRoutes,
+  type Demand,
+  type Page,
+} from '@freight-match/core';
+import type { Host, Job, Module, Services, Tx } from '../../services';
+import { accountClosed, accountPurged, roleChanging } from '../accounts';
+import { loadClosed, loadReopened } from '../loads';
+import { offerMade } from '../offers';
+import { shipmentAssigned, shipmentCancelled, shipmentDelivered } from '../shipments';
+import { vehicleRemoved, vehicleSaved, type Reading } from '../vehicles';
+import { forgetAlertsOf, sendNextAlerts } from './alerts';
+import { demandOfLoad, demandOfQuery, openLoadOf, refusePastDay } from './demand';
+import { learnWaysToSeats } from './destinations';
+import { answerInvites, listInvites, stepInvites } from './invites';
+import { allowanceOf, invitableLoads, sendInvites } from './inviting';
+import { editPost, postFleet, postsOfVehicle, postVehicle, readPost, withdrawPost } from './posts';
+import { removeSearch, savedSearchesOf, saveSearch } from './saved-searches';
+import { countVehicles, searchVehicles } from './search';
+import {
+  endPostsLeftBehind,
+  expirePast,
+  followVehicle,
+  forgetUser,
+  withdrawPostsOf,
+} from './upkeep';
 
-export const availabilityModule: Module = () => undefined;
+const whole = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+
+const readingOf = ({ db, clock }: Services): Reading => ({ db, now: clock() });
+
+function servePosts(services: Services, host: Host, alerts: Job): void {
+  const { geo, transact } = services;
+  const alerting = <Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> =>
+    transact((tx) => {
+      tx.afterCommit(alerts.wake);
+      return work(tx);
+    });
+
+  host.handle(availabilityRoutes.post, ({ caller, body }) =>
+    alerting((tx) => postVehicle(tx, geo, caller.id, body)),
+  );
+  host.handle(availabilityRoutes.postFleet, async ({ caller, body }) =>
+    whole(await alerting((tx) => postFleet(tx, geo, caller.id, body))),
+  );
+  host.handle(availabilityRoutes.edit, ({ caller, params, body }) =>
+    alerting((tx) => editPost(tx, geo, { ownerId: caller.id, id: params.id }, body)),
+  );
+  host.handle(availabilityRoutes.withdraw, ({ caller, params }) =>
+    transact((tx) => withdrawPost(tx, caller.id, params.id)),
+  );
+  host.handle(availabilityRoutes.get, ({ caller, params }) =>
+    readPost(readingOf(services), caller.id, params.id),
+  );
+  host.handle(availabilityRoutes.ofVehicle, ({ caller, params, query }) =>
+    postsOfVehicle(readingOf(services), caller.id, params.id, query),
+  );
+}
+
+function serveSearches(services: Services, host: Host): void {
+  const { db, geo, transact } = services;
+  async function ofLoad(companyId: string, loadId: string): Promise<[Reading, Demand]> {
+    const reading = readingOf(services);
+    return [reading, demandOfLoad(geo, await openLoadOf(reading, companyId, loadId), reading.now)];
+  }
+
+  host.handle(vehicleSearchRoutes.byDay, ({ query }) => {
+    const reading = readingOf(services);
+    refusePastDay(query.date, reading.now);
+    return searchVehicles(reading, demandOfQuery(geo, query), query);
+  });
+  host.handle(vehicleSearchRoutes.forLoad, async ({ caller, params, query }) =>
+    searchVehicles(...(await ofLoad(caller.companyId, params.id)), query),
+  );
+  host.handle(vehicleSearchRoutes.countForLoad, async ({ caller, params }) =>
+    countVehicles(...(await ofLoad(caller.companyId, params.id))),
+  );
+
+  host.handle(savedSearchRoutes.save, ({ caller, body }) =>
+    transact((tx) => saveSearch(tx, caller.id, body)),
+  );
+  host.handle(savedSearchRoutes.list, async ({ caller }) =>
+    whole(await savedSearchesOf(readingOf(services), caller.id)),
+  );
+  host.handle(savedSearchRoutes.remove, async ({ caller, params }) => {
+    await removeSearch(db, caller.id, params.id);
+    return { ok: true as const };
+  });
+}
+
+function serveInvites(services: Services, host: Host): void {
+  const { db, geo, limits, transact } = services;
+
+  host.handle(inviteRoutes.send, async ({ caller: { companyId }, params, body }) =>
+    whole(
+      await transact((tx) =>
+        sendInvites(tx, { geo, limits, companyId }, params.id, body.availabilityIds),
+      ),
+    ),
+  );
+  host.handle(inviteRoutes.options, async ({ caller: { companyId }, query, language }) => {
+    const [reading, inviter] = [readingOf(services), { geo, limits, companyId }];
+    return {
+      loads: await invitableLoads(reading, inviter, query.availabilityIds, language),
+      allowance: await allowanceOf(reading, inviter),
+    };
+  });
+  host.handle(inviteRoutes.list, ({ caller, params, query }) =>
+    listInvites(db, caller, params.id, query),
+  );
+  for (const step of ['see', 'decline'] as const)
+    host.handle(inviteRoutes[step], ({ caller, params }) =>
+      transact((tx) => answerInvites(tx, caller, params.id, step)),
+    );
+}
+
+function followEvents(host: Host, alerts: Job): void {
+  host.on(vehicleSaved, async ({ vehicle, previous }, tx) => {
+    if (!previous) return;
+    await followVehicle(tx, vehicle);
+    tx.afterCommit(alerts.wake);
+  });
+  host.on(vehicleRemoved, async ({ vehicle }, tx) => {
+    await withdrawPostsOf(tx, vehicle.id);
+    await stepInvites(tx, 'expire', { carrierId: vehicle.ownerId, vehicleId: vehicle.id });
+  });
+
+  host.on(offerMade, ({ offer }, tx) =>
+    stepInvites(tx, 'offer', { loadId: offer.loadId, carrierId: offer.carrierId }),
+  );
+  host.on(loadClosed, async ({ load }, tx) => {
+    await stepInvites(tx, 'expire', { loadId: load.id });
+    await forgetAlertsOf(tx, load.id);
+  });
+  host.on(loadReopened, ({ load }, tx) => stepInvites(tx, 'reopen', { loadId: load.id }));
+
+  host.on(shipmentDelivered, (change, tx) => endPostsLeftBehind(tx, change));
+  for (const event of [shipmentAssigned, shipmentCancelled, shipmentDelivered])
+    host.on(event, ({ shipment }, tx): undefined => {
+      tx.changed({ companyId: shipment.companyId }, 'availability');
+      tx.changed({ userId: shipment.carrierId }, 'availability');
+    });
+
+  for (const event of [accountClosed, accountPurged, roleChanging])
+    host.on(event, ({ userId }, tx) => forgetUser(tx, userId));
+}
+
+export const availabilityModule: Module = (services, host) => {
+  const { geo, transact } = services;
+  const alerts = host.every('vehicle-alerts', MINUTE_MS, async () => {
+    while (await sendNextAlerts(services));
+  });
+  host.every('learn-ways-to-seats', DAY_MS, () => learnWaysToSeats(geo));
+  host.every('expire-availability', HOUR_MS, () => transact(expirePast));
+
+  servePosts(services, host, alerts);
+  serveSearches(services, host);
+  serveInvites(services, host);
+  followEvents(host, alerts);
+};

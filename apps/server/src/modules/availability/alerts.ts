@@ -1,0 +1,174 @@
+// Tells saved searches and open loads of new vehicles. It runs after the post has been answered,
+// so that posting takes no longer when many are watching.
+import {
+  daySpan,
+  dayOf,
+  formatDay,
+  formatKg,
+  formatKm,
+  laneLabel,
+  matchOf,
+  townLabel,
+  vehicleTypeNames,
+  type Demand,
+  type Match,
+  type Text,
+} from '@freight-match/core';
+import type { Geo } from '@freight-match/geo';
+import { sql, type RawBuilder } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+import type { Services, Tx } from '../../services';
+import { isOpenLoad, selectLoads } from '../loads';
+import { notifyEach } from '../notifications';
+import type { Reading } from '../vehicles';
+import { demandOfLoad, demandOfTerms } from './demand';
+import { openPosts, type OpenPost } from './supply';
+
+/** A load is indexed by its rounded point, which is less than this from the exact one. */
+const ROUNDING_KM = 1;
+/** Few enough that a request never waits long behind one transaction. */
+const ALERTS_AT_ONCE = 100;
+
+/** It is news only to those who were already watching at that moment. */
+type DuePost = OpenPost & { alertsDueAt: Date };
+
+interface Watcher {
+  userId: string;
+  subject: { searchId: string } | { loadId: string };
+  /** The id of the search or load. */
+  id: string;
+  name: string;
+  demand: Demand;
+}
+
+function inCircle(column: string, { lat, lng, radiusKm }: OpenPost): RawBuilder<boolean> {
+  const [position, centre] = [sql.ref(column), sql`in_space(${lat}, ${lng})`];
+  const km = radiusKm + ROUNDING_KM;
+  return sql`${position} <@ cube_enlarge(${centre}, ${km}, 3) and ${position} <-> ${centre} <= ${km}`;
+}
+
+async function watchingSearches({ db, now }: Reading, geo: Geo, post: DuePost): Promise<Watcher[]> {
+  const searches = await db
+    .selectFrom('savedSearches')
+    .select(['id', 'userId', 'terms'])
+    .where(inCircle('pos', post))
+    .where('createdAt', '<=', post.alertsDueAt)
+    .where('date', '>=', post.date)
+    .where('date', '>=', dayOf(now))
+    .where('date', '<=', post.dateTo)
+    .where(sql<boolean>`(vehicle_type is null or vehicle_type = ${post.vehicle.type})`)
+    .execute();
+  return searches.map(({ id, userId, terms }) => ({
+    id,
+    userId,
+    subject: { searchId: id },
+    name: terms.destination ? laneLabel(terms.origin, terms.destination) : townLabel(terms.origin),
+    demand: demandOfTerms(geo, terms),
+  }));
+}
+
+async function watchingLoads({ db, now }: Reading, geo: Geo, post: DuePost): Promise<Watcher[]> {
+  const loads = await selectLoads(db)
+    .where(isOpenLoad)
+    .where('vehicleType', '=', post.vehicle.type)
+    .where(inCircle('originPos', post))
+    .where('createdAt', '<=', post.alertsDueAt)
+    .where('pickupTo', '>', new Date(Math.max(daySpan(post.date).from, now.getTime())))
+    .where('pickupFrom', '<', new Date(daySpan(post.dateTo).until))
+    .execute();
+  return loads.map((load) => ({
+    id: load.id,
+    userId: load.ownerId,
+    subject: { loadId: load.id },
+    name: laneLabel(load.origin, load.destination),
+    demand: demandOfLoad(geo, load, now),
+  }));
+}
+
+function alertText({ name, demand }: Watcher, post: OpenPost, match: Match): Text {
+  const type = vehicleTypeNames[post.vehicle.type];
+  const [free, away] = [formatKg(match.freeKg), formatKm(match.distanceKm)];
+  return {
+    tr: `${name}, ${formatDay(demand.date, 'tr')}: ${type.tr}, ${free} boş, ${away} uzakta.`,
+    en: `${name}, ${formatDay(demand.date, 'en')}: ${type.en}, ${free} free, ${away} away.`,
+  };
+}
+
+/** Tells those of the watchers who still exist and have not yet heard of the vehicle. */
+async function tell(
+  tx: Tx,
+  post: OpenPost,
+  matched: (Watcher & { match: Match })[],
+): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    insert into vehicle_alerts (search_id, load_id, vehicle_id)
+    select "searchId", "loadId", ${post.vehicleId}::uuid
+    from jsonb_to_recordset(${JSON.stringify(matched.map(({ subject }) => subject))})
+      as watcher ("searchId" uuid, "loadId" uuid)
+    where "searchId" is null or exists (select from saved_searches where id = "searchId" for key share)
+    on conflict do nothing
+    returning coalesce(search_id, load_id) as id`.execute(tx.db);
+  const news = new Set(rows.map(({ id }) => id));
+  await notifyEach(
+    tx,
+    matched
+      .filter(({ id }) => news.has(id))
+      .map((watcher) => ({
+        ...watcher.subject,
+        userId: watcher.userId,
+        type: 'vehicle_match',
+        availabilityId: post.id,
+        text: alertText(watcher, post, watcher.match),
+      })),
+  );
+}
+
+async function alertOf(services: Services, reading: Reading, post: DuePost): Promise<void> {
+  const watchers = [
+    ...(await watchingSearches(reading, services.geo, post)),
+    ...(await watchingLoads(reading, services.geo, post)),
+  ];
+  const matched = [];
+  for (const watcher of watchers) {
+    const match = matchOf(post, watcher.demand);
+    if (match) matched.push({ ...watcher, match });
+    // A direction may cost the router some milliseconds, and requests must not wait for them all.
+    await setImmediate();
+  }
+  for (let from = 0; from < matched.length; from += ALERTS_AT_ONCE) {
+    const some = matched.slice(from, from + ALERTS_AT_ONCE);
+    await services.transact((tx) => tell(tx, post, some));
+  }
+}
+
+/**
+ * Sends the alerts of one post that has some due, and says whether there was one. Sending them
+ * twice, after a crash or from two processes, tells nobody twice.
+ */
+export async function sendNextAlerts(services: Services): Promise<boolean> {
+  const reading = { db: services.db, now: services.clock() };
+  const due = await reading.db
+    .selectFrom('availability')
+    .select(['id', 'alertsDueAt'])
+    .where('alertsDueAt', 'is not', null)
+    .orderBy('alertsDueAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!due?.alertsDueAt) return false;
+
+  const { id, alertsDueAt } = due;
+  for (const post of await openPosts(reading, [id]))
+    await alertOf(services, reading, { ...post, alertsDueAt });
+  await reading.db
+    .updateTable('availability')
+    .set({ alertsDueAt: null })
+    .where('id', '=', id)
+    // A post that was edited meanwhile stays due.
+    .where('alertsDueAt', '=', alertsDueAt)
+    .execute();
+  return true;
+}
+
+export async function forgetAlertsOf({ db }: Tx, loadId: string): Promise<void> {
+  await db.deleteFrom('vehicleAlerts').where('loadId', '=', loadId).execute();
+}

@@ -1,0 +1,180 @@
+import {
+  availabilityRoutes,
+  DAY_MS,
+  inviteRoutes,
+  loadRoutes,
+  MAX_SAVED_SEARCHES,
+  MINUTE_MS,
+  notificationRoutes,
+  offerRoutes,
+  savedSearchRoutes,
+  shipmentRoutes,
+  type Availability,
+  type Load,
+} from '@freight-match/core';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { collect, startServer, type Person, type TestServer } from '../../../test';
+import {
+  offerOf,
+  pickupOn,
+  postCargo,
+  postTruck,
+  TOMORROW,
+  towns,
+} from '../../../test/availability';
+
+let server: TestServer;
+let owner: Person;
+let carrier: Person;
+
+beforeEach(async () => {
+  server = await startServer();
+  [owner, carrier] = await Promise.all([server.signUp('cargo'), server.signUp('carrier')]);
+  return server.close;
+});
+
+const inviting = ({ id }: Load, ...posts: Availability[]) => ({
+  params: { id },
+  body: { availabilityIds: posts.map((post) => post.id) },
+});
+
+const statuses = async ({ id }: Load) =>
+  (await owner.call(inviteRoutes.list, { params: { id } })).items.map(({ status }) => status);
+
+const inbox = async (person: Person) => (await person.call(notificationRoutes.list)).items;
+
+describe('an invite', () => {
+  test('reaches the carrier once, and its owner follows it live to the offer', async () => {
+    const [post, load] = [await postTruck(carrier), await postCargo(owner)];
+    const sent = await owner.call(inviteRoutes.send, inviting(load, post));
+    expect(await owner.call(inviteRoutes.send, inviting(load, post, post))).toEqual(sent);
+    expect(await inbox(carrier)).toMatchObject([
+      { type: 'invite', loadId: load.id, vehicleId: post.vehicleId },
+    ]);
+
+    const changes = collect<{ topics: string[] }>(await owner.socket(), 'changed');
+    await carrier.call(inviteRoutes.see, { params: load });
+    await expect.poll(() => changes.flatMap(({ topics }) => topics)).toContain('invites');
+    expect(await statuses(load)).toEqual(['seen']);
+
+    await carrier.call(inviteRoutes.decline, { params: load });
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    expect(await statuses(load)).toEqual(['declined']);
+
+    await carrier.call(offerRoutes.make, offerOf(load, post.vehicleId));
+    await carrier.call(inviteRoutes.see, { params: load });
+    expect(await statuses(load)).toEqual(['offered']);
+  });
+
+  test('expires with its load, and can be sent again when the load reopens', async () => {
+    const winner = await server.signUp('carrier');
+    const [post, other] = [await postTruck(carrier), await postTruck(winner)];
+    const load = await postCargo(owner);
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    const offer = await winner.call(offerRoutes.make, offerOf(load, other.vehicleId));
+    const shipment = await owner.call(offerRoutes.accept, { params: offer });
+    expect(await statuses(load)).toEqual(['expired']);
+    expect((await owner.refused(inviteRoutes.send, inviting(load, post))).status).toBe(409);
+
+    await winner.call(shipmentRoutes.cancel, { params: { id: shipment.id } });
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    expect(await statuses(load)).toEqual(['sent', 'expired']);
+  });
+
+  test('goes only to vehicles that fit, for a load of its sender', async () => {
+    const [fits, small] = [
+      await postTruck(carrier),
+      await postTruck(carrier, { freeCapacityKg: 5000 }),
+    ];
+    const [load, light] = [await postCargo(owner), await postCargo(owner, { weightKg: 4000 })];
+    expect(await owner.refused(inviteRoutes.send, inviting(load, fits, small))).toMatchObject({
+      status: 422,
+      fields: { availabilityIds: expect.any(String) },
+    });
+    const rival = await server.signUp('cargo');
+    expect((await rival.refused(inviteRoutes.send, inviting(load, fits))).status).toBe(404);
+    expect((await rival.refused(inviteRoutes.list, { params: load })).status).toBe(404);
+    expect((await carrier.refused(inviteRoutes.decline, { params: load })).status).toBe(404);
+    expect(await statuses(load)).toEqual([]);
+
+    const { loads } = await owner.call(inviteRoutes.options, {
+      query: { availabilityIds: [small.id] },
+    });
+    expect(loads).toMatchObject([
+      { id: light.id, availabilityIds: [small.id] },
+      { id: load.id, availabilityIds: [] },
+    ]);
+  });
+
+  test("is hidden from the carrier's rivals", async () => {
+    const [post, load] = [await postTruck(carrier), await postCargo(owner)];
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    const rival = await server.signUp('carrier');
+    expect((await rival.call(inviteRoutes.list, { params: load })).items).toEqual([]);
+  });
+
+  test('counts against a daily limit that a repeat does not spend', async () => {
+    const date = '2027-03-04';
+    const posts = await Promise.all(Array.from({ length: 50 }, () => postTruck(carrier, { date })));
+    const newLoad = () => postCargo(owner, pickupOn(date));
+    const [first, second, third] = [await newLoad(), await newLoad(), await newLoad()];
+    for (const load of [first, second, first])
+      await owner.call(inviteRoutes.send, inviting(load, ...posts));
+    expect(await inbox(carrier)).toHaveLength(2);
+
+    const oneMore = inviting(third, posts[0]!);
+    expect(await owner.refused(inviteRoutes.send, oneMore)).toMatchObject({
+      status: 429,
+      message: 'You can send 100 invitations a day. Left today: 0.',
+    });
+    server.clock.advance(DAY_MS);
+    expect((await owner.call(inviteRoutes.send, oneMore)).items).toHaveLength(1);
+  });
+});
+
+describe('alerts', () => {
+  const terms = { origin: towns.gebze, destination: towns.ankara, date: TOMORROW, weightKg: 8000 };
+
+  test('a saved search and an open load hear once of each new vehicle that matches', async () => {
+    await postTruck(carrier);
+    server.clock.advance(MINUTE_MS);
+    const search = await owner.call(savedSearchRoutes.save, { body: terms });
+    const load = await postCargo(owner);
+
+    const post = await postTruck(carrier);
+    await postTruck(carrier, { freeCapacityKg: 5000 });
+    await postTruck(carrier, { destinationProvinceCodes: [22] });
+    await server.runJobs('vehicle-alerts');
+    await carrier.call(availabilityRoutes.withdraw, { params: post });
+    await carrier.call(availabilityRoutes.post, { body: post });
+    await server.runJobs('vehicle-alerts');
+
+    expect(await inbox(owner)).toMatchObject([
+      { type: 'vehicle_match', availabilityId: post.id, loadId: load.id },
+      { type: 'vehicle_match', availabilityId: post.id, searchId: search.id },
+    ]);
+  });
+
+  test('a deleted search and a cancelled load hear nothing', async () => {
+    const search = await owner.call(savedSearchRoutes.save, { body: terms });
+    const rival = await server.signUp('cargo');
+    expect((await rival.refused(savedSearchRoutes.remove, { params: search })).status).toBe(404);
+    await owner.call(savedSearchRoutes.remove, { params: search });
+    await owner.call(loadRoutes.cancel, { params: await postCargo(owner) });
+    await postTruck(carrier);
+    await server.runJobs('vehicle-alerts');
+    expect(await inbox(owner)).toEqual([]);
+  });
+
+  test('saved searches are not doubled, are limited, and go when their day has passed', async () => {
+    for (let weightKg = 1; weightKg <= MAX_SAVED_SEARCHES; weightKg++)
+      await owner.call(savedSearchRoutes.save, { body: { ...terms, weightKg } });
+    await owner.call(savedSearchRoutes.save, { body: { ...terms, weightKg: 1 } });
+    expect((await owner.refused(savedSearchRoutes.save, { body: terms })).status).toBe(409);
+    expect((await owner.call(savedSearchRoutes.list)).items).toHaveLength(MAX_SAVED_SEARCHES);
+
+    server.clock.advance(2 * DAY_MS);
+    expect((await owner.call(savedSearchRoutes.list)).items).toEqual([]);
+    expect((await owner.refused(savedSearchRoutes.save, { body: terms })).status).toBe(422);
+  });
+});

@@ -1,0 +1,195 @@
+import {
+  availabilityRoutes,
+  DAY_MS,
+  MINUTE_MS,
+  shipmentRoutes,
+  vehicleRoutes,
+  type Shipment,
+} from '@freight-match/core';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { startServer, type Person, type TestServer } from '../../../test';
+import {
+  addTruck,
+  book,
+  findVehicles,
+  postOf,
+  postTruck,
+  TOMORROW,
+  towns,
+} from '../../../test/availability';
+import { accountClosed, roleChanging } from '../accounts';
+
+let server: TestServer;
+let owner: Person;
+let carrier: Person;
+
+beforeEach(async () => {
+  server = await startServer();
+  [owner, carrier] = await Promise.all([server.signUp('cargo'), server.signUp('carrier')]);
+  return server.close;
+});
+
+const statusOf = async (id: string) =>
+  (await carrier.call(availabilityRoutes.get, { params: { id } })).status;
+
+async function deliver({ id }: Shipment) {
+  const params = { id };
+  const { loadingCode } = await owner.call(shipmentRoutes.get, { params });
+  await carrier.call(shipmentRoutes.enterLoadingCode, { params, body: { code: loadingCode! } });
+  await owner.call(shipmentRoutes.confirmDelivery, { params });
+}
+
+describe('posting', () => {
+  test('bad input names its field and changes nothing', async () => {
+    const vehicle = await addTruck(carrier, { volumeM3: 90 });
+    const faults = [
+      ['freeCapacityKg', { freeCapacityKg: 24_001 }],
+      ['freeVolumeM3', { freeVolumeM3: 91 }],
+      ['date', { date: '2027-02-28' }],
+      ['dateTo', { dateTo: '2027-03-01' }],
+      ['dateTo', { dateTo: '2027-03-16' }],
+      ['radiusKm', { radiusKm: 9 }],
+      ['radiusKm', { radiusKm: 301 }],
+      ['areaCenter', { areaCenter: { lat: 48.85, lng: 2.35 } }],
+    ] as const;
+    for (const [field, fault] of faults) {
+      const refusal = await carrier.refused(availabilityRoutes.post, postOf(vehicle, fault));
+      expect([refusal.status, Object.keys(refusal.fields ?? {})]).toEqual([422, [field]]);
+    }
+    expect((await findVehicles(owner)).items).toEqual([]);
+    await carrier.call(availabilityRoutes.post, postOf(vehicle, { dateTo: '2027-03-15' }));
+  });
+
+  test("someone else's vehicle and post are not found", async () => {
+    const rival = await server.signUp('carrier');
+    const vehicle = await addTruck(carrier);
+    const { id } = await carrier.call(availabilityRoutes.post, postOf(vehicle));
+    const refusals = await Promise.all([
+      rival.refused(availabilityRoutes.post, postOf(vehicle, { date: '2027-03-09' })),
+      rival.refused(availabilityRoutes.get, { params: { id } }),
+      rival.refused(availabilityRoutes.edit, { params: { id }, ...postOf(vehicle) }),
+      rival.refused(availabilityRoutes.withdraw, { params: { id } }),
+      rival.refused(availabilityRoutes.ofVehicle, { params: { id: vehicle.id } }),
+    ]);
+    expect(refusals.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404]);
+  });
+
+  test('a vehicle has one post for any day, and a withdrawn one frees its days', async () => {
+    const vehicle = await addTruck(carrier);
+    const first = await carrier.call(
+      availabilityRoutes.post,
+      postOf(vehicle, { dateTo: '2027-03-04' }),
+    );
+    const overlapping = postOf(vehicle, { date: '2027-03-04' });
+    expect(await carrier.refused(availabilityRoutes.post, overlapping)).toMatchObject({
+      status: 409,
+      code: 'already_posted',
+    });
+    const next = await carrier.call(
+      availabilityRoutes.post,
+      postOf(vehicle, { date: '2027-03-05' }),
+    );
+    await expect(
+      server.db
+        .updateTable('availability')
+        .set({ date: TOMORROW })
+        .where('id', '=', next.id)
+        .execute(),
+    ).rejects.toThrow('availability_one_a_day');
+
+    await carrier.call(availabilityRoutes.withdraw, { params: { id: first.id } });
+    expect((await findVehicles(owner)).items).toEqual([]);
+    expect((await carrier.call(availabilityRoutes.post, overlapping)).status).toBe('open');
+  });
+
+  test('a fleet is posted whole or not at all', async () => {
+    const fleet = [await addTruck(carrier), await addTruck(carrier), await addTruck(carrier)];
+    const posting = (lastKg: number) => ({
+      body: {
+        ...postOf(fleet[0]!).body,
+        vehicles: fleet.map(({ id }, at) => ({
+          vehicleId: id,
+          freeCapacityKg: at === 2 ? lastKg : 24_000,
+        })),
+      },
+    });
+    expect((await carrier.refused(availabilityRoutes.postFleet, posting(25_000))).status).toBe(422);
+    expect((await findVehicles(owner)).items).toHaveLength(0);
+    await carrier.call(availabilityRoutes.postFleet, posting(5000));
+    expect((await findVehicles(owner)).items).toHaveLength(3);
+  });
+
+  test('an edit keeps bookings taken off the post, unless it states the room anew', async () => {
+    const post = await postTruck(carrier, { freeCapacityKg: 10_000 });
+    await book({ owner, carrier }, post.vehicleId);
+    server.clock.advance(MINUTE_MS);
+    const freeAfter = async (change: object) => {
+      await carrier.call(availabilityRoutes.edit, {
+        params: { id: post.id },
+        body: { ...post, ...change },
+      });
+      return (await findVehicles(owner)).items[0]?.freeCapacityKg;
+    };
+    expect(await freeAfter({ radiusKm: 50 })).toBe(2000);
+    expect(await freeAfter({ freeCapacityKg: 12_000 })).toBe(12_000);
+  });
+});
+
+describe('a post ends', () => {
+  test('when its last day is over in Istanbul', async () => {
+    const post = await postTruck(carrier);
+    server.clock.set('2027-03-02T20:59:00Z');
+    await server.runJobs('expire-availability');
+    expect(await statusOf(post.id)).toBe('open');
+
+    server.clock.advance(MINUTE_MS);
+    expect(await statusOf(post.id)).toBe('expired');
+    const edit = { params: { id: post.id }, body: { ...post, date: '2027-03-03', dateTo: null } };
+    expect((await carrier.refused(availabilityRoutes.edit, edit)).status).toBe(409);
+    await server.runJobs('expire-availability');
+    const stored = await server.db.selectFrom('availability').select('status').execute();
+    expect(stored).toEqual([{ status: 'expired' }]);
+  });
+
+  test('at a delivery outside its circle, if it was made before the booking', async () => {
+    const vehicle = await addTruck(carrier);
+    const post = (date: string, areaCenter = towns.tuzla) =>
+      carrier.call(availabilityRoutes.post, postOf(vehicle, { date, areaCenter }));
+    const [left, around] = [await post('2027-03-03'), await post('2027-03-04', towns.ankara)];
+    const shipment = await book({ owner, carrier }, vehicle.id);
+    server.clock.advance(DAY_MS);
+    const knowing = await post('2027-03-05');
+
+    await deliver(shipment);
+    expect(await Promise.all([left, around, knowing].map(({ id }) => statusOf(id)))).toEqual([
+      'moved',
+      'open',
+      'open',
+    ]);
+  });
+
+  test('with its vehicle, its role or its account', async () => {
+    const [changer, leaver] = [await server.signUp('carrier'), await server.signUp('carrier')];
+    const [post] = await Promise.all([carrier, changer, leaver].map((each) => postTruck(each)));
+    expect((await findVehicles(owner)).items).toHaveLength(3);
+
+    await carrier.call(vehicleRoutes.remove, { params: { id: post!.vehicleId } });
+    const departure = { role: 'carrier', companyId: null, lastMember: false } as const;
+    await server.services.transact(async (tx) => {
+      await tx.emit(roleChanging, { ...departure, userId: changer.id });
+      await tx.emit(accountClosed, { ...departure, userId: leaver.id });
+    });
+    expect(await findVehicles(owner)).toMatchObject({ items: [], nearMisses: [] });
+  });
+});
+
+test('a post follows changes to its vehicle', async () => {
+  const vehicle = await addTruck(carrier);
+  await carrier.call(availabilityRoutes.post, postOf(vehicle));
+  await carrier.call(vehicleRoutes.edit, {
+    params: { id: vehicle.id },
+    body: { ...vehicle, type: 'lorry', body: 'frigo', capacityKg: 12_000 },
+  });
+  const { items } = await findVehicles(owner, { vehicleType: 'lorry', bodies: ['frigo'] });
+  expect(items).toMatchObject([{ freeCapacityKg: 12_000 }]);
+});

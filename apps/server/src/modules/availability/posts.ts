@@ -1,0 +1,210 @@
+import {
+  datesFault,
+  dayOf,
+  formatPlate,
+  roomFault,
+  roundPoint,
+  type Availability,
+  type FreeRoom,
+  type Page,
+  type PageQuery,
+  type PostChange,
+  type PostedVehicle,
+  type PostFault,
+  type PostTerms,
+  type Vehicle,
+} from '@freight-match/core';
+import type { Geo } from '@freight-match/geo';
+import type { Selectable } from 'kysely';
+import { newId, type Database } from '../../db';
+import { mapPage, newestFirst, notFound, Refusal } from '../../http';
+import type { Tx } from '../../services';
+import { outsideTurkey } from '../places';
+import { findVehicle, lockVehicle, type Reading } from '../vehicles';
+import { indexedFacts } from './kinds';
+import { isOpenPost } from './supply';
+
+type PostRow = Selectable<Database['availability']>;
+type StatedColumns = Omit<
+  Database['availability'],
+  'id' | 'vehicleId' | 'ownerId' | 'status' | 'exactCenter' | 'postedAt' | 'statedAt'
+> & { exactCenter: string };
+
+const toAvailability = (row: PostRow, now: Date): Availability => ({
+  ...row,
+  // A post is over when its last day is, before the job that expires it has run.
+  status: row.status === 'open' && row.dateTo < dayOf(now) ? 'expired' : row.status,
+  areaCenter: row.exactCenter,
+  postedAt: row.postedAt.toISOString(),
+  statedAt: row.statedAt.toISOString(),
+});
+
+function refuseFault(fault: PostFault | undefined): void {
+  if (fault) throw new Refusal(422, 'invalid', fault.text, { field: fault.field });
+}
+
+const postNotOpen = (): Refusal =>
+  new Refusal(409, 'post_not_open', {
+    tr: 'Bu ilan artık yayında değil.',
+    en: 'This post is no longer open.',
+  });
+
+/** Checks what a carrier states of a locked vehicle, and gives it as columns. */
+async function statedColumns(
+  tx: Tx,
+  geo: Geo,
+  post: { id: string; vehicle: Vehicle },
+  stated: PostTerms & FreeRoom,
+): Promise<StatedColumns> {
+  refuseFault(datesFault(stated, dayOf(tx.now)) ?? roomFault(stated, post.vehicle));
+  const town = geo.placeAt(stated.areaCenter);
+  if (!town) throw outsideTurkey('areaCenter');
+
+  const dateTo = stated.dateTo ?? stated.date;
+  const clash = await tx.db
+    .selectFrom('availability')
+    .select('id')
+    .where(isOpenPost)
+    .where('vehicleId', '=', post.vehicle.id)
+    .where('id', '<>', post.id)
+    .where('date', '<=', dateTo)
+    .where('dateTo', '>=', stated.date)
+    .executeTakeFirst();
+  if (clash) {
+    const plate = formatPlate(post.vehicle.plate);
+    throw new Refusal(
+      409,
+      'already_posted',
+      {
+        tr: `${plate} için bu günlerde zaten bir ilan var. Onu düzenleyin ya da başka gün seçin.`,
+        en: `${plate} already has a post on these days. Edit that one, or pick other days.`,
+      },
+      { field: 'date' },
+    );
+  }
+
+  return {
+    exactCenter: JSON.stringify(stated.areaCenter),
+    ...roundPoint(stated.areaCenter),
+    provinceCode: town.provinceCode,
+    district: town.district,
+    radiusKm: stated.radiusKm,
+    date: stated.date,
+    dateTo,
+    loadType: stated.loadType,
+    freeCapacityKg: stated.freeCapacityKg,
+    freeVolumeM3: stated.freeVolumeM3 ?? null,
+    destinationProvinceCodes: [...new Set(stated.destinationProvinceCodes)],
+    alertsDueAt: tx.now,
+    ...indexedFacts(post.vehicle, stated),
+  };
+}
+
+export async function postVehicle(
+  tx: Tx,
+  geo: Geo,
+  ownerId: string,
+  stated: PostTerms & PostedVehicle,
+): Promise<Availability> {
+  const vehicle = await lockVehicle(tx, ownerId, stated.vehicleId);
+  if (!vehicle) throw notFound();
+  const id = newId();
+  const row = await tx.db
+    .insertInto('availability')
+    .values({
+      ...(await statedColumns(tx, geo, { id, vehicle }, stated)),
+      id,
+      vehicleId: vehicle.id,
+      ownerId,
+      status: 'open',
+      postedAt: tx.now,
+      statedAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  tx.changed({ userId: ownerId }, 'availability');
+  return toAvailability(row, tx.now);
+}
+
+export async function postFleet(
+  tx: Tx,
+  geo: Geo,
+  ownerId: string,
+  { vehicles, ...terms }: PostTerms & { vehicles: PostedVehicle[] },
+): Promise<Availability[]> {
+  const posts: Availability[] = [];
+  // Vehicles are always locked in order of id, so that two such calls cannot deadlock.
+  for (const vehicle of [...vehicles].sort((a, b) => a.vehicleId.localeCompare(b.vehicleId)))
+    posts.push(await postVehicle(tx, geo, ownerId, { ...terms, ...vehicle }));
+  return posts;
+}
+
+export async function readPost(
+  { db, now }: Reading,
+  ownerId: string,
+  id: string,
+): Promise<Availability> {
+  const row = await db
+    .selectFrom('availability')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(notFound);
+  return toAvailability(row, now);
+}
+
+export async function postsOfVehicle(
+  reading: Reading,
+  ownerId: string,
+  vehicleId: string,
+  query: PageQuery,
+): Promise<Page<Availability>> {
+  if (!(await findVehicle(reading, ownerId, vehicleId))) throw notFound();
+  const posts = reading.db
+    .selectFrom('availability')
+    .selectAll()
+    .where('vehicleId', '=', vehicleId);
+  const page = await newestFirst(posts, 'availability.id', query);
+  return mapPage(page, (row) => toAvailability(row, reading.now));
+}
+
+async function changeOpenPost(
+  tx: Tx,
+  post: Availability,
+  change: Partial<StatedColumns & Pick<PostRow, 'status' | 'statedAt'>>,
+): Promise<Availability> {
+  const row = await tx.db
+    .updateTable('availability')
+    .set(change)
+    .where('id', '=', post.id)
+    .where(isOpenPost)
+    .where('dateTo', '>=', dayOf(tx.now))
+    .returningAll()
+    .executeTakeFirstOrThrow(postNotOpen);
+  tx.changed({ userId: post.ownerId }, 'availability');
+  return toAvailability(row, tx.now);
+}
+
+export async function editPost(
+  tx: Tx,
+  geo: Geo,
+  { ownerId, id }: Pick<Availability, 'ownerId' | 'id'>,
+  change: PostChange,
+): Promise<Availability> {
+  const post = await readPost(tx, ownerId, id);
+  const vehicle = post.status === 'open' && (await lockVehicle(tx, ownerId, post.vehicleId));
+  if (!vehicle) throw postNotOpen();
+
+  const today = dayOf(tx.now);
+  const underWay = change.date === post.date && post.date < today;
+  const stated = underWay ? { ...change, date: today } : change;
+  const columns = await statedColumns(tx, geo, { id, vehicle }, stated);
+  // Bookings since the room was stated stay taken off it, unless the carrier states it anew.
+  const restated =
+    columns.freeCapacityKg !== post.freeCapacityKg || columns.freeVolumeM3 !== post.freeVolumeM3;
+  return changeOpenPost(tx, post, { ...columns, ...(restated && { statedAt: tx.now }) });
+}
+
+export async function withdrawPost(tx: Tx, ownerId: string, id: string): Promise<Availability> {
+  return changeOpenPost(tx, await readPost(tx, ownerId, id), { status: 'withdrawn' });
+}
