@@ -5,31 +5,41 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Stack, Text, type Glyph } from '../../ui';
+import { Age } from './Age';
 import { daysName, destinationsName } from './wording';
 
 type Post = Pick<
   FoundVehicle,
-  'provinceCode' | 'district' | 'radiusKm' | 'date' | 'dateTo' | 'destinationProvinceCodes'
+  | 'postedAt'
+  | 'provinceCode'
+  | 'district'
+  | 'radiusKm'
+  | 'date'
+  | 'dateTo'
+  | 'destinationProvinceCodes'
 >;
 
 function Fact({ icon, text }: { icon: Glyph; text: string }): ReactNode {
   return (
-    <Row>
+    <Row gap="tight" style={{ maxWidth: '100%' }}>
       <Icon icon={icon} size="inline" color="secondary" />
       <Text lines={2}>{text}</Text>
     </Row>
   );
 }
 
-/** Where, when and which way. */
+/** Where, when and which way, and how old the post is. */
 export function PostFacts({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const area = t('availability.area', { town: townLabel(post), radius: formatKm(post.radiusKm) });
   return (
     <Stack gap="xs">
       <Fact icon={MapPin} text={area} />
-      <Fact icon={CalendarDays} text={daysName(post)} />
       <Fact icon={Signpost} text={destinationsName(post.destinationProvinceCodes)} />
+      <Row justify="between" wrap gap="xs">
+        <Fact icon={CalendarDays} text={daysName(post)} />
+        <Age since={post.postedAt} />
+      </Row>
     </Stack>
   );
 }

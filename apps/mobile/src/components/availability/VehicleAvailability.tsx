@@ -1,6 +1,7 @@
 import {
   availabilityRoutes,
   formatKg,
+  loadTypesOf,
   roomOf,
   type Availability,
   type Vehicle,
@@ -11,7 +12,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useQuery } from '../../store';
 import { Button, Card, confirm, Link, Row, Stack, StatusChip, Text } from '../../ui';
-import { Age } from './Age';
 import { PostFacts } from './PostFacts';
 import { choiceName, today } from './wording';
 
@@ -33,14 +33,14 @@ function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): 
   }
 
   return (
-    <Card tone="inset" padding="md" gap="sm" testID={`post-${post.id}`}>
-      <Row justify="between">
+    <Card tone="inset" padding="md" gap="xs" testID={`post-${post.id}`}>
+      <Row>
+        <Text variant="strong" grow>
+          {t('availability.card.free', { amount: formatKg(freeKg) })}
+        </Text>
         <StatusChip tone="done" label={t('availability.post.live')} />
-        <Age since={post.postedAt} />
       </Row>
-      <Text variant="strong">
-        {t('availability.card.free', { amount: formatKg(freeKg) })} · {choiceName(post.loadType)}
-      </Text>
+      <Text variant="caption">{loadTypesOf(post.loadType).map(choiceName).join(' · ')}</Text>
       <PostFacts post={post} />
       <Row gap="xl">
         <Link

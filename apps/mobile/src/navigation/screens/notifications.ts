@@ -1,7 +1,10 @@
+import { InboxScreen } from '../../screens/shared/inbox/InboxScreen';
 import type { ScreenEntry } from '../types';
 
 export interface NotificationsParams {
   Inbox: undefined;
 }
 
-export const notificationsScreens: ScreenEntry[] = [];
+export const notificationsScreens: ScreenEntry[] = [
+  { name: 'Inbox', component: InboxScreen, path: 'inbox' },
+];

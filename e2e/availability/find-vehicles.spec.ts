@@ -1,0 +1,164 @@
+import { addDays, dayOf, vehicleRoutes, type Place } from '@freight-match/core';
+import { addTruck, pickupOn, postCargo, postTruck } from '../../apps/server/test/availability';
+import { expect, expectAccessible, test, type Person } from '../harness';
+
+const tomorrow = addDays(dayOf(Date.now()), 1);
+
+// The tests share a server, so each has a town to itself, out of the reach of the others' posts.
+const town = (label: string, provinceCode: number, lat: number, lng: number): Place => ({
+  lat,
+  lng,
+  label,
+  provinceCode,
+  district: 'Merkez',
+});
+const erzurum = town('Erzurum', 25, 39.91, 41.28);
+const sivas = town('Sivas', 58, 39.75, 37.02);
+const sinop = town('Sinop', 57, 42.02, 35.15);
+const siirt = town('Siirt', 56, 37.93, 41.94);
+
+async function pickPlace({ byId }: Person, field: string, name: string) {
+  await byId(field).click();
+  await byId('place-search').fill(name);
+  await expect(byId('place-result-0')).toContainText(name);
+  await byId('place-result-0').click();
+}
+
+async function search(owner: Person, from: Place, weight: string) {
+  await owner.open('find-vehicles');
+  await pickPlace(owner, 'search-origin', from.label);
+  await pickPlace(owner, 'search-destination', 'Ankara');
+  await owner.byId('search-weight').fill(weight);
+}
+
+const shown = ({ page }: Person, testId: RegExp) =>
+  page.getByTestId(testId).filter({ visible: true });
+
+const toastOf = ({ byId }: Person, text: string) => byId('toast').filter({ hasText: text });
+
+async function postFromCard(carrier: Person, homeBase: Place) {
+  const vehicle = await addTruck(carrier, { homeBase });
+  await carrier.open('home');
+  await carrier.byId('tab-vehicles').click();
+  await carrier.byId(`post-availability-${vehicle.id}`).click();
+  await expect(carrier.byId('post-area')).toContainText(homeBase.label);
+  await expectAccessible(carrier.page);
+  await carrier.byId('publish-availability').click();
+  await expect(shown(carrier, /^edit-post-/)).toBeVisible();
+  return vehicle;
+}
+
+async function offerAndAccept(owner: Person, carrier: Person, vehicleId: string) {
+  await toastOf(carrier, 'Yük daveti').click();
+  await expect(carrier.byId('invite-notice')).toBeVisible();
+  await expect(owner.byId(`invite-status-${vehicleId}`)).toHaveText('Görüldü');
+  await expect(carrier.byId(`offer-vehicle-${vehicleId}`)).toBeChecked();
+  await carrier.byId('offer-price').fill('25 bin');
+  await carrier.byId('make-offer').click();
+  await expect(owner.byId(`invite-status-${vehicleId}`)).toHaveText('Teklif verdi');
+
+  await toastOf(owner, 'Yeni teklif').click();
+  await shown(owner, /^accept-offer-/).click();
+  await owner.byId('confirm-yes').click();
+  await expect(toastOf(carrier, 'Teklifiniz kabul edildi')).toBeVisible();
+}
+
+test('a full load is posted from a search, and the invited truck wins it', async ({ person }) => {
+  const [owner, carrier] = [await person('cargo'), await person('carrier')];
+  const vehicle = await postFromCard(carrier, erzurum);
+  await addTruck(carrier);
+
+  await search(owner, erzurum, '20 ton');
+  await owner.byId('load-choice-full').click();
+  await expect(owner.byId('vehicle-count')).toHaveText('1 araç uygun');
+  await expectAccessible(owner.page);
+  await owner.page.getByRole('button', { name: 'Davet et' }).click();
+  await owner.byId('post-and-invite').click();
+  await owner.byId('load-description').fill('Paletli yem');
+  await owner.byId('next-step').click();
+  await owner.byId('publish-load').click();
+  await expect(owner.byId('vehicles-that-fit')).toContainText('1 araç uygun');
+  await offerAndAccept(owner, carrier, vehicle.id);
+
+  await search(owner, erzurum, '1 ton');
+  await expect(owner.byId('no-vehicle-fits')).toBeVisible();
+});
+
+test('a partial load takes part of an invited truck, and the rest stays on offer', async ({
+  person,
+}) => {
+  const [owner, carrier] = [await person('cargo'), await person('carrier')];
+  const vehicle = await postFromCard(carrier, sivas);
+  const load = await postCargo(owner, { origin: sivas, ...pickupOn(tomorrow) });
+  const heavy = await postCargo(owner, { origin: sivas, ...pickupOn(tomorrow), weightKg: 30_000 });
+
+  await search(owner, sivas, '8 ton');
+  await shown(owner, /^select-/).click();
+  await owner.byId('invite-chosen').click();
+  await expect(owner.byId(`invite-load-${load.id}`)).toBeChecked();
+  await expect(owner.byId(`invite-load-${heavy.id}`)).toBeDisabled();
+  await expectAccessible(owner.page);
+  await owner.byId('send-invites').click();
+  await offerAndAccept(owner, carrier, vehicle.id);
+
+  await search(owner, sivas, '8 ton');
+  await expect(shown(owner, /^free-/)).toHaveText('16.000 kg boş');
+  await owner.byId('search-weight').fill('16.400');
+  await expect(owner.byId('shortfall')).toHaveText('400 kg eksik');
+  await owner.byId('load-choice-full').click();
+  await expect(owner.byId('near-misses')).toBeHidden();
+});
+
+test('a saved search alerts of a new vehicle, and the alert opens it', async ({ person }) => {
+  const [owner, carrier] = [await person('cargo'), await person('carrier')];
+  await search(owner, sinop, '8 ton');
+  await expect(owner.byId('no-vehicle-fits')).toBeVisible();
+  await owner.byId('save-search').click();
+  await expect(owner.byId('save-search')).toBeChecked();
+
+  await owner.open('inbox');
+  const post = await postTruck(carrier, { areaCenter: sinop, date: tomorrow });
+  await expect(toastOf(owner, 'Uygun araç bulundu')).toBeVisible();
+  await expect(owner.byId('toast')).toBeHidden();
+  await expectAccessible(owner.page);
+  await shown(owner, /^notification-/).click();
+  await expect(owner.byId(`found-${post.id}`)).toBeVisible();
+  await expect(owner.byId('save-search')).toBeChecked();
+});
+
+test('a fleet is posted at once, and a post is edited, withdrawn and posted again', async ({
+  person,
+}) => {
+  const carrier = await person('carrier');
+  await Promise.all([addTruck(carrier), addTruck(carrier, { type: 'lorry', capacityKg: 12_000 })]);
+  const [first] = (await carrier.call(vehicleRoutes.list, {})).items;
+  const { byId } = carrier;
+
+  await carrier.open(`post-availability?vehicleId=${first!.id}`);
+  await byId('more-vehicles').click();
+  await byId('all-vehicles').click();
+  await byId('publish-availability').click();
+  await expect(byId('post-area-error')).toBeVisible();
+  await pickPlace(carrier, 'post-area', siirt.label);
+  await byId('publish-availability').click();
+  await expect(shown(carrier, /^edit-post-/)).toHaveCount(2);
+
+  await shown(carrier, /^edit-post-/)
+    .first()
+    .click();
+  await byId('post-free-kg').fill('30 ton');
+  await byId('publish-availability').click();
+  await expect(byId('post-free-kg-error')).toContainText('kapasitesinden');
+  await byId('post-free-kg').fill('5 ton');
+  await byId('publish-availability').click();
+  await expect(carrier.page.getByText('5.000 kg boş')).toBeVisible();
+
+  await shown(carrier, /^withdraw-post-/)
+    .first()
+    .click();
+  await byId('confirm-yes').click();
+  await carrier.page.getByRole('button', { name: 'Yeniden yayınla' }).click();
+  await byId('publish-availability').click();
+  await expect(shown(carrier, /^edit-post-/)).toHaveCount(2);
+  await expect(carrier.page.getByText('5.000 kg boş')).toBeVisible();
+});
