@@ -1,0 +1,104 @@
+// What a carrier is told. None of it may let them believe that an unfiled trip has been filed.
+import { formatMoment, type Moment, type QueueBlock, type Text } from '@freight-match/core';
+import type { Message } from '../notifications';
+
+const fileByHand: Text = {
+  tr: 'Yola çıkmadan önce e-Devlet’ten bildirin ve “Kendim bildirdim” seçeneğine dokunun.',
+  en: 'File it on e-Devlet before leaving, then tap “I filed it myself”.',
+};
+
+const joined = (...texts: Text[]): Text => ({
+  tr: texts.map(({ tr }) => tr).join(' '),
+  en: texts.map(({ en }) => en).join(' '),
+});
+
+export const asItCame = (words: string): Text => ({ tr: words, en: words });
+
+export const noAnswer = (cause: string | null): Text =>
+  joined(
+    { tr: 'U-ETDS’ten kesin bir yanıt alınamadı.', en: 'U-ETDS gave no clear answer.' },
+    ...(cause ? [asItCame(`(${cause})`)] : []),
+  );
+
+const blockReasons: Record<QueueBlock, Text> = {
+  not_connected: {
+    tr: 'Bu sunucu U-ETDS’e bağlı olmadığı için bildiriminiz gönderilmedi.',
+    en: 'This server is not connected to U-ETDS, so your report has not been sent.',
+  },
+  no_account: {
+    tr: 'U-ETDS hesabınız eklenmediği için bildiriminiz gönderilmedi.',
+    en: 'You have not added your U-ETDS account, so your report has not been sent.',
+  },
+  account_held: {
+    tr: 'U-ETDS hesabınızı reddettiği için bildirimleriniz gönderilmiyor. Şifrenizi ve tanımlı IP adresinizi kontrol edin.',
+    en: 'U-ETDS refuses your account, so your reports are not being sent. Check your password and registered IP address.',
+  },
+};
+
+export const queueIsBlocked = (block: QueueBlock): Message => ({
+  type: block === 'account_held' ? 'etds_account' : 'report_delayed',
+  text: joined(blockReasons[block], fileByHand),
+});
+
+export const reportIncomplete: Message = {
+  type: 'report_incomplete',
+  text: {
+    tr: 'Bu taşıma henüz U-ETDS’e bildirilmedi. Sefere başlamadan önce eksik bilgileri tamamlayın.',
+    en: 'This shipment has not been reported to U-ETDS yet. Add the missing details before starting.',
+  },
+};
+
+export type Trouble = 'delayed' | 'rejected' | 'failed';
+
+const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
+  file: {
+    delayed: joined(
+      { tr: 'henüz bildirilemedi; denemeyi sürdürüyoruz.', en: 'is not filed yet; we keep trying.' },
+      fileByHand,
+    ),
+    rejected: {
+      tr: 'U-ETDS tarafından reddedildi ve bildirilmedi. Yola çıkmadan önce düzeltip yeniden gönderin.',
+      en: 'was rejected by U-ETDS and is not filed. Correct and resend it before leaving.',
+    },
+    failed: joined(
+      { tr: 'bildirilemedi ve denemeler sona erdi.', en: 'could not be filed, and we have stopped trying.' },
+      fileByHand,
+    ),
+  },
+  correct: {
+    delayed: {
+      tr: 'için yapılan değişiklik henüz iletilemedi; denemeyi sürdürüyoruz. Yola çıkacaksanız e-Devlet’ten düzeltin.',
+      en: 'has a change that is not filed yet; we keep trying. If you are leaving, make it on e-Devlet.',
+    },
+    rejected: {
+      tr: 'için yapılan değişiklik U-ETDS tarafından reddedildi. Düzeltip yeniden gönderin.',
+      en: 'has a change that U-ETDS rejected. Correct and resend it.',
+    },
+    failed: {
+      tr: 'için yapılan değişiklik iletilemedi ve denemeler sona erdi. e-Devlet’ten düzeltin.',
+      en: 'has a change that could not be filed, and we have stopped trying. Make it on e-Devlet.',
+    },
+  },
+  cancel: {
+    delayed: {
+      tr: 'U-ETDS’te henüz iptal edilemedi; denemeyi sürdürüyoruz.',
+      en: 'is not cancelled at U-ETDS yet; we keep trying.',
+    },
+    rejected: {
+      tr: 'iptal edilemedi: U-ETDS isteği reddetti ve kayıt duruyor.',
+      en: 'is not cancelled: U-ETDS refused, and its record stands.',
+    },
+    failed: {
+      tr: 'iptal edilemedi ve denemeler sona erdi. Kaydı e-Devlet’ten kontrol edin.',
+      en: 'could not be cancelled, and we have stopped trying. Check the record on e-Devlet.',
+    },
+  },
+};
+
+export function reportTrouble(purpose: keyof typeof troubles, trouble: Trouble, startsAt: Moment): Message {
+  const trip = {
+    tr: `${formatMoment(startsAt, 'tr')} seferi`,
+    en: `The trip of ${formatMoment(startsAt, 'en')}`,
+  };
+  return { type: `report_${trouble}`, text: joined(trip, troubles[purpose][trouble]) };
+}

@@ -1,0 +1,108 @@
+// What becomes of a report after an attempt. Nothing here has a side effect.
+import { MINUTE_MS, REPORT_RETRY_WAITS_MS, type ReportAttempt } from '@freight-match/core';
+import type { Setback } from '@freight-match/uetds';
+import type { LoadError, MinistryRecord } from '../../db/tables/etds';
+import type { Message } from '../notifications';
+import { asItCame, noAnswer, reportTrouble, type Trouble } from './messages';
+import { idOf, mayGainCopies } from './ministry-record';
+import type { ReportRow } from './rows';
+
+/** Long enough for a request that timed out to have been carried out or dropped. */
+export const SWEEP_AFTER_MS = 15 * MINUTE_MS;
+const TIMELINE_LENGTH = 50;
+
+export interface Attempt {
+  /** The report as the worker took it. */
+  report: ReportRow;
+  record: MinistryRecord;
+  setback: Setback | undefined;
+  loadErrors: LoadError[];
+  /** Whether the ministry holds the trip and every load as they are wanted. */
+  isFiled: boolean;
+  /** Its worker died, which is no reason to wait before the next try. */
+  wasAbandoned: boolean;
+}
+
+export interface Settlement {
+  next: ReportRow;
+  message?: Message;
+}
+
+const after = (now: Date, waitMs: number): Date => new Date(now.getTime() + waitMs);
+
+function retryTime({ report, wasAbandoned }: Attempt, now: Date): Date | null {
+  const waitMs = REPORT_RETRY_WAITS_MS[report.setbacks];
+  return waitMs === undefined ? null : after(now, wasAbandoned ? 0 : waitMs);
+}
+
+function purposeOf({ cancellation, reference }: ReportRow): ReportAttempt['purpose'] {
+  if (cancellation) return 'cancel';
+  return reference ? 'correct' : 'file';
+}
+
+/** A sweep changes nothing that the carrier sees. */
+function afterSweep(current: ReportRow, attempt: Attempt, now: Date): ReportRow {
+  const { record, setback } = attempt;
+  if (setback?.outcome === 'account') return current;
+  if (setback) return { ...current, setbacks: current.setbacks + 1, dueAt: retryTime(attempt, now) };
+  const ministry = { ...record, unansweredTrips: [], unansweredLoads: false };
+  return { ...current, ministry, dueAt: null };
+}
+
+/** A trip that still lacks a load has an id too, but showing it would look like compliance. */
+function referenceAfter({ report, record, isFiled }: Attempt): string | null {
+  const tripId = idOf(record, report.id);
+  if (isFiled) return tripId;
+  const stillStands = report.reference === tripId || report.cancellation !== null;
+  return stillStands ? report.reference : null;
+}
+
+function withAttemptNoted(current: ReportRow, attempt: Attempt, now: Date): ReportRow {
+  const { report, setback } = attempt;
+  const entry: ReportAttempt = {
+    at: now.toISOString(),
+    purpose: purposeOf(report),
+    ...(setback ?? { outcome: 'accepted', code: null, message: null }),
+  };
+  return {
+    ...current,
+    reference: referenceAfter(attempt),
+    attempts: current.attempts + (setback?.outcome === 'account' ? 0 : 1),
+    timeline: [...current.timeline, entry].slice(-TIMELINE_LENGTH),
+    updatedAt: now,
+  };
+}
+
+function afterTry(current: ReportRow, attempt: Attempt, now: Date): Settlement {
+  const { report, record, setback, loadErrors } = attempt;
+  const sweepAt = mayGainCopies(record) ? after(now, SWEEP_AFTER_MS) : null;
+  const finished = { ...current, loadErrors, setbacks: 0, dueAt: sweepAt };
+  const about = (trouble: Trouble): Message => reportTrouble(purposeOf(report), trouble, report.startsAt);
+  if (!setback)
+    return { next: { ...finished, status: report.cancellation ? 'cancelled' : 'accepted', error: null } };
+
+  const words = asItCame(setback.message ?? `U-ETDS ${setback.code ?? ''}`.trim());
+  if (setback.outcome === 'account') return { next: { ...current, status: 'queued', error: words } };
+  if (setback.outcome === 'rejected') {
+    // A refused cancellation leaves the report as it was.
+    const status = report.cancellation && attempt.isFiled ? 'accepted' : 'rejected';
+    return { next: { ...finished, status, cancellation: null, error: words }, message: about('rejected') };
+  }
+
+  const error = noAnswer(setback.message);
+  const dueAt = retryTime(attempt, now);
+  if (!dueAt) return { next: { ...finished, status: 'failed', error }, message: about('failed') };
+  return {
+    next: { ...current, status: 'queued', dueAt, error, loadErrors, setbacks: report.setbacks + 1 },
+    message: report.setbacks === 0 ? about('delayed') : undefined,
+  };
+}
+
+/** `latest` is the report as it is now: the carrier may have changed it during the attempt. */
+export function settle(latest: ReportRow, attempt: Attempt, now: Date): Settlement {
+  const isSweep = attempt.report.status !== 'sending';
+  const released = { ...latest, ministry: attempt.record, leaseId: null, dueAt: now };
+  const current = isSweep ? released : withAttemptNoted(released, attempt, now);
+  if (latest.revision !== attempt.report.revision) return { next: { ...current, status: 'queued' } };
+  return isSweep ? { next: afterSweep(current, attempt, now) } : afterTry(current, attempt, now);
+}

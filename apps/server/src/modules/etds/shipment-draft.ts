@@ -1,0 +1,116 @@
+// A shipment's report, as far as it can be written from what the marketplace already knows.
+import {
+  activeStatuses,
+  MAX_LOADS_PER_REPORT,
+  MAX_REPORT_NOTE_LENGTH,
+  maskIdNo,
+  MINUTE_MS,
+  minutesWithRests,
+  missingDetail,
+  type MissingDetail,
+  type ReportedLoad,
+  type ReportInput,
+  type ShipmentDetails,
+  type ShipmentReport,
+} from '@freight-match/core';
+import type { Db } from '../../db';
+import type { ShipmentRow } from '../shipments';
+import { cachedCodeLists } from './code-lists';
+import { findCrew, storedCrew } from './crews';
+import type { ReportRow } from './rows';
+
+const SHORTEST_TRIP_MINUTES = 30;
+
+export interface Draft {
+  known: ShipmentReport['draft'];
+  missing: MissingDetail[];
+  /** The report of the run's earlier loads, which this one joins. */
+  run: ReportRow | undefined;
+  /** This load as a trip of its own. Null while something is missing. */
+  input: ReportInput | null;
+}
+
+function reportOfRun(db: Db, { runId, vehicleId }: ShipmentRow): Promise<ReportRow | undefined> {
+  return db
+    .selectFrom('shipments')
+    .innerJoin('etdsShipments', 'etdsShipments.shipmentId', 'shipments.id')
+    .innerJoin('etdsReports', 'etdsReports.id', 'etdsShipments.reportId')
+    .selectAll('etdsReports')
+    .where('shipments.vehicleId', '=', vehicleId)
+    .where('shipments.runId', '=', runId)
+    .where('shipments.status', 'in', activeStatuses)
+    .where('etdsReports.vehicleId', '=', vehicleId)
+    .where('etdsReports.cancellation', 'is', null)
+    .orderBy('etdsReports.id', 'desc')
+    .executeTakeFirst()
+    .then((report) => (report && report.payload.loads.length < MAX_LOADS_PER_REPORT ? report : undefined));
+}
+
+export async function draftOf(
+  { db, now }: { db: Db; now: Date },
+  shipment: ShipmentRow,
+  given: ShipmentDetails = {},
+): Promise<Draft> {
+  const { vehicleId } = shipment;
+  const load = await db.selectFrom('loads').selectAll().where('id', '=', shipment.loadId).executeTakeFirstOrThrow();
+  const owner = await db
+    .selectFrom('users')
+    .select(['name', 'companyName', 'taxOrIdNo'])
+    .where('id', '=', shipment.cargoOwnerId)
+    .executeTakeFirstOrThrow();
+  const run = await reportOfRun(db, shipment);
+  const { goodsKinds } = await cachedCodeLists(db);
+
+  const usual = run?.payload ?? (await findCrew(db, vehicleId));
+  const { driverIdNo = usual?.driverIdNo } = given;
+  const driverName = driverIdNo === usual?.driverIdNo ? usual?.driverName : null;
+  const crew = driverIdNo ? storedCrew({ ...usual, driverName, ...given, driverIdNo }) : null;
+
+  const start = shipment.loadedAt ?? (load.pickupFrom > now ? load.pickupFrom : now);
+  const minutes = Math.max(SHORTEST_TRIP_MINUTES, minutesWithRests(shipment.durationMin, load.vehicleType));
+  const startsAt = start.toISOString();
+  const endsAt = new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
+
+  const receiverName = given.receiverName ?? load.recipient?.name ?? null;
+  const recipientNumber = load.recipient?.taxOrIdNo;
+  const goodsKindId = given.goodsKindId ?? load.goodsKindId;
+  const kind = goodsKinds.find(({ id }) => id === goodsKindId);
+  const known = {
+    vehicleId,
+    crew,
+    startsAt,
+    endsAt,
+    sender: { name: owner.companyName ?? owner.name, taxOrIdNo: maskIdNo(owner.taxOrIdNo) },
+    receiver: {
+      name: receiverName,
+      taxOrIdNo: given.receiverTaxOrIdNo ?? (recipientNumber ? maskIdNo(recipientNumber) : null),
+    },
+    origin: load.origin,
+    destination: load.destination,
+    goodsKindId,
+    goodsNote: given.goodsNote || load.description.slice(0, MAX_REPORT_NOTE_LENGTH).replace(/\p{Cs}/u, ''),
+    weightKg: load.weightKg,
+  };
+
+  const lacks: Record<MissingDetail, boolean> = {
+    driverIdNo: !crew,
+    receiverName: !receiverName,
+    receiverTaxOrIdNo: !known.receiver.taxOrIdNo,
+    goodsKindId: goodsKinds.length > 0 && !kind && !given.goodsKindId,
+    dangerous: kind?.dangerous === true && !given.dangerous,
+  };
+  const missing = missingDetail.options.filter((detail) => lacks[detail]);
+  if (missing.length > 0 || !crew || !receiverName) return { known, missing, run, input: null };
+
+  const reported: ReportedLoad = {
+    ...known,
+    shipmentId: shipment.id,
+    receiver: { ...known.receiver, name: receiverName },
+    goodsNote: kind?.needsNote ? known.goodsNote : given.goodsNote,
+    perishableKindId: given.perishableKindId,
+    dangerous: given.dangerous,
+    loadsAt: startsAt,
+    unloadsAt: endsAt,
+  };
+  return { known, missing, run, input: { ...crew, vehicleId, startsAt, endsAt, loads: [reported] } };
+}
