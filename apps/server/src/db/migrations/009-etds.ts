@@ -45,6 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       setbacks integer not null default 0,
       ministry jsonb not null,
       reference text,
+      test boolean not null,
       error jsonb,
       load_errors jsonb not null default '[]',
       timeline jsonb not null default '[]',

@@ -107,6 +107,8 @@ export interface EtdsTables {
     setbacks: Generated<number>;
     ministry: JSONColumnType<MinistryRecord>;
     reference: string | null;
+    /** Whether the reference came, or was to come, from a service other than production. */
+    test: boolean;
     error: NullableJson<Text>;
     loadErrors: JsonList<LoadError>;
     timeline: JsonList<ReportAttempt>;

@@ -1,10 +1,11 @@
 import { codeListRoutes, etdsAccountRoutes, MINUTE_MS, type EtdsAccount } from '@freight-match/core';
-import { notFound, wholeList } from '../../http';
+import { notFound } from '../../http';
 import type { Host, Services } from '../../services';
 import { lockVehicle } from '../vehicles';
 import { changeAccount, checkAccount, noCredentials, readAccount, saveCredentials } from './account';
 import { codeListsFor } from './code-lists';
 import { listCrews, removeCrew, saveCrew } from './crews';
+import { wholeList } from './queries';
 
 // Every carrier's calls leave from our one address, which wrong passwords could get blocked.
 const signInLimit = { limit: { max: 10, windowMs: MINUTE_MS } };

@@ -5,7 +5,7 @@ import type { Services, Tx } from '../../services';
 import { notify } from '../notifications';
 import { noteVerdict } from './account';
 import { leaseEnd, type Claim } from './claim';
-import { connectionKind, connectionWith, credentialsOf } from './connection';
+import { connectionWith, credentialsOf, isTest } from './connection';
 import { blankRecord, holds } from './ministry-record';
 import { reconcile, type Errand, type Run } from './reconcile';
 import { maskForeignNumbers, type ReportRow } from './rows';
@@ -16,7 +16,7 @@ import { wantedOf } from './wanted';
 export class LeaseLostError extends Error {}
 
 const abandoned: Setback = { outcome: 'unknown', code: null, message: 'Interrupted' };
-const unreadableCredentials: Setback = { outcome: 'account', code: null, message: null };
+const unreadableCredentials: Setback = { outcome: 'account', code: null, message: 'Kayıtlı şifre okunamıyor; yeniden girin.' };
 
 function errandOf({ status, cancellation }: ReportRow): Errand {
   if (cancellation && (status === 'sending' || status === 'cancelled')) return 'cancel';
@@ -37,7 +37,7 @@ async function makeAttempt(services: Services, claim: Claim, lists: CodeLists): 
   const { report, account, wasAbandoned } = claim;
   const { config } = services;
   // What a test service holds says nothing about production, nor the other way round.
-  const test = connectionKind(config) !== 'production';
+  const test = isTest(config);
   const record = report.ministry.test === test ? report.ministry : blankRecord(test);
   const connection = connectionWith(config, credentialsOf(config, account));
   if (wasAbandoned || !connection) {
@@ -92,6 +92,7 @@ async function recordAttempt(tx: Tx, { report, account }: Claim, attempt: Attemp
       attempts: next.attempts,
       setbacks: next.setbacks,
       reference: next.reference,
+      test: next.test,
       updatedAt: next.updatedAt,
       ministry: JSON.stringify(next.ministry),
       timeline: JSON.stringify(next.timeline),

@@ -48,6 +48,8 @@ export function connectionKind({ uetdsUrl }: Config): EtdsAccount['connection'] 
   return serviceAt(uetdsUrl) === 'production' ? 'production' : 'test';
 }
 
+export const isTest = (config: Config): boolean => connectionKind(config) !== 'production';
+
 export function queueBlockOf(config: Config, account?: AccountRow): QueueBlock | null {
   if (!config.uetdsUrl) return 'not_connected';
   if (!account?.sealedCredentials) return 'no_account';

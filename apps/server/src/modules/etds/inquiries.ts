@@ -12,7 +12,7 @@ import { createUetdsClient, type Licence, type Outcome } from '@freight-match/ue
 import { notFound, Refusal, type DownloadedFile } from '../../http';
 import type { Services } from '../../services';
 import { findVehicle } from '../vehicles';
-import { connectionKind, credentialsOf, findAccount, promptConnection } from './connection';
+import { credentialsOf, findAccount, isTest, promptConnection } from './connection';
 import { asItCame, noAnswer } from './messages';
 
 type Finding = [verdict: ReportAdvice['verdict'], text: Text];
@@ -66,7 +66,7 @@ export async function adviceFor(
 
   const client = createUetdsClient(connection);
   const today = dayOf(clock());
-  const mark = connectionKind(config) === 'production' ? '' : ' (TEST)';
+  const mark = isTest(config) ? ' (TEST)' : '';
   async function advise<Value>(
     check: ReportAdvice['check'],
     asked: Promise<Outcome<Value>>,
@@ -91,7 +91,7 @@ export async function adviceFor(
 export async function fetchPdf({ db, config }: Services, report: EtdsReport): Promise<DownloadedFile> {
   const { reference, test, carrierId } = report;
   const connection = promptConnection(config, credentialsOf(config, await findAccount(db, carrierId)));
-  if (!reference || !connection || test === (connectionKind(config) === 'production'))
+  if (!reference || !connection || test !== isTest(config))
     throw new Refusal(409, 'no_pdf', {
       tr: 'Belge, kabul edilmiş bir bildirim için ve U-ETDS hesabınız ekliyken alınabilir.',
       en: 'The document needs an accepted report and your U-ETDS account.',

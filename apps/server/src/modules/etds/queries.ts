@@ -27,6 +27,8 @@ export interface Reader {
   language: Language;
 }
 
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+
 type ReportQuery = SelectQueryBuilder<Database, 'etdsReports', ReportRow>;
 
 const reportsOf = (db: Db, carrierId: string): ReportQuery =>

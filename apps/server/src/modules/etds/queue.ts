@@ -17,7 +17,7 @@ export interface Queue {
 
 /** One process's worker. `onRoom` is called whenever an attempt ends. */
 export function createQueue(services: Services, onRoom?: () => void): Queue {
-  const { config, db, log } = services;
+  const { config, db, log, realtime } = services;
   const carrierOf = new Map<Promise<void>, string>();
 
   async function dispatch(): Promise<number> {
@@ -43,6 +43,8 @@ export function createQueue(services: Services, onRoom?: () => void): Queue {
         });
       carrierOf.set(attempt, claim.report.carrierId);
     }
+    for (const userId of new Set(claims.map(({ report }) => report.carrierId)))
+      realtime.send({ userId }, 'changed', { topics: ['etds'] });
     return claims.length;
   }
 

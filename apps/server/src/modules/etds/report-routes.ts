@@ -8,13 +8,13 @@ import {
   type ReportAction,
 } from '@freight-match/core';
 import type { Db } from '../../db';
-import { notFound, Refusal, wholeList } from '../../http';
+import { notFound, Refusal } from '../../http';
 import type { Caller, Host, Services, Tx } from '../../services';
 import { findShipment, lockShipment, type ShipmentRow } from '../shipments';
 import { lockVehicle } from '../vehicles';
 import { adviceFor, fetchPdf } from './inquiries';
 import { orRefuse, prepareReport } from './prepare';
-import { likelyDuplicates, listReports, readReport, rememberedEntries, type Reader } from './queries';
+import { likelyDuplicates, listReports, readReport, rememberedEntries, wholeList, type Reader } from './queries';
 import { cancel, lockOwnReport, replaceTrip, requireAllowed, resend, saveReports } from './reports';
 import type { ReportRow } from './rows';
 import { readShipmentReport, reportShipment } from './shipment-reports';

@@ -7,7 +7,7 @@ import { notFound, Refusal } from '../../http';
 import type { Services, Tx } from '../../services';
 import { notify } from '../notifications';
 import { retryHeldAccount } from './account';
-import { connectionKind, findAccount, queueBlockOf } from './connection';
+import { findAccount, isTest, queueBlockOf } from './connection';
 import { announce } from './events';
 import { queueIsBlocked } from './messages';
 import { blankRecord, isUntouched } from './ministry-record';
@@ -54,7 +54,8 @@ export async function saveReports(
   carrierId: string,
   reports: NewReport[],
 ): Promise<string[]> {
-  const ministry = JSON.stringify(blankRecord(connectionKind(config) !== 'production'));
+  const test = isTest(config);
+  const ministry = JSON.stringify(blankRecord(test));
   const times = { dueAt: tx.now, createdAt: tx.now, updatedAt: tx.now };
   const trips = new Map(reports.map((report) => [newId(), report]));
   const rows = [...trips].map(([id, { prepared, fingerprint, source }]) => ({
@@ -66,6 +67,7 @@ export async function saveReports(
     source: source ?? (fingerprint ? ('import' as const) : ('manual' as const)),
     status: 'queued' as const,
     ministry,
+    test,
   }));
 
   const saved = new Set<string>();

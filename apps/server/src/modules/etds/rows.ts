@@ -75,7 +75,7 @@ export function showReport(row: ReportRow, { language, block }: Viewing): EtdsRe
     source: row.source,
     status,
     reference: row.reference,
-    test: ministry.test,
+    test: row.test,
     error: row.error?.[language] ?? null,
     attempts: row.attempts,
     timeline: row.timeline,

@@ -67,6 +67,7 @@ function withAttemptNoted(current: ReportRow, attempt: Attempt, now: Date): Repo
   return {
     ...current,
     reference: referenceAfter(attempt),
+    test: attempt.isFiled ? attempt.record.test : current.test,
     attempts: current.attempts + (setback?.outcome === 'account' ? 0 : 1),
     timeline: [...current.timeline, entry].slice(-TIMELINE_LENGTH),
     updatedAt: now,
