@@ -1,8 +1,19 @@
-import { codeListRoutes, etdsAccountRoutes, MINUTE_MS, type EtdsAccount } from '@freight-match/core';
+import {
+  codeListRoutes,
+  etdsAccountRoutes,
+  MINUTE_MS,
+  type EtdsAccount,
+} from '@freight-match/core';
 import { notFound } from '../../http';
 import type { Host, Services } from '../../services';
 import { lockVehicle } from '../vehicles';
-import { changeAccount, checkAccount, noCredentials, readAccount, saveCredentials } from './account';
+import {
+  changeAccount,
+  checkAccount,
+  noCredentials,
+  readAccount,
+  saveCredentials,
+} from './account';
 import { codeListsFor } from './code-lists';
 import { listCrews, removeCrew, saveCrew } from './crews';
 import { wholeList } from './queries';
@@ -26,17 +37,29 @@ export function serveAccounts(services: Services, host: Host): void {
     signInLimit,
   );
 
-  host.handle(etdsAccountRoutes.check, ({ caller: { id } }) => stateAfter(id, checkAccount(services, id)), signInLimit);
+  host.handle(
+    etdsAccountRoutes.check,
+    ({ caller: { id } }) => stateAfter(id, checkAccount(services, id)),
+    signInLimit,
+  );
 
   host.handle(etdsAccountRoutes.setAutomatic, ({ caller: { id }, body }) =>
-    stateAfter(id, transact((tx) => changeAccount(tx, id, body))),
+    stateAfter(
+      id,
+      transact((tx) => changeAccount(tx, id, body)),
+    ),
   );
 
   host.handle(etdsAccountRoutes.remove, ({ caller: { id } }) =>
-    stateAfter(id, transact((tx) => changeAccount(tx, id, noCredentials))),
+    stateAfter(
+      id,
+      transact((tx) => changeAccount(tx, id, noCredentials)),
+    ),
   );
 
-  host.handle(etdsAccountRoutes.crews, async ({ caller }) => wholeList(await listCrews(db, caller.id)));
+  host.handle(etdsAccountRoutes.crews, async ({ caller }) =>
+    wholeList(await listCrews(db, caller.id)),
+  );
 
   host.handle(etdsAccountRoutes.saveCrew, ({ caller, params, body }) =>
     transact((tx) => saveCrew(tx, caller.id, params.id, body)),

@@ -20,13 +20,19 @@ import { queueIsBlocked } from './messages';
 
 type AccountChange = Partial<Insertable<Database['etdsAccounts']>>;
 
-export async function readAccount({ db, config }: Services, carrierId: string): Promise<EtdsAccount> {
+export async function readAccount(
+  { db, config }: Services,
+  carrierId: string,
+): Promise<EtdsAccount> {
   const account = await findAccount(db, carrierId);
   const counts = await db
     .selectFrom('etdsReports')
     .select(({ fn }) => [
       fn.countAll<number>().filterWhere('status', 'in', ['queued', 'sending']).as('waiting'),
-      fn.countAll<number>().filterWhere('status', 'in', ['rejected', 'failed']).as('needingAttention'),
+      fn
+        .countAll<number>()
+        .filterWhere('status', 'in', ['rejected', 'failed'])
+        .as('needingAttention'),
     ])
     .where('carrierId', '=', carrierId)
     .where('status', 'not in', ['accepted', 'cancelled'])
@@ -44,7 +50,11 @@ export async function readAccount({ db, config }: Services, carrierId: string): 
   };
 }
 
-export async function changeAccount(tx: Tx, carrierId: string, change: AccountChange): Promise<void> {
+export async function changeAccount(
+  tx: Tx,
+  carrierId: string,
+  change: AccountChange,
+): Promise<void> {
   await tx.db
     .insertInto('etdsAccounts')
     .values({ carrierId, status: 'missing', ...change })
@@ -60,7 +70,10 @@ export const noCredentials: AccountChange = {
   checkedAt: null,
 };
 
-async function test(services: Services, credentials: EtdsCredentials | null): Promise<Outcome | null> {
+async function test(
+  services: Services,
+  credentials: EtdsCredentials | null,
+): Promise<Outcome | null> {
   const connection = promptConnection(services.config, credentials);
   const result = connection && (await createUetdsClient(connection).testAccount());
   if (result?.outcome === 'accepted') await refreshCodeLists(services, connection);
@@ -100,7 +113,11 @@ export async function saveCredentials(
 }
 
 /** Holds or resumes the queue by what a call showed, unless the credentials have changed since. */
-export async function noteVerdict(tx: Tx, used: SealedAccount, result: Outcome<unknown>): Promise<void> {
+export async function noteVerdict(
+  tx: Tx,
+  used: SealedAccount,
+  result: Outcome<unknown>,
+): Promise<void> {
   if (result.outcome === 'unknown' || result.outcome === 'not_filed') return;
   const { carrierId } = used;
   const account = await tx.db

@@ -16,14 +16,22 @@ import { wantedOf } from './wanted';
 export class LeaseLostError extends Error {}
 
 const abandoned: Setback = { outcome: 'unknown', code: null, message: 'Interrupted' };
-const unreadableCredentials: Setback = { outcome: 'account', code: null, message: 'Kayıtlı şifre okunamıyor; yeniden girin.' };
+const unreadableCredentials: Setback = {
+  outcome: 'account',
+  code: null,
+  message: 'Kayıtlı şifre okunamıyor; yeniden girin.',
+};
 
 function errandOf({ status, cancellation }: ReportRow): Errand {
   if (cancellation && (status === 'sending' || status === 'cancelled')) return 'cancel';
   return status === 'sending' ? 'file' : 'sweep';
 }
 
-async function checkpoint(services: Services, report: ReportRow, record: MinistryRecord): Promise<void> {
+async function checkpoint(
+  services: Services,
+  report: ReportRow,
+  record: MinistryRecord,
+): Promise<void> {
   const { numUpdatedRows } = await services.db
     .updateTable('etdsReports')
     .set({ ministry: JSON.stringify(record), dueAt: leaseEnd(services) })
@@ -108,7 +116,11 @@ async function recordAttempt(tx: Tx, { report, account }: Claim, attempt: Attemp
   tx.changed(carrier, 'etds');
 }
 
-export async function attemptReport(services: Services, claim: Claim, lists: CodeLists): Promise<void> {
+export async function attemptReport(
+  services: Services,
+  claim: Claim,
+  lists: CodeLists,
+): Promise<void> {
   const attempt = await makeAttempt(services, claim, lists);
   await services.transact((tx) => recordAttempt(tx, claim, attempt));
 }

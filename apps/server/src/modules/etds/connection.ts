@@ -19,8 +19,11 @@ const WAITED_CALL_MS = CALL_TIMEOUT_MS * 0.45;
 
 const keyOf = ({ secret }: Config): Buffer => deriveKey(secret, 'etds-credentials');
 
-export const sealCredentials = (config: Config, carrierId: string, credentials: EtdsCredentials): string =>
-  seal(keyOf(config), JSON.stringify(credentials), carrierId);
+export const sealCredentials = (
+  config: Config,
+  carrierId: string,
+  credentials: EtdsCredentials,
+): string => seal(keyOf(config), JSON.stringify(credentials), carrierId);
 
 /** Null when there are none, or when the server's secret has changed since they were saved. */
 export function credentialsOf(config: Config, account?: SealedAccount): EtdsCredentials | null {
@@ -32,13 +35,19 @@ export function credentialsOf(config: Config, account?: SealedAccount): EtdsCred
 export const findAccount = (db: Db, carrierId: string): Promise<AccountRow | undefined> =>
   db.selectFrom('etdsAccounts').selectAll().where('carrierId', '=', carrierId).executeTakeFirst();
 
-export function connectionWith(config: Config, credentials: EtdsCredentials | null): Connection | null {
+export function connectionWith(
+  config: Config,
+  credentials: EtdsCredentials | null,
+): Connection | null {
   const { uetdsUrl: url, uetdsTimeoutMs: timeoutMs } = config;
   return url && credentials ? { url, credentials, timeoutMs } : null;
 }
 
 /** For calls that a user is waiting on. */
-export function promptConnection(config: Config, credentials: EtdsCredentials | null): Connection | null {
+export function promptConnection(
+  config: Config,
+  credentials: EtdsCredentials | null,
+): Connection | null {
   const uetdsTimeoutMs = Math.min(config.uetdsTimeoutMs, WAITED_CALL_MS);
   return connectionWith({ ...config, uetdsTimeoutMs }, credentials);
 }

@@ -13,16 +13,29 @@ export const storedCrew = (crew: Crew): ShownCrew => ({
 });
 
 export async function listCrews(db: Db, carrierId: string): Promise<UsualCrew[]> {
-  const rows = await db.selectFrom('etdsCrews').selectAll().where('carrierId', '=', carrierId).execute();
+  const rows = await db
+    .selectFrom('etdsCrews')
+    .selectAll()
+    .where('carrierId', '=', carrierId)
+    .execute();
   return rows.map(({ vehicleId, crew }) => ({ vehicleId, ...crew }));
 }
 
 export async function findCrew(db: Db, vehicleId: string): Promise<ShownCrew | undefined> {
-  const row = await db.selectFrom('etdsCrews').select('crew').where('vehicleId', '=', vehicleId).executeTakeFirst();
+  const row = await db
+    .selectFrom('etdsCrews')
+    .select('crew')
+    .where('vehicleId', '=', vehicleId)
+    .executeTakeFirst();
   return row?.crew;
 }
 
-export async function saveCrew(tx: Tx, carrierId: string, vehicleId: string, given: Crew): Promise<UsualCrew> {
+export async function saveCrew(
+  tx: Tx,
+  carrierId: string,
+  vehicleId: string,
+  given: Crew,
+): Promise<UsualCrew> {
   if (!(await lockVehicle(tx, carrierId, vehicleId))) throw notFound();
   const usual = storedCrew(given);
   const crew = JSON.stringify(usual);
@@ -36,6 +49,10 @@ export async function saveCrew(tx: Tx, carrierId: string, vehicleId: string, giv
 }
 
 export async function removeCrew(tx: Tx, carrierId: string, vehicleId: string): Promise<void> {
-  await tx.db.deleteFrom('etdsCrews').where('carrierId', '=', carrierId).where('vehicleId', '=', vehicleId).execute();
+  await tx.db
+    .deleteFrom('etdsCrews')
+    .where('carrierId', '=', carrierId)
+    .where('vehicleId', '=', vehicleId)
+    .execute();
   tx.changed({ userId: carrierId }, 'etds');
 }

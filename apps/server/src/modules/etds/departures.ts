@@ -7,11 +7,17 @@ import { tripColumns } from './rows';
 /** Reports that are already saved go on being sent, since the duty to file them does not end. */
 export async function stopReporting({ db }: Tx, carrierId: string): Promise<void> {
   await db.deleteFrom('etdsCrews').where('carrierId', '=', carrierId).execute();
-  await db.updateTable('etdsAccounts').set({ automatic: false }).where('carrierId', '=', carrierId).execute();
+  await db
+    .updateTable('etdsAccounts')
+    .set({ automatic: false })
+    .where('carrierId', '=', carrierId)
+    .execute();
 }
 
 async function eraseFromOthersReports({ db }: Tx, userId: string): Promise<void> {
-  const supplied = ['sender', 'receiver'].map((side) => JSON.stringify({ loads: [{ [side]: { suppliedBy: userId } }] }));
+  const supplied = ['sender', 'receiver'].map((side) =>
+    JSON.stringify({ loads: [{ [side]: { suppliedBy: userId } }] }),
+  );
   const reports = await db
     .selectFrom('etdsReports')
     .select(['id', 'payload'])
@@ -22,8 +28,16 @@ async function eraseFromOthersReports({ db }: Tx, userId: string): Promise<void>
     party.suppliedBy === userId ? { ...party, name: deletedUserName.tr, taxOrIdNo: '' } : party;
 
   for (const { id, payload } of reports) {
-    const loads = payload.loads.map((load) => ({ ...load, sender: erased(load.sender), receiver: erased(load.receiver) }));
-    await db.updateTable('etdsReports').set(tripColumns({ ...payload, loads })).where('id', '=', id).execute();
+    const loads = payload.loads.map((load) => ({
+      ...load,
+      sender: erased(load.sender),
+      receiver: erased(load.receiver),
+    }));
+    await db
+      .updateTable('etdsReports')
+      .set(tripColumns({ ...payload, loads }))
+      .where('id', '=', id)
+      .execute();
   }
 }
 

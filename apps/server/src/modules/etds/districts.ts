@@ -1,4 +1,10 @@
-import { isMernisCode, provinceName, provinceNames, type ReportedEnd, type Text } from '@freight-match/core';
+import {
+  isMernisCode,
+  provinceName,
+  provinceNames,
+  type ReportedEnd,
+  type Text,
+} from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
 import { parse } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';

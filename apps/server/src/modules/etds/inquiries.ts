@@ -33,7 +33,10 @@ function validity(lastDay: string | null, today: string): Finding {
 
 function licenceFinding({ holder, validUntil }: Licence, username: string, today: string): Finding {
   return holder && Number(holder) !== Number(username)
-    ? ['warning', { tr: 'plaka başka bir firmaya kayıtlı.', en: 'the plate belongs to another firm.' }]
+    ? [
+        'warning',
+        { tr: 'plaka başka bir firmaya kayıtlı.', en: 'the plate belongs to another firm.' },
+      ]
     : validity(validUntil, today);
 }
 
@@ -41,7 +44,13 @@ function certificateFinding(certificates: string[]): Finding {
   const forFreight = certificates.find((name) => /SRC\W?[34]/i.test(name));
   return forFreight
     ? ['ok', asItCame(forFreight)]
-    : ['warning', { tr: 'şoförün SRC3 ya da SRC4 belgesi görünmüyor.', en: 'the driver has no SRC3 or SRC4 on record.' }];
+    : [
+        'warning',
+        {
+          tr: 'şoförün SRC3 ya da SRC4 belgesi görünmüyor.',
+          en: 'the driver has no SRC3 or SRC4 on record.',
+        },
+      ];
 }
 
 function finding<Value>(result: Outcome<Value>, judge: (value: Value) => Finding): Finding {
@@ -80,24 +89,35 @@ export async function adviceFor(
   return Promise.all([
     ...(vehicle
       ? [
-          advise('licence', client.licenceOf(vehicle.plate), (found) => licenceFinding(found, username, today)),
-          advise('inspection', client.inspectionOf(vehicle.plate), (until) => validity(until, today)),
+          advise('licence', client.licenceOf(vehicle.plate), (found) =>
+            licenceFinding(found, username, today),
+          ),
+          advise('inspection', client.inspectionOf(vehicle.plate), (until) =>
+            validity(until, today),
+          ),
         ]
       : []),
     ...(driverIdNo ? [advise('src', client.certificatesOf(driverIdNo), certificateFinding)] : []),
   ]);
 }
 
-export async function fetchPdf({ db, config }: Services, report: EtdsReport): Promise<DownloadedFile> {
+export async function fetchPdf(
+  { db, config }: Services,
+  report: EtdsReport,
+): Promise<DownloadedFile> {
   const { reference, test, carrierId } = report;
-  const connection = promptConnection(config, credentialsOf(config, await findAccount(db, carrierId)));
+  const connection = promptConnection(
+    config,
+    credentialsOf(config, await findAccount(db, carrierId)),
+  );
   if (!reference || !connection || test !== isTest(config))
     throw new Refusal(409, 'no_pdf', {
       tr: 'Belge, kabul edilmiş bir bildirim için ve U-ETDS hesabınız ekliyken alınabilir.',
       en: 'The document needs an accepted report and your U-ETDS account.',
     });
   const result = await createUetdsClient(connection).tripPdf(reference);
-  if (result.outcome !== 'accepted') throw new Refusal(409, 'pdf_unavailable', noAnswer(result.message));
+  if (result.outcome !== 'accepted')
+    throw new Refusal(409, 'pdf_unavailable', noAnswer(result.message));
   return {
     bytes: result.value,
     contentType: 'application/pdf',

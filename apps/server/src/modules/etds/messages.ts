@@ -53,7 +53,10 @@ export type Trouble = 'delayed' | 'rejected' | 'failed';
 const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
   file: {
     delayed: joined(
-      { tr: 'henüz bildirilemedi; denemeyi sürdürüyoruz.', en: 'is not filed yet; we keep trying.' },
+      {
+        tr: 'henüz bildirilemedi; denemeyi sürdürüyoruz.',
+        en: 'is not filed yet; we keep trying.',
+      },
       fileByHand,
     ),
     rejected: {
@@ -61,7 +64,10 @@ const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
       en: 'was rejected by U-ETDS and is not filed. Correct and resend it before leaving.',
     },
     failed: joined(
-      { tr: 'bildirilemedi ve denemeler sona erdi.', en: 'could not be filed, and we have stopped trying.' },
+      {
+        tr: 'bildirilemedi ve denemeler sona erdi.',
+        en: 'could not be filed, and we have stopped trying.',
+      },
       fileByHand,
     ),
   },
@@ -95,7 +101,11 @@ const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
   },
 };
 
-export function reportTrouble(purpose: keyof typeof troubles, trouble: Trouble, startsAt: Moment): Message {
+export function reportTrouble(
+  purpose: keyof typeof troubles,
+  trouble: Trouble,
+  startsAt: Moment,
+): Message {
   const trip = {
     tr: `${formatMoment(startsAt, 'tr')} seferi`,
     en: `The trip of ${formatMoment(startsAt, 'en')}`,

@@ -32,7 +32,10 @@ export const isUntouched = (record: MinistryRecord): boolean =>
   !mayGainCopies(record) && record.items.every(({ id }) => id === null);
 
 function put(record: MinistryRecord, item: SentItem): MinistryRecord {
-  return { ...record, items: [...record.items.filter(({ number }) => number !== item.number), item] };
+  return {
+    ...record,
+    items: [...record.items.filter(({ number }) => number !== item.number), item],
+  };
 }
 
 export const withId = (record: MinistryRecord, number: string, id: string | null): MinistryRecord =>
@@ -46,5 +49,9 @@ export function withUnanswered(record: MinistryRecord, item: Item): MinistryReco
   const earlier = sent(record, item.number);
   const digest = digestOf(item);
   const isOnlyVersion = !earlier || earlier.digest === digest;
-  return put(record, { number: item.number, id: earlier?.id ?? null, digest: isOnlyVersion ? digest : null });
+  return put(record, {
+    number: item.number,
+    id: earlier?.id ?? null,
+    digest: isOnlyVersion ? digest : null,
+  });
 }

@@ -38,10 +38,19 @@ interface Facts {
 }
 
 const faults = {
-  invalid: { tr: 'Bildirimde eksik ya da hatalı bilgi var.', en: 'Some of the report is missing or wrong.' },
-  notYourVehicle: { tr: 'Kendi araçlarınızdan birini seçin.', en: 'Choose one of your own vehicles.' },
+  invalid: {
+    tr: 'Bildirimde eksik ya da hatalı bilgi var.',
+    en: 'Some of the report is missing or wrong.',
+  },
+  notYourVehicle: {
+    tr: 'Kendi araçlarınızdan birini seçin.',
+    en: 'Choose one of your own vehicles.',
+  },
   notYourShipment: { tr: 'Böyle bir taşımanız yok.', en: 'You have no such shipment.' },
-  shipmentTwice: { tr: 'Bu taşıma bildirimde zaten var.', en: 'This shipment is in the report already.' },
+  shipmentTwice: {
+    tr: 'Bu taşıma bildirimde zaten var.',
+    en: 'This shipment is in the report already.',
+  },
   testDriver: {
     tr: 'Bu T.C. kimlik numarası geçerli değil; yalnızca Bakanlığın test servisinde kullanılabilir.',
     en: "This ID number is not valid; only the ministry's test service takes it.",
@@ -50,8 +59,7 @@ const faults = {
   dangerous: { tr: 'Tehlikeli madde bilgilerini girin.', en: 'Give the dangerous-goods details.' },
 } satisfies Problems;
 
-const among = (ids: string[]): RawBuilder<string> =>
-  sql<string>`any(${[...new Set(ids)]}::uuid[])`;
+const among = (ids: string[]): RawBuilder<string> => sql<string>`any(${[...new Set(ids)]}::uuid[])`;
 
 async function gatherFacts(
   services: Services,
@@ -151,7 +159,8 @@ function prepareTrip(facts: Facts, input: ReportInput, earlier?: StoredTrip): Pr
   const problems: Problems = {};
   const { vehicleId } = input;
   // A report can still be corrected after its vehicle has been sold.
-  const plate = facts.plates.get(vehicleId) ?? (earlier?.vehicleId === vehicleId ? earlier.plate : '');
+  const plate =
+    facts.plates.get(vehicleId) ?? (earlier?.vehicleId === vehicleId ? earlier.plate : '');
   if (!plate) problems.vehicleId = faults.notYourVehicle;
 
   const { uetdsUrl } = facts.services.config;
@@ -161,7 +170,8 @@ function prepareTrip(facts: Facts, input: ReportInput, earlier?: StoredTrip): Pr
 
   const earlierLoads = earlier?.loads ?? [];
   const loads = withIds(input.loads, earlierLoads).map((load, index) => {
-    const fault = (field: string, text: Text): void => void (problems[`loads.${index}.${field}`] = text);
+    const fault = (field: string, text: Text): void =>
+      void (problems[`loads.${index}.${field}`] = text);
     const first = input.loads.findIndex(({ shipmentId }) => shipmentId === load.shipmentId);
     if (load.shipmentId && first < index) fault('shipmentId', faults.shipmentTwice);
     return prepareLoad(facts, load, earlierLoads, fault);
@@ -195,7 +205,9 @@ export async function prepareReport(
 export function orRefuse(preparation: Preparation): StoredTrip {
   if (preparation.ok) return preparation.prepared;
   const { problems: fields } = preparation;
-  const foreign = Object.values(fields).find((text) => text === faults.notYourVehicle || text === faults.notYourShipment);
+  const foreign = Object.values(fields).find(
+    (text) => text === faults.notYourVehicle || text === faults.notYourShipment,
+  );
   throw foreign
     ? new Refusal(404, 'not_found', foreign, { fields })
     : new Refusal(422, 'invalid', faults.invalid, { fields });

@@ -34,17 +34,27 @@ type ReportQuery = SelectQueryBuilder<Database, 'etdsReports', ReportRow>;
 const reportsOf = (db: Db, carrierId: string): ReportQuery =>
   db.selectFrom('etdsReports').selectAll().where('carrierId', '=', carrierId);
 
-async function viewerFor({ db, config, carrierId, language }: Reader): Promise<(row: ReportRow) => EtdsReport> {
+async function viewerFor({
+  db,
+  config,
+  carrierId,
+  language,
+}: Reader): Promise<(row: ReportRow) => EtdsReport> {
   const block = queueBlockOf(config, await findAccount(db, carrierId));
   return (row) => showReport(row, { language, block });
 }
 
 export async function readReport(reader: Reader, id: string): Promise<EtdsReport> {
-  const row = await reportsOf(reader.db, reader.carrierId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const row = await reportsOf(reader.db, reader.carrierId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
   return (await viewerFor(reader))(row);
 }
 
-function filtered(all: ReportQuery, { q = '', status, vehicleId, from, to }: ReportFilter): ReportQuery {
+function filtered(
+  all: ReportQuery,
+  { q = '', status, vehicleId, from, to }: ReportFilter,
+): ReportQuery {
   let query = all;
   for (const word of fold(q).split(/\s+/).filter(Boolean))
     query = query.where(sql`strpos(concat_ws(' ', search_text, reference), ${word})`, '>', 0);
@@ -55,7 +65,10 @@ function filtered(all: ReportQuery, { q = '', status, vehicleId, from, to }: Rep
   return query;
 }
 
-export async function listReports(reader: Reader, query: ReportFilter & PageQuery): Promise<Page<EtdsReport>> {
+export async function listReports(
+  reader: Reader,
+  query: ReportFilter & PageQuery,
+): Promise<Page<EtdsReport>> {
   const matching = filtered(reportsOf(reader.db, reader.carrierId), query);
   return mapPage(await newestFirst(matching, 'etdsReports.id', query), await viewerFor(reader));
 }
@@ -71,7 +84,11 @@ export async function readReports(
   return (await listReports({ db, config, carrierId, language }, { ...filter, limit })).items;
 }
 
-export async function knownFingerprints(db: Db, carrierId: string, fingerprints: string[]): Promise<Set<string>> {
+export async function knownFingerprints(
+  db: Db,
+  carrierId: string,
+  fingerprints: string[],
+): Promise<Set<string>> {
   const rows = await db
     .selectFrom('etdsReports')
     .select('fingerprint')
@@ -113,7 +130,9 @@ export async function rememberedEntries(db: Db, carrierId: string): Promise<Reme
     .execute();
   const drivers = rows.flatMap(({ payload: trip }) => [
     { idNo: trip.driverIdNo, name: trip.driverName },
-    ...(trip.secondDriverIdNo ? [{ idNo: trip.secondDriverIdNo, name: trip.secondDriverName }] : []),
+    ...(trip.secondDriverIdNo
+      ? [{ idNo: trip.secondDriverIdNo, name: trip.secondDriverName }]
+      : []),
   ]);
   const customers = rows
     .flatMap(({ payload }) => payload.loads)

@@ -1,6 +1,13 @@
 // Brings the ministry's record to the wanted state. Every step first asks what is still needed, so
 // a run that stops anywhere, for any reason, can be started again from the top.
-import type { Entry, FiledLoad, FiledTrip, Outcome, Setback, UetdsClient } from '@freight-match/uetds';
+import type {
+  Entry,
+  FiledLoad,
+  FiledTrip,
+  Outcome,
+  Setback,
+  UetdsClient,
+} from '@freight-match/uetds';
 import type { MinistryRecord } from '../../db/tables/etds';
 import { holds, idOf, withFiled, withId, withUnanswered } from './ministry-record';
 import type { Wanted } from './wanted';
@@ -64,7 +71,9 @@ const findUnansweredTrip: Step = async (run) => {
   for (const { plate, startsAt } of record.unansweredTrips) {
     const listed = await call(run, () => client.listTrips(plate, startsAt));
     if (listed.outcome !== 'accepted') return listed;
-    ids.push(...listed.value.filter(({ number }) => number === wanted.trip.number).map(({ id }) => id));
+    ids.push(
+      ...listed.value.filter(({ number }) => number === wanted.trip.number).map(({ id }) => id),
+    );
   }
   return keepOne(run, wanted.trip.number, ids, (id) => client.cancelTrip(id, wanted.tripReason));
 };
@@ -72,8 +81,12 @@ const findUnansweredTrip: Step = async (run) => {
 async function matchLoads(run: Run, listed: Entry[]): Promise<Setback | undefined> {
   const { client, record, wanted } = run;
   for (const item of record.items.filter(({ number }) => number !== wanted.trip.number)) {
-    const ids = listed.filter(({ id, number }) => id === item.id || number === item.number).map(({ id }) => id);
-    const setback = await keepOne(run, item.number, ids, (id) => client.cancelLoad(id, wanted.loadReason));
+    const ids = listed
+      .filter(({ id, number }) => id === item.id || number === item.number)
+      .map(({ id }) => id);
+    const setback = await keepOne(run, item.number, ids, (id) =>
+      client.cancelLoad(id, wanted.loadReason),
+    );
     if (setback) return setback;
   }
   return undefined;
@@ -92,7 +105,10 @@ const readTrip: Step = async (run) => {
 
 // Digests go too: a late copy that is found afterwards could be any version.
 function forgetTrip(run: Run): void {
-  run.record = { ...run.record, items: run.record.items.map((item) => ({ ...item, id: null, digest: null })) };
+  run.record = {
+    ...run.record,
+    items: run.record.items.map((item) => ({ ...item, id: null, digest: null })),
+  };
 }
 
 const createTrip: Step = async (run) => {
@@ -102,7 +118,10 @@ const createTrip: Step = async (run) => {
   const elsewhere = run.record.unansweredTrips.filter(
     ({ plate, startsAt }) => plate !== place.plate || startsAt !== place.startsAt,
   );
-  const unanswered = { ...withUnanswered(run.record, trip), unansweredTrips: [...elsewhere, place] };
+  const unanswered = {
+    ...withUnanswered(run.record, trip),
+    unansweredTrips: [...elsewhere, place],
+  };
   const created = await call(run, () => run.client.addTrip(trip), unanswered);
   if (created.outcome === 'accepted') run.record = withFiled(run.record, trip, created.value);
   return setbackOf(created);
@@ -149,7 +168,8 @@ const addLoads: Step = async (run) => {
   for (const [index, load] of missing.entries()) {
     const own = added.value[index];
     if (own?.outcome === 'accepted') run.record = withFiled(run.record, load, own.value);
-    else if (own?.outcome === 'rejected') run.refusedLoads.push({ loadId: load.number, setback: own });
+    else if (own?.outcome === 'rejected')
+      run.refusedLoads.push({ loadId: load.number, setback: own });
     else [run.record, doubt] = [withUnansweredLoad(run.record, load), own];
   }
   return doubt;
@@ -176,7 +196,15 @@ const cancelTrip: Step = async (run) => {
 };
 
 const steps: Record<Errand, Step[]> = {
-  file: [findUnansweredTrip, readTrip, createTrip, correctTrip, correctLoads, addLoads, cancelRemovedLoads],
+  file: [
+    findUnansweredTrip,
+    readTrip,
+    createTrip,
+    correctTrip,
+    correctLoads,
+    addLoads,
+    cancelRemovedLoads,
+  ],
   cancel: [findUnansweredTrip, readTrip, cancelTrip],
   sweep: [findUnansweredTrip, readTrip, cancelRemovedLoads],
 };

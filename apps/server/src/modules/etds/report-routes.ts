@@ -14,7 +14,14 @@ import { findShipment, lockShipment, type ShipmentRow } from '../shipments';
 import { lockVehicle } from '../vehicles';
 import { adviceFor, fetchPdf } from './inquiries';
 import { orRefuse, prepareReport } from './prepare';
-import { likelyDuplicates, listReports, readReport, rememberedEntries, wholeList, type Reader } from './queries';
+import {
+  likelyDuplicates,
+  listReports,
+  readReport,
+  rememberedEntries,
+  wholeList,
+  type Reader,
+} from './queries';
 import { cancel, lockOwnReport, replaceTrip, requireAllowed, resend, saveReports } from './reports';
 import type { ReportRow } from './rows';
 import { readShipmentReport, reportShipment } from './shipment-reports';
@@ -30,7 +37,10 @@ type RecordCall = CarrierCall & { params: { id: string } };
 const inquiryLimit = { limit: { max: 60, windowMs: MINUTE_MS } };
 
 const shipmentIsCancelled = (): Refusal =>
-  new Refusal(409, 'shipment_cancelled', { tr: 'Bu taşıma iptal edilmiş.', en: 'This shipment has been cancelled.' });
+  new Refusal(409, 'shipment_cancelled', {
+    tr: 'Bu taşıma iptal edilmiş.',
+    en: 'This shipment has been cancelled.',
+  });
 
 async function ownShipment(db: Db, { caller, params }: RecordCall): Promise<ShipmentRow> {
   const shipment = await findShipment(db, caller, params.id);
@@ -48,7 +58,11 @@ export function serveReports(services: Services, host: Host): void {
   });
 
   /** Acts on the caller's own report, locked, and answers with its new state. */
-  const act = (call: RecordCall, action: ReportAction, work: (tx: Tx, report: ReportRow) => Promise<void>): Promise<EtdsReport> =>
+  const act = (
+    call: RecordCall,
+    action: ReportAction,
+    work: (tx: Tx, report: ReportRow) => Promise<void>,
+  ): Promise<EtdsReport> =>
     transact(async (tx) => {
       const report = await lockOwnReport(tx, call.caller.id, call.params.id);
       requireAllowed(report, action);
@@ -90,7 +104,11 @@ export function serveReports(services: Services, host: Host): void {
 
   host.handle(reportRoutes.fileByHand, (call) =>
     act(call, 'fileByHand', (tx, report) =>
-      cancel(tx, report, { reasonCode: null, reason: 'e-Devlet’ten bildirildi', filedByHand: true }),
+      cancel(tx, report, {
+        reasonCode: null,
+        reason: 'e-Devlet’ten bildirildi',
+        filedByHand: true,
+      }),
     ),
   );
 
@@ -100,13 +118,18 @@ export function serveReports(services: Services, host: Host): void {
     inquiryLimit,
   );
 
-  host.handle(reportAssistanceRoutes.remembered, ({ caller }) => rememberedEntries(services.db, caller.id));
+  host.handle(reportAssistanceRoutes.remembered, ({ caller }) =>
+    rememberedEntries(services.db, caller.id),
+  );
 
-  host.handle(reportAssistanceRoutes.duplicates, async (call) => wholeList(await likelyDuplicates(reader(call), call.query)));
+  host.handle(reportAssistanceRoutes.duplicates, async (call) =>
+    wholeList(await likelyDuplicates(reader(call), call.query)),
+  );
 
   host.handle(
     reportAssistanceRoutes.advice,
-    async ({ caller, body, language }) => wholeList(await adviceFor(services, caller.id, body, language)),
+    async ({ caller, body, language }) =>
+      wholeList(await adviceFor(services, caller.id, body, language)),
     inquiryLimit,
   );
 

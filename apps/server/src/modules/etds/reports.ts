@@ -31,7 +31,9 @@ const shipmentTaken = (): Refusal =>
 
 /** A shipment can be reported anew only once its earlier report is cancelled. */
 async function linkShipments(tx: Tx, reportId: string, trip: StoredTrip): Promise<void> {
-  const links = trip.loads.flatMap(({ shipmentId }) => (shipmentId ? { shipmentId, reportId } : []));
+  const links = trip.loads.flatMap(({ shipmentId }) =>
+    shipmentId ? { shipmentId, reportId } : [],
+  );
   if (links.length === 0) return;
   const linked = await tx.db
     .insertInto('etdsShipments')
@@ -40,7 +42,9 @@ async function linkShipments(tx: Tx, reportId: string, trip: StoredTrip): Promis
       conflict
         .column('shipmentId')
         .doUpdateSet({ reportId })
-        .where(sql<boolean>`(select status from etds_reports where id = etds_shipments.report_id) = 'cancelled'`),
+        .where(
+          sql<boolean>`(select status from etds_reports where id = etds_shipments.report_id) = 'cancelled'`,
+        ),
     )
     .returning('shipmentId')
     .execute();
@@ -84,7 +88,8 @@ export async function saveReports(
 
   const [reportId] = saved;
   const block = queueBlockOf(config, await findAccount(tx.db, carrierId));
-  if (reportId && block) await notify(tx, { userId: carrierId }, { ...queueIsBlocked(block), reportId });
+  if (reportId && block)
+    await notify(tx, { userId: carrierId }, { ...queueIsBlocked(block), reportId });
   await announce(tx, carrierId);
   return [...saved];
 }
@@ -109,7 +114,11 @@ export function requireAllowed(report: ReportRow, action: ReportAction): void {
 type ReportChange = Updateable<Database['etdsReports']>;
 
 async function update(tx: Tx, { id, carrierId }: ReportRow, change: ReportChange): Promise<void> {
-  await tx.db.updateTable('etdsReports').set({ ...change, updatedAt: tx.now }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('etdsReports')
+    .set({ ...change, updatedAt: tx.now })
+    .where('id', '=', id)
+    .execute();
   await announce(tx, carrierId);
 }
 
@@ -135,11 +144,14 @@ export async function replaceTrip(tx: Tx, report: ReportRow, trip: StoredTrip): 
 export async function resend(tx: Tx, report: ReportRow): Promise<void> {
   if (report.status === 'sending') return;
   await retryHeldAccount(tx, report.carrierId);
-  await (report.status === 'queued' ? update(tx, report, { dueAt: tx.now }) : startOver(tx, report));
+  await (report.status === 'queued'
+    ? update(tx, report, { dueAt: tx.now })
+    : startOver(tx, report));
 }
 
 export async function cancel(tx: Tx, report: ReportRow, why: Cancellation): Promise<void> {
   const cancellation = JSON.stringify(why);
-  if (report.leaseId || !isUntouched(report.ministry)) return startOver(tx, report, { cancellation });
+  if (report.leaseId || !isUntouched(report.ministry))
+    return startOver(tx, report, { cancellation });
   await startOver(tx, report, { cancellation, status: 'cancelled', dueAt: null });
 }

@@ -14,11 +14,16 @@ import { idOf } from './ministry-record';
 
 export type ReportRow = Selectable<Database['etdsReports']>;
 
-type TripColumns = Pick<ReportRow, 'vehicleId' | 'startsAt' | 'endsAt' | 'searchText'> & { payload: string };
+type TripColumns = Pick<ReportRow, 'vehicleId' | 'startsAt' | 'endsAt' | 'searchText'> & {
+  payload: string;
+};
 
 /** The payload with the columns that repeat parts of it. No ID number is searchable. */
 export function tripColumns(trip: StoredTrip): TripColumns {
-  const plates = [trip.plate, trip.trailerPlate ?? ''].flatMap((plate) => [plate, formatPlate(plate)]);
+  const plates = [trip.plate, trip.trailerPlate ?? ''].flatMap((plate) => [
+    plate,
+    formatPlate(plate),
+  ]);
   const loads = trip.loads.flatMap((load) => [
     load.sender.name,
     load.receiver.name,
@@ -42,10 +47,16 @@ const partiesOf = (trip: StoredTrip): StoredParty[] =>
 export function maskForeignNumbers(words: string, trip: StoredTrip): string {
   const typed = partiesOf(trip).flatMap((party) => (party.suppliedBy ? [] : party.taxOrIdNo));
   const own = new Set([trip.driverIdNo, trip.secondDriverIdNo, ...typed]);
-  return words.replace(/(?<!\d)\d{10,11}(?!\d)/g, (number) => (own.has(number) ? number : maskIdNo(number)));
+  return words.replace(/(?<!\d)\d{10,11}(?!\d)/g, (number) =>
+    own.has(number) ? number : maskIdNo(number),
+  );
 }
 
-const shownParty = ({ name, taxOrIdNo, suppliedBy }: StoredParty): Omit<StoredParty, 'suppliedBy'> => ({
+const shownParty = ({
+  name,
+  taxOrIdNo,
+  suppliedBy,
+}: StoredParty): Omit<StoredParty, 'suppliedBy'> => ({
   name,
   taxOrIdNo: suppliedBy ? maskIdNo(taxOrIdNo) : taxOrIdNo,
 });
@@ -81,7 +92,10 @@ export function showReport(row: ReportRow, { language, block }: Viewing): EtdsRe
     timeline: row.timeline,
     nextTryAt: isQueued && !block ? (row.dueAt?.toISOString() ?? null) : null,
     blockedBy: isQueued ? block : null,
-    cancellation: cancellation && { reason: cancellation.reason, filedByHand: cancellation.filedByHand },
+    cancellation: cancellation && {
+      reason: cancellation.reason,
+      filedByHand: cancellation.filedByHand,
+    },
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

@@ -9,6 +9,8 @@ import type { ReportRow } from './rows';
 
 /** Long enough for a request that timed out to have been carried out or dropped. */
 export const SWEEP_AFTER_MS = 15 * MINUTE_MS;
+// With each wait longer than the last, they span the five days in which a trip can be cancelled.
+const SWEEP_TRIES = 32;
 const TIMELINE_LENGTH = 50;
 
 export interface Attempt {
@@ -44,7 +46,14 @@ function purposeOf({ cancellation, reference }: ReportRow): ReportAttempt['purpo
 function afterSweep(current: ReportRow, attempt: Attempt, now: Date): ReportRow {
   const { record, setback } = attempt;
   if (setback?.outcome === 'account') return current;
-  if (setback) return { ...current, setbacks: current.setbacks + 1, dueAt: retryTime(attempt, now) };
+  if (setback) {
+    const setbacks = current.setbacks + 1;
+    return {
+      ...current,
+      setbacks,
+      dueAt: setbacks < SWEEP_TRIES ? after(now, setbacks * SWEEP_AFTER_MS) : null,
+    };
+  }
   const ministry = { ...record, unansweredTrips: [], unansweredLoads: false };
   return { ...current, ministry, dueAt: null };
 }
@@ -78,16 +87,23 @@ function afterTry(current: ReportRow, attempt: Attempt, now: Date): Settlement {
   const { report, record, setback, loadErrors } = attempt;
   const sweepAt = mayGainCopies(record) ? after(now, SWEEP_AFTER_MS) : null;
   const finished = { ...current, loadErrors, setbacks: 0, dueAt: sweepAt };
-  const about = (trouble: Trouble): Message => reportTrouble(purposeOf(report), trouble, report.startsAt);
+  const about = (trouble: Trouble): Message =>
+    reportTrouble(purposeOf(report), trouble, report.startsAt);
   if (!setback)
-    return { next: { ...finished, status: report.cancellation ? 'cancelled' : 'accepted', error: null } };
+    return {
+      next: { ...finished, status: report.cancellation ? 'cancelled' : 'accepted', error: null },
+    };
 
   const words = asItCame(setback.message ?? `U-ETDS ${setback.code ?? ''}`.trim());
-  if (setback.outcome === 'account') return { next: { ...current, status: 'queued', error: words } };
+  if (setback.outcome === 'account')
+    return { next: { ...current, status: 'queued', error: words } };
   if (setback.outcome === 'rejected') {
     // A refused cancellation leaves the report as it was.
     const status = report.cancellation && attempt.isFiled ? 'accepted' : 'rejected';
-    return { next: { ...finished, status, cancellation: null, error: words }, message: about('rejected') };
+    return {
+      next: { ...finished, status, cancellation: null, error: words },
+      message: about('rejected'),
+    };
   }
 
   const error = noAnswer(setback.message);
@@ -104,6 +120,7 @@ export function settle(latest: ReportRow, attempt: Attempt, now: Date): Settleme
   const isSweep = attempt.report.status !== 'sending';
   const released = { ...latest, ministry: attempt.record, leaseId: null, dueAt: now };
   const current = isSweep ? released : withAttemptNoted(released, attempt, now);
-  if (latest.revision !== attempt.report.revision) return { next: { ...current, status: 'queued' } };
+  if (latest.revision !== attempt.report.revision)
+    return { next: { ...current, status: 'queued' } };
   return isSweep ? { next: afterSweep(current, attempt, now) } : afterTry(current, attempt, now);
 }

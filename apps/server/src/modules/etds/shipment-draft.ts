@@ -43,7 +43,9 @@ function reportOfRun(db: Db, { runId, vehicleId }: ShipmentRow): Promise<ReportR
     .where('etdsReports.cancellation', 'is', null)
     .orderBy('etdsReports.id', 'desc')
     .executeTakeFirst()
-    .then((report) => (report && report.payload.loads.length < MAX_LOADS_PER_REPORT ? report : undefined));
+    .then((report) =>
+      report && report.payload.loads.length < MAX_LOADS_PER_REPORT ? report : undefined,
+    );
 }
 
 export async function draftOf(
@@ -52,7 +54,11 @@ export async function draftOf(
   given: ShipmentDetails = {},
 ): Promise<Draft> {
   const { vehicleId } = shipment;
-  const load = await db.selectFrom('loads').selectAll().where('id', '=', shipment.loadId).executeTakeFirstOrThrow();
+  const load = await db
+    .selectFrom('loads')
+    .selectAll()
+    .where('id', '=', shipment.loadId)
+    .executeTakeFirstOrThrow();
   const owner = await db
     .selectFrom('users')
     .select(['name', 'companyName', 'taxOrIdNo'])
@@ -67,7 +73,10 @@ export async function draftOf(
   const crew = driverIdNo ? storedCrew({ ...usual, driverName, ...given, driverIdNo }) : null;
 
   const start = shipment.loadedAt ?? (load.pickupFrom > now ? load.pickupFrom : now);
-  const minutes = Math.max(SHORTEST_TRIP_MINUTES, minutesWithRests(shipment.durationMin, load.vehicleType));
+  const minutes = Math.max(
+    SHORTEST_TRIP_MINUTES,
+    minutesWithRests(shipment.durationMin, load.vehicleType),
+  );
   const startsAt = start.toISOString();
   const endsAt = new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
 
@@ -88,7 +97,8 @@ export async function draftOf(
     origin: load.origin,
     destination: load.destination,
     goodsKindId,
-    goodsNote: given.goodsNote || load.description.slice(0, MAX_REPORT_NOTE_LENGTH).replace(/\p{Cs}/u, ''),
+    goodsNote:
+      given.goodsNote || load.description.slice(0, MAX_REPORT_NOTE_LENGTH).replace(/\p{Cs}/u, ''),
     weightKg: load.weightKg,
   };
 
@@ -112,5 +122,10 @@ export async function draftOf(
     loadsAt: startsAt,
     unloadsAt: endsAt,
   };
-  return { known, missing, run, input: { ...crew, vehicleId, startsAt, endsAt, loads: [reported] } };
+  return {
+    known,
+    missing,
+    run,
+    input: { ...crew, vehicleId, startsAt, endsAt, loads: [reported] },
+  };
 }

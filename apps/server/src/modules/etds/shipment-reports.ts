@@ -14,7 +14,10 @@ import { cancel, lockOwnReport, replaceTrip, saveReports } from './reports';
 import type { ReportRow } from './rows';
 import { draftOf, type Draft } from './shipment-draft';
 
-const needed: Text = { tr: 'U-ETDS bildirimi için bu bilgi gerekli.', en: 'The U-ETDS report needs this.' };
+const needed: Text = {
+  tr: 'U-ETDS bildirimi için bu bilgi gerekli.',
+  en: 'The U-ETDS report needs this.',
+};
 
 /** The report that answers for a shipment. A cancelled one does only if it was filed by hand. */
 async function reportOf(db: Db, shipmentId: string): Promise<ReportRow | undefined> {
@@ -27,7 +30,11 @@ async function reportOf(db: Db, shipmentId: string): Promise<ReportRow | undefin
   return report?.status !== 'cancelled' || report.cancellation?.filedByHand ? report : undefined;
 }
 
-export async function readShipmentReport(reader: Reader, now: Date, shipment: ShipmentRow): Promise<ShipmentReport> {
+export async function readShipmentReport(
+  reader: Reader,
+  now: Date,
+  shipment: ShipmentRow,
+): Promise<ShipmentReport> {
   const { db, config } = reader;
   const report = await reportOf(db, shipment.id);
   const account = await findAccount(db, shipment.carrierId);
@@ -49,7 +56,13 @@ const joined = (run: StoredTrip, added: StoredTrip): StoredTrip => ({
   loads: [...run.loads, ...added.loads],
 });
 
-async function file(tx: Tx, services: Services, carrierId: string, { run }: Draft, trip: StoredTrip): Promise<void> {
+async function file(
+  tx: Tx,
+  services: Services,
+  carrierId: string,
+  { run }: Draft,
+  trip: StoredTrip,
+): Promise<void> {
   const latest = run && (await lockOwnReport(tx, carrierId, run.id));
   if (latest && !latest.cancellation) await replaceTrip(tx, latest, joined(latest.payload, trip));
   else await saveReports(tx, services, carrierId, [{ prepared: trip, source: 'shipment' }]);
@@ -75,7 +88,11 @@ export async function reportShipment(
 }
 
 /** It never refuses: a report that cannot be written must not keep the goods off the truck. */
-export async function reportAutomatically(tx: Tx, services: Services, shipment: ShipmentRow): Promise<void> {
+export async function reportAutomatically(
+  tx: Tx,
+  services: Services,
+  shipment: ShipmentRow,
+): Promise<void> {
   const { id: shipmentId, carrierId } = shipment;
   const account = await findAccount(tx.db, carrierId);
   if (!account?.automatic || (await reportOf(tx.db, shipmentId))) return;
@@ -92,5 +109,10 @@ export async function withdrawShipment(tx: Tx, { id, carrierId }: ShipmentRow): 
   if (!report || report.cancellation) return;
   const loads = report.payload.loads.filter(({ shipmentId }) => shipmentId !== id);
   if (loads.length > 0) await replaceTrip(tx, report, { ...report.payload, loads });
-  else await cancel(tx, report, { reasonCode: null, reason: 'Taşıma iptal edildi', filedByHand: false });
+  else
+    await cancel(tx, report, {
+      reasonCode: null,
+      reason: 'Taşıma iptal edildi',
+      filedByHand: false,
+    });
 }

@@ -1,4 +1,10 @@
-import { epochMs, fold, type CodeEntry, type CodeLists, type ReportedEnd } from '@freight-match/core';
+import {
+  epochMs,
+  fold,
+  type CodeEntry,
+  type CodeLists,
+  type ReportedEnd,
+} from '@freight-match/core';
 import type { CancelReason, FiledLoad, FiledTrip } from '@freight-match/uetds';
 import type { StoredLoad, StoredParty } from '../../db/tables/etds';
 import type { Services } from '../../services';
@@ -37,7 +43,9 @@ export function wantedOf(services: Services, report: ReportRow, lists: CodeLists
   function filedLoad(load: StoredLoad): FiledLoad {
     // A load's own times give way when the trip has been moved away from under them.
     const within = (moment: string | null, from: number): number | undefined =>
-      moment && epochMs(moment) > from && epochMs(moment) < epochMs(endsAt) ? epochMs(moment) : undefined;
+      moment && epochMs(moment) > from && epochMs(moment) < epochMs(endsAt)
+        ? epochMs(moment)
+        : undefined;
     const loadsAt = within(load.loadsAt, epochMs(startsAt)) ?? epochMs(startsAt);
     const unloadsAt = within(load.unloadsAt, loadsAt) ?? epochMs(endsAt);
     return {
@@ -62,6 +70,9 @@ export function wantedOf(services: Services, report: ReportRow, lists: CodeLists
       code: cancellation?.reasonCode ?? lists.cancelReasons[0]?.id ?? USUAL_CANCEL_CODE,
       note: cancellation?.reason ?? 'Mükerrer kayıt',
     },
-    loadReason: { code: lists.loadCancelReasons[0]?.id ?? USUAL_CANCEL_CODE, note: 'Bildirim düzeltildi' },
+    loadReason: {
+      code: lists.loadCancelReasons[0]?.id ?? USUAL_CANCEL_CODE,
+      note: 'Bildirim düzeltildi',
+    },
   };
 }

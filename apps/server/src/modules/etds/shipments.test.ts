@@ -1,0 +1,244 @@
+import {
+  etdsAccountRoutes,
+  HOUR_MS,
+  loadRoutes,
+  notificationRoutes,
+  offerRoutes,
+  reportAssistanceRoutes,
+  reportRoutes,
+  shipmentReportRoutes,
+  shipmentRoutes,
+  type RouteInput,
+  type Shipment,
+} from '@freight-match/core';
+import { describe, expect, it } from 'vitest';
+import { startReporting } from '../../../test/etds';
+import { accountPurged } from '../accounts';
+
+const OWNER_NUMBER = '10000000214';
+const RECIPIENT_NUMBER = '1234567890';
+
+type LoadChanges = Partial<RouteInput<typeof loadRoutes.post>['body']>;
+
+async function startMarketplace({ automatic = true, usualDriver = true } = {}) {
+  const reporting = await startReporting();
+  const { server } = reporting;
+  const carrier = await reporting.addCarrier();
+  const owner = await server.signUp('cargo', {
+    companyName: 'Yılmaz Gıda',
+    taxOrIdNo: OWNER_NUMBER,
+  });
+  await carrier.call(etdsAccountRoutes.setAutomatic, { body: { automatic } });
+  if (usualDriver)
+    await carrier.call(etdsAccountRoutes.saveCrew, {
+      params: { id: carrier.vehicleId },
+      body: { driverIdNo: '12345678950', trailerPlate: '41 DRS 41' },
+    });
+
+  async function assign(changes: LoadChanges = {}): Promise<Shipment> {
+    const load = await owner.call(loadRoutes.post, {
+      body: {
+        origin: server.services.geo.findDistrict(41, 'Gebze')!,
+        destination: server.services.geo.findDistrict(6, 'Çankaya')!,
+        pickupFrom: server.clock.in(0),
+        pickupTo: server.clock.in(2 * HOUR_MS),
+        loadType: 'partial',
+        weightKg: 4000,
+        description: 'Paletli un',
+        vehicleType: 'truck',
+        recipient: { name: 'Başkent Fırın', taxOrIdNo: RECIPIENT_NUMBER },
+        goodsKindId: carrier.load().goodsKindId,
+        ...changes,
+      },
+    });
+    const offer = await carrier.call(offerRoutes.make, {
+      params: load,
+      body: { vehicleId: carrier.vehicleId, priceTry: 9000 },
+    });
+    return owner.call(offerRoutes.accept, { params: offer });
+  }
+  const enterCode = ({ id, loadingCode = '' }: Shipment) =>
+    carrier.call(shipmentRoutes.enterLoadingCode, { params: { id }, body: { code: loadingCode } });
+  const stateOf = ({ id }: Shipment) => carrier.call(shipmentReportRoutes.get, { params: { id } });
+  return { ...reporting, carrier, owner, assign, enterCode, stateOf };
+}
+
+describe('automatic reporting', () => {
+  it('files a shipment at its loading code, once, with nothing typed', async () => {
+    const { assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const shipment = await assign();
+    await enterCode(shipment);
+    await enterCode(shipment);
+    await send();
+    expect((await stateOf(shipment)).report).toMatchObject({
+      status: 'accepted',
+      source: 'shipment',
+      shipmentId: shipment.id,
+    });
+    expect(filed()).toMatchObject([
+      {
+        fields: { plaka2: '41DRS41', sofor1TCNo: '12345678950', baslangicSaati: '09:00' },
+        loads: [
+          {
+            fields: {
+              gonderenUnvan: 'Yılmaz Gıda',
+              gonderenVergiNo: OWNER_NUMBER,
+              aliciVergiNo: RECIPIENT_NUMBER,
+              yukMiktari: '4000',
+            },
+          },
+        ],
+      },
+    ]);
+  });
+
+  it('puts the partial loads of a run on one trip, each with its own loading time', async () => {
+    const { server, assign, enterCode, send, filed } = await startMarketplace();
+    const [first, second] = [await assign(), await assign({ weightKg: 2500 })];
+    await enterCode(first);
+    await send();
+    server.clock.advance(HOUR_MS);
+    await enterCode(second);
+    await send();
+    expect(filed()).toMatchObject([
+      {
+        loads: [
+          { fields: { yuklemeSaati: '09:00' } },
+          { fields: { yuklemeSaati: '10:00', yukMiktari: '2500' } },
+        ],
+      },
+    ]);
+  });
+
+  it('starts one trip for two loads whose codes are entered at once', async () => {
+    const { assign, enterCode, send, filed } = await startMarketplace();
+    await Promise.all([await assign(), await assign()].map(enterCode));
+    await send();
+    expect(filed()).toMatchObject([{ loads: [{}, {}] }]);
+  });
+
+  it('files nothing while it is switched off', async () => {
+    const { assign, enterCode, stateOf } = await startMarketplace({ automatic: false });
+    const shipment = await assign();
+    await enterCode(shipment);
+    expect(await stateOf(shipment)).toMatchObject({ report: null, missing: [], automatic: false });
+  });
+
+  it('lets the goods load when details are missing, and asks for just those', async () => {
+    const { carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace({
+      usualDriver: false,
+    });
+    const shipment = await assign({ recipient: { name: 'Başkent Fırın' } });
+    expect((await enterCode(shipment)).status).toBe('loaded');
+    expect((await stateOf(shipment)).missing).toEqual(['driverIdNo', 'receiverTaxOrIdNo']);
+    expect((await carrier.call(notificationRoutes.list)).items[0]).toMatchObject({
+      type: 'report_incomplete',
+      shipmentId: shipment.id,
+    });
+
+    const some = { driverIdNo: '12345678950', rememberCrew: true };
+    const refused = await carrier.refused(shipmentReportRoutes.file, {
+      params: shipment,
+      body: some,
+    });
+    expect(Object.keys(refused.fields ?? {})).toEqual(['receiverTaxOrIdNo']);
+    const call = { params: shipment, body: { ...some, receiverTaxOrIdNo: '0012345672' } };
+    await carrier.call(shipmentReportRoutes.file, call);
+    await carrier.call(shipmentReportRoutes.file, call);
+    await send();
+    expect(filed()).toMatchObject([{ loads: [{ fields: { aliciVergiNo: '0012345672' } }] }]);
+    expect((await carrier.call(etdsAccountRoutes.crews)).items).toMatchObject([
+      { driverIdNo: '12345678950' },
+    ]);
+  });
+
+  it('takes a cancelled shipment off its trip, and cancels a trip that is left empty', async () => {
+    const { carrier, owner, assign, send, filed } = await startMarketplace();
+    const shipments = [await assign(), await assign()];
+    for (const params of shipments)
+      await carrier.call(shipmentReportRoutes.file, { params, body: {} });
+    const loadCounts = [];
+    for (const params of shipments) {
+      await send();
+      loadCounts.push(filed()[0]?.loads.length);
+      await owner.call(shipmentRoutes.cancel, { params });
+    }
+    await send();
+    expect([loadCounts, filed()]).toEqual([[2, 1], []]);
+  });
+});
+
+describe('a report that names a shipment', () => {
+  it("can name only the caller's own, in one live report at a time", async () => {
+    const { carrier, addCarrier, assign } = await startMarketplace();
+    const { id: shipmentId } = await assign();
+    const rival = await addCarrier();
+    const loads = [carrier.load({ shipmentId })];
+    expect((await rival.refused(reportRoutes.save, { body: rival.trip({ loads }) })).status).toBe(
+      404,
+    );
+    expect(
+      (await rival.refused(shipmentReportRoutes.get, { params: { id: shipmentId } })).status,
+    ).toBe(404);
+
+    const first = await carrier.save({ loads });
+    expect(
+      (await carrier.refused(reportRoutes.save, { body: carrier.trip({ loads }) })).status,
+    ).toBe(409);
+    await carrier.call(reportRoutes.cancel, { params: first });
+    expect((await carrier.save({ loads })).shipmentId).toBe(shipmentId);
+  });
+
+  it("never shows the other party's numbers, and keeps them through an edit", async () => {
+    const { carrier, standIn, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const shipment = await assign();
+    standIn.setSwitches({
+      fault: 'refuse_load',
+      times: 1,
+      message: `${OWNER_NUMBER} / ${RECIPIENT_NUMBER} hatalı`,
+    });
+    await enterCode(shipment);
+    await send();
+    const state = await stateOf(shipment);
+    const report = state.report!;
+    expect(report.error).toBe('10•••••••14 / 12••••••90 hatalı');
+    const shown = [
+      state,
+      await carrier.call(reportAssistanceRoutes.remembered),
+      await carrier.call(notificationRoutes.list),
+    ];
+    expect(JSON.stringify(shown)).not.toMatch(new RegExp(`${OWNER_NUMBER}|${RECIPIENT_NUMBER}`));
+    expect((await carrier.call(reportRoutes.list, { query: { q: OWNER_NUMBER } })).items).toEqual(
+      [],
+    );
+
+    await carrier.call(reportRoutes.edit, { params: report, body: report.payload });
+    await send();
+    expect(filed()[0]?.loads).toMatchObject([{ fields: { gonderenVergiNo: OWNER_NUMBER } }]);
+  });
+
+  it('loses a purged cargo owner, and goes altogether with its purged carrier', async () => {
+    const { server, carrier, owner, assign, enterCode } = await startMarketplace();
+    await enterCode(await assign());
+    const purge = (userId: string, role: 'cargo' | 'carrier') =>
+      server.services.transact((tx) =>
+        tx.emit(accountPurged, { userId, role, companyId: null, lastMember: false }),
+      );
+    const stored = () =>
+      Promise.all(
+        (['etdsReports', 'etdsAccounts', 'etdsCrews'] as const).map((table) =>
+          server.db.selectFrom(table).selectAll().execute(),
+        ),
+      );
+
+    await purge(owner.id, 'cargo');
+    expect(JSON.stringify(await stored())).not.toMatch(
+      new RegExp(`${OWNER_NUMBER}|${RECIPIENT_NUMBER}|Yılmaz|yilmaz`),
+    );
+    expect((await carrier.call(reportRoutes.list)).items[0]?.payload.loads[0]?.sender.name).toBe(
+      'Silinmiş kullanıcı',
+    );
+    await purge(carrier.id, 'carrier');
+    expect((await stored()).flat()).toEqual([]);
+  });
+});
