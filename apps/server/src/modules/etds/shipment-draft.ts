@@ -80,8 +80,10 @@ export async function draftOf(
   const startsAt = start.toISOString();
   const endsAt = new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
 
-  const receiverName = given.receiverName ?? load.recipient?.name ?? null;
-  const recipientNumber = load.recipient?.taxOrIdNo;
+  // The load may since have gone to another carrier.
+  const recipient = shipment.status === 'cancelled' ? null : load.recipient;
+  const receiverName = given.receiverName ?? recipient?.name ?? null;
+  const recipientNumber = recipient?.taxOrIdNo;
   const goodsKindId = given.goodsKindId ?? load.goodsKindId;
   const kind = goodsKinds.find(({ id }) => id === goodsKindId);
   const known = {
