@@ -1,7 +1,8 @@
 // Two real processes on one PostgreSQL and one Redis.
-import { sessionRoutes } from '@freight-match/core';
+import { notificationRoutes, sessionRoutes, trackingRoutes } from '@freight-match/core';
 import { afterAll, afterEach, beforeAll, expect, inject, test, vi } from 'vitest';
 import { nextEvent, PASSWORD, signUpAt, visit } from '../../test';
+import { offered, sendFix, underWay } from '../../test/journey';
 import { startRedis, startRelay, type Service } from '../../test/outages';
 import { createDatabase } from '../../test/postgres';
 import { spawnServer, type ServerProcess } from '../../test/process';
@@ -37,6 +38,52 @@ afterAll(async () => {
   const codes = await Promise.all([one.stop(), other.stop()]);
   await Promise.all([redis.stop(), database.stop()]);
   expect(codes).toEqual([0, 0]);
+});
+
+async function partiesAt(ownerUrl: string, carrierUrl: string) {
+  const [owner, carrier] = [
+    await signUpAt(ownerUrl, 'cargo'),
+    await signUpAt(carrierUrl, 'carrier'),
+  ];
+  return { owner, carrier, now: () => new Date() };
+}
+
+test('a fix sent to one process reaches a watcher on another, and outlives the first', async () => {
+  const doomed = await spawnServer({ env });
+  const parties = await partiesAt(other.url, doomed.url);
+  const { shipment } = await underWay(parties);
+  const watcher = await parties.owner.socket();
+  expect(await watcher.emitWithAck('join', { shipmentId: shipment.id })).toEqual({ ok: true });
+  const heard = nextEvent(watcher, 'position');
+
+  const fix = await sendFix(parties, shipment.id);
+  expect(await heard).toMatchObject(fix);
+  await doomed.stop('SIGKILL');
+
+  const { position } = await parties.owner.call(trackingRoutes.latest, {
+    params: { id: shipment.id },
+  });
+  expect(position).toMatchObject({ at: fix.at });
+  const next = nextEvent(watcher, 'position');
+  const later = await sendFix(
+    { ...parties, carrier: visit(one.url, parties.carrier.token) },
+    shipment.id,
+  );
+  expect(await next).toMatchObject(later);
+});
+
+test('a load that expires is dealt with once, though every process runs the job', async () => {
+  const parties = await partiesAt(one.url, other.url);
+  const { load } = await offered(parties, 5000);
+  const notices = async () =>
+    (await parties.carrier.call(notificationRoutes.list)).items.filter(
+      ({ loadId }) => loadId === load.id,
+    );
+  await expect.poll(notices, { timeout: 40_000, interval: 500 }).not.toEqual([]);
+
+  // A process runs every job as it starts, and finishes them before it stops.
+  await (await spawnServer({ env })).stop();
+  expect(await notices()).toHaveLength(1);
 });
 
 test('a token revoked on one process dies on the other, with its socket', async () => {

@@ -1,0 +1,98 @@
+// Inputs that are mostly right, so that the wrong part gets past the schema and deep into a handler.
+import fc from 'fast-check';
+import * as z from 'zod';
+
+type Schema = z.core.JSONSchema.JSONSchema;
+
+/** Believable values, by the name of their field, or under `uuid`, `date` and `date-time`. */
+export type Samples = Record<string, unknown[]>;
+
+const hostileText = fc.constantFrom(
+  '',
+  ' ',
+  '\0',
+  'a\ud800',
+  "'; drop table loads; --",
+  '<script>alert(1)</script>',
+  '=cmd|x',
+  '%_\\',
+  '$1 ${x} (a+)+ [',
+  '__proto__',
+  'constructor',
+  'İıŞ🚚\u202e',
+  '0000-01-01T00:00:00Z',
+  '2099-12-31T23:59:59.999999-23:59',
+  '2027-02-30',
+  '2000-01-01',
+  '91,181',
+  '0,0',
+  'x'.repeat(2001),
+  ...['null', '[1e999,"x"]', '[1e308,"00000000-0000-0000-0000-000000000000"]', '"\\u0000"'].map(
+    (json) => Buffer.from(json).toString('base64url'),
+  ),
+);
+const hostileNumber = fc.constantFrom(
+  0,
+  -1,
+  0.5,
+  1e-300,
+  5e-324,
+  1e300,
+  2 ** 31,
+  2 ** 53,
+  -90,
+  180,
+);
+
+export const hostile = fc.oneof(
+  hostileText,
+  hostileNumber,
+  fc.constantFrom(null, true, [], {}, [[]], { length: 1e9 }, Array(1001).fill(0)),
+  fc.jsonValue({ maxDepth: 2 }),
+);
+
+function believable(schema: Schema, name: string, samples: Samples): fc.Arbitrary<unknown> {
+  const inner = (part: unknown, partName = name) => mostlyRight(part as Schema, partName, samples);
+  const choices = schema.enum ?? samples[name] ?? samples[schema.format ?? ''];
+  if (choices && schema.type !== 'array') return fc.constantFrom(...choices);
+  if (schema.const !== undefined) return fc.constant(schema.const);
+  const options = schema.anyOf ?? schema.oneOf;
+  if (options) return fc.oneof(...options.map((option) => inner(option)));
+
+  switch (schema.type) {
+    case 'object': {
+      const fields = Object.entries(schema.properties ?? {}).map(([key, part]) => [
+        key,
+        inner(part, key),
+      ]);
+      return fc.record<Record<string, unknown>>(Object.fromEntries(fields), {
+        requiredKeys: schema.required ?? [],
+      });
+    }
+    case 'array':
+      return fc.array(inner(schema.items ?? {}), {
+        minLength: schema.minItems,
+        maxLength: (schema.minItems ?? 0) + 1,
+      });
+    case 'integer':
+    case 'number': {
+      const [least, most] = [schema.minimum ?? 1, schema.maximum ?? 1000];
+      return fc.constantFrom(least, most, Math.round((least + most) / 2), 1e-300);
+    }
+    case 'boolean':
+      return fc.boolean();
+    case 'null':
+      return fc.constant(null);
+    default:
+      return fc.oneof({ weight: 5, arbitrary: fc.constant('Deneme yazısı') }, hostileText);
+  }
+}
+
+function mostlyRight(schema: Schema, name: string, samples: Samples): fc.Arbitrary<unknown> {
+  return fc.oneof({ weight: 15, arbitrary: believable(schema, name, samples) }, hostile);
+}
+
+export function inputsFor(schema: z.ZodType | undefined, samples: Samples): fc.Arbitrary<unknown> {
+  if (!schema) return fc.constant(undefined);
+  return mostlyRight(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), '', samples);
+}
