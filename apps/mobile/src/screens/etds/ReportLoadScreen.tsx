@@ -84,8 +84,8 @@ function Editor({ title, vehicles, edited, initial }: EditorProps): ReactNode {
         ? edit.run({ params: { id: edited.id }, body })
         : add.run({ body }));
       if (!saved.ok) return;
-      const show = edited ? StackActions.popTo : StackActions.replace;
-      leave(() => navigation.dispatch(show('ReportDetail', { id: saved.data.id })));
+      const show = edited ? 'popTo' : 'replace';
+      leave(() => navigation.dispatch(StackActions[show]('ReportDetail', { id: saved.data.id })));
     },
     () => toast.error(t('etds.form.incomplete')),
   );
