@@ -27,7 +27,10 @@ const lorry: TrackedVehicle = {
 test('a vehicle follows the newest fix of any of its shipments, in whatever order they came', () => {
   const moved = movedOn(lorry, hear(new Map(), [fix('b', 40), fix('b', 25), fix('a', 30)]));
   expect(moved.position).toEqual(fix('b', 40));
-  expect(moved.shipments.map(({ etaAt }) => etaAt)).toEqual([fix('a', 30).etaAt, fix('b', 40).etaAt]);
+  expect(moved.shipments.map(({ etaAt }) => etaAt)).toEqual([
+    fix('a', 30).etaAt,
+    fix('b', 40).etaAt,
+  ]);
 });
 
 test('a fix older than the fetched one moves nothing', () => {

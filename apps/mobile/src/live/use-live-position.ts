@@ -1,9 +1,4 @@
-import {
-  newerOf,
-  POSITION_POLL_MS,
-  trackingRoutes,
-  type LivePosition,
-} from '@freight-match/core';
+import { newerOf, POSITION_POLL_MS, trackingRoutes, type LivePosition } from '@freight-match/core';
 import { useState } from 'react';
 import { skipToken, useQuery, useSocketEvent } from '../store';
 import { useRoom } from './use-room';

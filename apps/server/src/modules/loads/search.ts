@@ -3,6 +3,7 @@ import {
   daySpan,
   greatCircleKm,
   id,
+  inSpace,
   type FoundLoad,
   type Language,
   type LoadSearch,
@@ -33,13 +34,13 @@ function matching(db: Db, now: Date, { vehicleType, loadType, date }: LoadSearch
 }
 
 /** The index hands out loads in order of distance, so the query stops at the end of the page. */
-export function nearestQuery(
+function nearestQuery(
   { db, now }: Reading,
-  { lat, lng }: Point,
+  point: Point,
   search: LoadSearch,
 ): SelectQueryBuilder<Database, 'loads', OwnedRow & { chord: number }> {
   const after = decodeCursor(nearestCursor, search.cursor);
-  const centre = sql`in_space(${lat}, ${lng})`;
+  const centre = sql`${inSpace(point).join(',')}::cube`;
   const chord = sql<number>`origin_pos <-> ${centre}`;
   const reach = chordKm(search.radius);
 

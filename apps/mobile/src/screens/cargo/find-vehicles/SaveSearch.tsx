@@ -10,7 +10,13 @@ import { Chip, toast } from '../../../ui';
 const fingerprint = (terms: SearchTerms): string => JSON.stringify(searchTerms.parse(terms));
 
 /** Saves the search that is shown, or deletes it when it is saved. */
-export function SaveSearch({ terms }: { terms: SearchTerms }): ReactNode {
+export function SaveSearch({
+  terms,
+  isTyping,
+}: {
+  terms: SearchTerms;
+  isTyping: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const save = useAction(savedSearchRoutes.save);
@@ -31,7 +37,7 @@ export function SaveSearch({ terms }: { terms: SearchTerms }): ReactNode {
       label={t(saved ? 'availability.saved.isSaved' : 'availability.saved.save')}
       testID="save-search"
       selected={saved !== undefined}
-      disabled={!online || save.isBusy || remove.isBusy}
+      disabled={!online || isTyping || save.isBusy || remove.isBusy}
       onPress={() => void toggle()}
     />
   );

@@ -147,7 +147,7 @@ export function VehicleFinder(start: { loadId?: string; terms?: SearchTerms }): 
         testID="open-filters"
         onPress={() => setSheet('filters')}
       />
-      {terms && <SaveSearch terms={terms} />}
+      {terms && <SaveSearch terms={terms} isTyping={search.isTyping} />}
     </Row>
   );
   const choice = (

@@ -45,6 +45,8 @@ const searchDraft = z.object({
 export type Draft = z.input<typeof searchDraft>;
 
 export interface SearchForm {
+  /** An amount was typed that `terms` does not hold yet. */
+  isTyping: boolean;
   form: Form<Draft, z.output<typeof searchDraft>>;
   draft: Draft;
   change: (part: Partial<Draft>) => void;
@@ -108,6 +110,7 @@ export function useSearchForm(start?: SearchTerms): SearchForm {
     form,
     draft,
     change: (part) => form.reset({ ...form.getValues(), ...part }, { keepErrors: true }),
+    isTyping: weight !== draft.weightKg || volume !== draft.volumeM3,
     terms: read?.origin && { ...read, origin: read.origin },
   };
 }
