@@ -14,6 +14,7 @@ import type { Geo } from '@freight-match/geo';
 import { newId } from '../../db';
 import { Refusal } from '../../http';
 import type { CargoCaller, Tx } from '../../services';
+import { noRoad } from '../places';
 import { loadPosted } from './events';
 import { loadColumns } from './rows';
 
@@ -37,16 +38,7 @@ function resolveStop(geo: Geo, { district = '', address, ...place }: NewStop): S
 export async function routeLoad(geo: Geo, input: NewLoad): Promise<RoutedLoad> {
   const { origin, destination, vehicleType } = input;
   const route = await geo.route(roundPoint(origin), roundPoint(destination), vehicleType);
-  if (!route)
-    throw new Refusal(
-      422,
-      'no_road_route',
-      {
-        tr: 'Bu iki yer arasında Türkiye içinde bir karayolu bulunamadı.',
-        en: 'No road within Türkiye joins these two places.',
-      },
-      { field: geo.placeAt(origin) ? 'destination' : 'origin' },
-    );
+  if (!route) throw noRoad(geo.placeAt(origin) ? 'destination' : 'origin');
   return {
     ...input,
     origin: resolveStop(geo, origin),
