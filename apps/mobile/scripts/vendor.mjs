@@ -18,6 +18,9 @@ await mkdir(folder, { recursive: true });
 for (const file of files) await copyFile(resolve(file), new URL(basename(file), folder));
 for (const weight of weights) {
   const whole = await readFile(resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
-  const part = await subsetFont(whole, characters, { targetFormat: 'woff2' });
+  const part = await subsetFont(whole, characters, {
+    targetFormat: 'woff2',
+    noLayoutClosure: true,
+  });
   await writeFile(new URL(`Inter_${weight}.woff2`, folder), part);
 }

@@ -16,3 +16,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The picker ships no mock, and throws as it loads on Android.
+jest.mock('@react-native-community/datetimepicker', () => ({}));

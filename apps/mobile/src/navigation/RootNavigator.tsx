@@ -8,7 +8,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NotificationEffects } from '../effects/NotificationEffects';
@@ -47,6 +47,7 @@ export function RootNavigator({ session }: { session: SessionState }): ReactNode
   const { t } = useTranslation();
   const { wide } = useLayout();
   const { user } = session;
+  const identity = user ? `${user.id} ${user.role}` : 'nobody';
   return (
     <NavigationContainer
       theme={theme}
@@ -91,7 +92,7 @@ export function RootNavigator({ session }: { session: SessionState }): ReactNode
           </CrashBoundary>
         )}
       >
-        <Stack.Group navigationKey={user?.role ?? 'nobody'}>
+        <Stack.Group navigationKey={identity}>
           {user && <Stack.Screen name="Tabs" component={TabNavigator} />}
           {stackScreens(session).map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
@@ -99,10 +100,10 @@ export function RootNavigator({ session }: { session: SessionState }): ReactNode
         </Stack.Group>
       </Stack.Navigator>
       {user && (
-        <>
-          <TrackingEffects key={`tracking-${user.role}`} />
+        <Fragment key={identity}>
+          <TrackingEffects />
           <NotificationEffects />
-        </>
+        </Fragment>
       )}
     </NavigationContainer>
   );

@@ -183,7 +183,7 @@ export const accounts: typeof tr = {
       'The other party keeps the date, route, weight and price of past shipments, against “Deleted user”. If you have a team, loads and shipments stay with it.',
     exportTitle: 'Download your U-ETDS reports first',
     exportText: 'Once the account is deleted, you cannot get your reports here.',
-    exportAction: 'Download the reports',
+    exportAction: 'Open my reports',
     finalTitle: 'This cannot be undone',
     finalText: 'An account cannot be deleted while goods are aboard.',
     word: 'DELETE',

@@ -181,7 +181,7 @@ export const accounts = {
       'Karşı taraf eski sevkiyatların tarihini, güzergâhını, ağırlığını ve fiyatını “Silinmiş kullanıcı” adıyla görür. Ekibiniz varsa yükler ve sevkiyatlar ekipte kalır.',
     exportTitle: 'Önce U-ETDS bildirimlerinizi indirin',
     exportText: 'Hesap silinince bildirim kayıtlarınıza buradan ulaşamazsınız.',
-    exportAction: 'Bildirimleri indir',
+    exportAction: 'U-ETDS kayıtlarını aç',
     finalTitle: 'Bu işlem geri alınamaz',
     finalText: 'Araçta yük varken hesap silinemez.',
     word: 'SİL',

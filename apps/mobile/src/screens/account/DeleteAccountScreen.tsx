@@ -1,14 +1,32 @@
-import { ERASED_WITHIN_DAYS, fold, profileRoutes } from '@freight-match/core';
+import { ERASED_WITHIN_DAYS, fold, profileRoutes, reportRoutes } from '@freight-match/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../store';
+import { skipToken, useAction, useList, useUser } from '../../store';
 import { endSession } from '../../store/session-tasks';
 import { useAppDispatch } from '../../store/state';
-import { Button, Card, Field, Notice, Screen, toast } from '../../ui';
+import { Button, Card, Field, Link, Notice, Screen, toast } from '../../ui';
 import { FailureNotice } from './fields';
 import { Paragraph } from './Paragraph';
 
 const days = ERASED_WITHIN_DAYS;
+
+function ExportOffer(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reports = useList(reportRoutes.list, useUser().role === 'carrier' ? {} : skipToken);
+  if (reports.items.length === 0) return null;
+  return (
+    <Notice title={t('accounts.deletion.exportTitle')} text={t('accounts.deletion.exportText')}>
+      <Link
+        color="ink"
+        label={t('accounts.deletion.exportAction')}
+        testID="export-reports"
+        onPress={() => navigation.navigate('Reports')}
+      />
+    </Notice>
+  );
+}
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
         <Paragraph title={t('accounts.deletion.kept')} text={t('accounts.deletion.keptText')} />
       </Card>
+      <ExportOffer />
       <Notice
         tone="danger"
         title={t('accounts.deletion.finalTitle')}

@@ -1,0 +1,126 @@
+import { DAY_MS, dayOf, sessionRoutes } from '@freight-match/core';
+import { signUpAt } from '../../apps/server/test/person';
+import { postTruck, towns } from '../../apps/server/test/availability';
+import { postLoad } from '../../apps/server/test/journey';
+import { expect, expectAccessible } from '../harness';
+import { shot, test } from './visitor';
+
+test('details are edited, and typed text is not lost without a question', async ({ member }) => {
+  const { byId } = await member('cargo');
+  await byId('tab-profile').click();
+  await byId('open-details').click();
+  await byId('name').fill('Ayşe Kaya');
+  await byId('back').click();
+  await byId('confirm-no').click();
+  await expect(byId('name')).toHaveValue('Ayşe Kaya');
+  await byId('submit').click();
+  await expect(byId('profile-name')).toHaveText('Ayşe Kaya');
+});
+
+test('language, notification settings and role are changed and kept', async ({ member }) => {
+  const { page, byId, account } = await member('cargo');
+  await byId('tab-profile').click();
+  await byId('switch-language').click();
+  await byId('open-notification-settings').click();
+  await byId('notify-offers').click();
+  await expect
+    .poll(async () => (await account.call(sessionRoutes.me)).mutedNotifications)
+    .toEqual(['offers']);
+  await byId('back').click();
+  await byId('change-role').click();
+  await byId('confirm-yes').click();
+  await expect(byId('tab-find-loads')).toBeVisible();
+  await page.reload();
+  await expect(byId('tab-find-loads')).toHaveText('Find loads');
+});
+
+test('whoever changes the password stays signed in', async ({ member }) => {
+  const { page, byId, account } = await member('carrier');
+  await byId('tab-profile').click();
+  await byId('open-password').click();
+  await byId('current-password').fill('a wrong one');
+  await byId('new-password').fill('yepyeni-şifre');
+  await byId('submit').click();
+  await expect(byId('current-password-error')).toHaveText('Şu anki şifreniz bu değil.');
+  await byId('current-password').fill(account.password);
+  await byId('submit').click();
+  await expect(byId('toast')).toContainText('Şifreniz değişti');
+  await expect(page).toHaveURL(/profile$/);
+  await page.reload();
+  await expect(byId('profile-screen')).toBeVisible();
+  expect(await account.refused(sessionRoutes.me)).toMatchObject({ status: 401 });
+});
+
+test("a colleague joins by a code, sees the team's load, and loses it when removed", async ({
+  member,
+}) => {
+  const [founder, colleague] = [await member('cargo'), await member('cargo', 'Can Öztürk')];
+  const load = await postLoad({ owner: founder.account, now: () => new Date() });
+  for (const { open } of [founder, colleague]) await open('profile/team');
+  await founder.byId('invite-colleague').click();
+  const code = await founder.byId('invitation-code').innerText();
+  await expectAccessible(founder.page);
+  await shot(founder.page, 'invitation');
+
+  await colleague.byId('company-code').fill(code);
+  await colleague.byId('join-company').click();
+  await colleague.byId('confirm-yes').click();
+  await expect(colleague.byId('leave-company')).toBeVisible();
+  await colleague.byId('back').click();
+  await expect(colleague.byId(`load-${load.id}`)).toBeVisible();
+
+  await founder.byId(`remove-member-${colleague.account.id}`).click();
+  await founder.byId('confirm-yes').click();
+  await expect(colleague.byId('home-empty')).toBeVisible();
+});
+
+test('a deletion signs the user out and hides them from searches', async ({ member, server }) => {
+  const { byId, signIn, account } = await member('carrier');
+  const owner = await signUpAt(server.url, 'cargo');
+  const date = dayOf(Date.now() + DAY_MS);
+  const { lat, lng } = towns.edirne;
+  const post = await postTruck(account, { areaCenter: towns.edirne, date });
+  const search = async () =>
+    (await owner.fetch(`/availability?lat=${lat}&lng=${lng}&date=${date}`)).text();
+  expect(await search()).toContain(post.id);
+
+  await byId('tab-profile').click();
+  await byId('open-deletion').click();
+  await expect(byId('delete-account')).toBeDisabled();
+  await byId('deletion-word').fill('sil');
+  await byId('delete-account').click();
+
+  await expect(byId('sign-in-screen')).toBeVisible();
+  await expect(byId('toast')).toContainText('Hesabınız kapatıldı');
+  expect(await search()).not.toContain(post.id);
+  await signIn(account);
+  await expect(byId('form-error')).toBeVisible();
+});
+
+const pages = {
+  profile: 'profile-screen',
+  'profile/details': 'details-screen',
+  'profile/password': 'password-screen',
+  'profile/notifications': 'notification-settings-screen',
+  'profile/team': 'company-code',
+  'profile/delete': 'deletion-screen',
+  privacy: 'privacy-screen',
+  credits: 'credits-screen',
+  'forgot-password': 'forgot-password-screen',
+};
+
+for (const width of [320, 1280])
+  test(`every account screen is accessible and fits ${width} px with a long name`, async ({
+    member,
+  }) => {
+    const { page, open, byId } = await member('cargo', 'Abdurrahman Şükrü Büyükçekmecelioğulları');
+    await page.setViewportSize({ width, height: 800 });
+    for (const [path, testId] of Object.entries(pages)) {
+      await open(path);
+      await expect(byId(testId)).toBeVisible();
+      await expectAccessible(page);
+      const spilling = `[...document.querySelectorAll('#root *')].filter((part) => part.getBoundingClientRect().right > ${width + 1}).length`;
+      expect(await page.evaluate(spilling), path).toBe(0);
+      await shot(page, `${path.replace('/', '-')}-${width}`);
+    }
+  });

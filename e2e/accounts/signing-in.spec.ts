@@ -1,0 +1,79 @@
+import { sessionRoutes } from '@freight-match/core';
+import { randomUUID } from 'node:crypto';
+import { PASSWORD, signUpAt } from '../../apps/server/test/person';
+import { expect, expectAccessible } from '../harness';
+import { shot, test } from './visitor';
+
+test('a new account picks the cargo role and reaches the empty cargo Home', async ({
+  newBrowser,
+}) => {
+  const { page, open, byId, signIn } = await newBrowser();
+  await open('');
+  await expect(byId('screen-title')).toHaveText('Giriş yapın');
+  await expectAccessible(page);
+  await shot(page, 'sign-in');
+  await byId('switch-mode').click();
+  const email = `${randomUUID()}@example.com`;
+  await signIn({ email, password: 'kısa' });
+  await expect(byId('password-error')).toHaveText('En az 8 karakter yazın.');
+  await signIn({ email, password: PASSWORD });
+
+  await expect(byId('role-setup-screen')).toBeVisible();
+  await page.reload();
+  await byId('role-cargo').click();
+  await byId('name').fill('Ayşe Yılmaz');
+  await byId('phone').fill('0532');
+  await byId('tax-or-id-no').fill('12345678901');
+  await byId('submit').click();
+  await expect(byId('phone-error')).toBeVisible();
+  await expect(byId('tax-or-id-no-error')).toBeVisible();
+  await expectAccessible(page);
+  await shot(page, 'role-setup');
+  await byId('phone').fill('0532 111 22 33');
+  await byId('tax-or-id-no').fill('10000000146');
+  await byId('submit').click();
+
+  await expect(byId('home-empty')).toContainText('Henüz yük yok');
+  await page.reload();
+  await expect(byId('home-empty')).toBeVisible();
+});
+
+test('a wrong password can be tried again, and the link that was opened is then followed', async ({
+  newBrowser,
+  server,
+}) => {
+  const account = await signUpAt(server.url, 'cargo');
+  const { open, byId, signIn } = await newBrowser();
+  await open('profile/team');
+  await byId('switch-language').click();
+  await signIn({ ...account, password: 'a wrong one' });
+  await expect(byId('form-error')).toHaveText('The email or the password is wrong.');
+
+  await signIn(account);
+  await expect(byId('screen-title')).toHaveText('My team');
+  await byId('back').click();
+  await expect(byId('cargo-home')).toBeVisible();
+});
+
+test('signing out kills the token and leaves nothing of the user on the device', async ({
+  member,
+  server,
+}) => {
+  const { page, byId, signIn, account } = await member('cargo');
+  const stored = () => page.evaluate('JSON.stringify(localStorage)');
+  await expect.poll(stored).toContain(account.email);
+  const token = await page.evaluate('localStorage.getItem("session-token")');
+
+  await byId('tab-profile').click();
+  await byId('sign-out').click();
+  await byId('confirm-yes').click();
+  await expect(byId('sign-in-screen')).toBeVisible();
+  await expect.poll(stored).not.toContain(account.email);
+  const reply = await fetch(server.url + sessionRoutes.me.path, {
+    headers: { authorization: `Bearer ${String(token)}` },
+  });
+  expect(reply.status).toBe(401);
+
+  await signIn(await signUpAt(server.url, 'carrier'));
+  await expect(byId('carrier-home')).toBeVisible();
+});
