@@ -21,7 +21,7 @@ export function TextField<Input extends FieldValues, Output>({
     <Field
       {...look}
       ref={field.ref}
-      value={(field.value as string | null | undefined) ?? ''}
+      value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={(event) => {
         field.onBlur();

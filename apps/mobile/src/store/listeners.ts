@@ -37,15 +37,16 @@ const serverAnswers = (): Promise<boolean> =>
 // Only this probe decides, so one failing route cannot flip the app on and off line.
 startListening({
   actionCreator: connectionDoubted,
-  effect: async (_, { cancelActiveListeners, delay, dispatch, fork, pause }) => {
+  effect: async (_, listener) => {
+    const { cancelActiveListeners, dispatch } = listener;
     cancelActiveListeners();
-    fork(async (task) => {
+    listener.fork(async (task) => {
       await task.delay(PROBE_PATIENCE_MS);
       dispatch(connection.actions.probed(false));
     });
-    while (!(await pause(serverAnswers()))) {
+    while (!(await listener.pause(serverAnswers()))) {
       dispatch(connection.actions.probed(false));
-      await delay(PROBE_EVERY_MS);
+      await listener.delay(PROBE_EVERY_MS);
     }
     dispatch(connection.actions.probed(true));
   },
@@ -58,11 +59,12 @@ startListening({
 
 startListening({
   actionCreator: tokenRefused,
-  effect: async ({ payload: refused }, { dispatch, getState }) => {
+  effect: async ({ payload: refused }, listener) => {
+    const { dispatch } = listener;
     // A password change kills the old token a moment before its reply brings the new one.
     await Promise.all(dispatch(server.util.getRunningMutationsThunk()));
     const isCurrent = refused === (await tokenStore.read().catch(() => undefined));
-    if (!isCurrent || getState().session.stage === 'signedOut') return;
+    if (!isCurrent || listener.getState().session.stage === 'signedOut') return;
     await dispatch(endSession());
     toast.info(i18n.t('common.sessionEnded'));
   },
@@ -72,10 +74,11 @@ const isAnswer = isAnyOf(server.endpoints.read.matchFulfilled, server.endpoints.
 
 startListening({
   predicate: isAnswer,
-  effect: ({ meta, payload }, { dispatch, getState }) => {
+  effect: ({ meta, payload }, listener) => {
+    const { dispatch } = listener;
     const { response } = meta.arg.originalArgs.route;
     if (response === sessionReply) dispatch(session.actions.opened((payload as Session).user));
-    else if (response === userReply && getState().session.stage !== 'signedOut')
+    else if (response === userReply && listener.getState().session.stage !== 'signedOut')
       dispatch(session.actions.opened(payload as User));
   },
 });
@@ -92,10 +95,10 @@ startListening({
 
 startListening({
   predicate: (_, now, before) => now.saved !== before.saved || now.session !== before.session,
-  effect: async (_, { cancelActiveListeners, delay, getState }) => {
-    cancelActiveListeners();
-    await delay(SAVE_AFTER_MS);
-    const { session: current, saved: answers } = getState();
+  effect: async (_, listener) => {
+    listener.cancelActiveListeners();
+    await listener.delay(SAVE_AFTER_MS);
+    const { session: current, saved: answers } = listener.getState();
     if (current.user) await deviceCopy.write({ user: current.user, answers });
   },
 });

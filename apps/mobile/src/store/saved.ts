@@ -34,7 +34,7 @@ export const saved = createSlice({
         return Object.fromEntries([...kept, [queryCacheKey, action.payload]]);
       })
       .addMatcher(isAnyOf(read.matchRejected, list.matchRejected), (answers, action) => {
-        const failure = action.payload as Failure | undefined;
+        const failure = action.payload;
         if (!failure || !isGone(failure)) return answers;
         return Object.fromEntries(without(answers, action.meta.arg.queryCacheKey));
       });
