@@ -40,10 +40,11 @@ export async function handOverLoads(tx: Tx, leaver: Leaver): Promise<void> {
 export async function eraseLoads(tx: Tx, { userId, companyId }: Leaver): Promise<void> {
   const orphans = await selectLoads(tx.db)
     .where((eb) => eb('ownerId', '=', userId).or('companyId', '=', companyId))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('users')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('users')
             .select('users.id')
             .whereRef('users.companyId', '=', 'loads.companyId')
             .where('deletionRequestedAt', 'is', null),

@@ -25,13 +25,16 @@ function findDetail(db: Db, caller: Caller, id: string): Promise<DetailRow | und
     )
     .select([...loadColumns, ownerColumn, 'loads.routePolyline', 'loads.routeEstimated'])
     .select(['shipments.id as shipmentId', 'shipments.carrierId'])
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('offers')
-          .select('offers.id')
-          .whereRef('offers.loadId', '=', 'loads.id')
-          .where('offers.carrierId', '=', caller.id),
-      ).as('callerOffered'),
+    .select((eb) =>
+      eb
+        .exists(
+          eb
+            .selectFrom('offers')
+            .select('offers.id')
+            .whereRef('offers.loadId', '=', 'loads.id')
+            .where('offers.carrierId', '=', caller.id),
+        )
+        .as('callerOffered'),
     )
     .where('loads.id', '=', id)
     .executeTakeFirst();
