@@ -6,6 +6,7 @@ const shippedAsSource = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@notifee',
   '@shopify/flash-list',
   '@reduxjs',
   'immer',
