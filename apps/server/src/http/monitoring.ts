@@ -1,5 +1,5 @@
 // What a balancer and Prometheus ask of a process.
-import { SECOND_MS } from '@freight-match/core';
+import { healthRoute, SECOND_MS } from '@freight-match/core';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { createHash, timingSafeEqual } from 'node:crypto';
@@ -74,7 +74,9 @@ export function serveMonitoring(http: FastifyInstance, watched: Watched): void {
   // Callers share one probe, so a flood of them holds one connection.
   let probe: Promise<unknown> | null = null;
 
-  http.get('/health', (_, reply) => reply.send({ ok: true }));
+  http.get('/health', { config: { contract: healthRoute } }, (_, reply) =>
+    reply.send({ ok: true }),
+  );
 
   // A process without Redis still serves, so that is reported and does not fail the check.
   http.get('/ready', async () => {
