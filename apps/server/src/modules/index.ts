@@ -2,7 +2,6 @@ import type { Module } from '../services';
 import { accountsModule } from './accounts';
 import { availabilityModule } from './availability';
 import { etdsModule } from './etds';
-import { etdsSheetsModule } from './etds-sheets';
 import { loadsModule } from './loads';
 import { notificationsModule } from './notifications';
 import { offersModule } from './offers';
@@ -27,7 +26,6 @@ export const modules: readonly Module[] = [
   trackingModule,
   availabilityModule,
   etdsModule,
-  etdsSheetsModule,
   routingModule,
   photosModule,
 ];

@@ -3,6 +3,5 @@ export * from './assistance';
 export * from './code-lists';
 export * from './report';
 export * from './report-routes';
-export * from './sheets';
 export * from './shipment-report';
 export * from './trip';

@@ -1,3 +1,0 @@
-import type { Module } from '../../services';
-
-export const etdsSheetsModule: Module = () => undefined;
