@@ -171,7 +171,8 @@ async function stir(world: World): Promise<{ newCode: string; ownerHeard: unknow
 
 const routes = [...contractRoutes.values()];
 const reads = routes.filter(({ method }) => method === 'GET');
-const changesAccount = ({ path }: Route): boolean => /^\/(auth\/|users$|me$)/.test(path);
+const changesAccount = ({ path }: Route): boolean =>
+  /^\/(auth\/|users$|me$|me\/(deletion|password)$)/.test(path);
 const writes = routes.filter((route) => route.method !== 'GET' && !changesAccount(route));
 const accountChanges = [
   ...routes.filter((route) => changesAccount(route) && route !== sessionRoutes.signOut),
@@ -205,7 +206,10 @@ test.each([
 
   const { newCode } = await stir(world);
   const events = await socket.heard();
-  const replies = await sweep(world, visitor, [...writes, ...reads, ...accountChanges]);
+  const replies = await sweep(world, visitor, [...reads, ...writes, ...reads]);
+  // A visitor who had lost their token on the way would have seen nothing but refusals.
+  expect(await visitor.call(sessionRoutes.me)).toMatchObject({ id: visitor.id });
+  replies.push(...(await sweep(world, visitor, accountChanges)));
 
   const secrets = { ...world.codes, newCode, ...(who !== 'carrier' && world.details) };
   expect(secretsIn([replies, events], secrets)).toEqual([]);
