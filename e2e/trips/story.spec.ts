@@ -5,6 +5,9 @@ import { showToCamera } from './camera';
 import { drive, enterCode, gebze, newPlate, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';
 
+// Other tests leave loads on the same lane, so this one is known by its cargo.
+const cargo = '20 palet cam şişe';
+
 async function pickPlace({ byId }: Person, field: string, name: string) {
   await byId(field).click();
   await byId('place-search').fill(name);
@@ -16,7 +19,7 @@ async function postLoad(owner: Person) {
   const { byId } = owner;
   await owner.open('home');
   await byId('post-load').click();
-  await byId('load-description').fill('18 palet seramik');
+  await byId('load-description').fill(cargo);
   await byId('next-step').click();
   await pickPlace(owner, 'load-origin', 'Gebze');
   await pickPlace(owner, 'load-destination', 'Ankara');
@@ -40,7 +43,7 @@ async function bid(carrier: Person, price: string) {
   await byId('vehicle-capacity').fill('24 ton');
   await byId('save-vehicle').click();
   await byId('tab-find-loads').click();
-  await page.getByRole('button', { name: /Kocaeli → Ankara/ }).click();
+  await page.getByRole('button', { name: new RegExp(`Kocaeli → Ankara.*${cargo}`) }).click();
   await byId('offer-price').fill(price);
   await byId('make-offer').click();
   await expect(byId('withdraw-offer')).toBeVisible();
