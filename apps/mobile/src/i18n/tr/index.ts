@@ -9,6 +9,7 @@ import { offers } from './offers';
 import { photos } from './photos';
 import { places } from './places';
 import { routing } from './routing';
+import { sheets } from './sheets';
 import { shipments } from './shipments';
 import { tracking } from './tracking';
 import { ui } from './ui';
@@ -26,6 +27,7 @@ export const tr = {
   photos,
   places,
   routing,
+  sheets,
   shipments,
   tracking,
   ui,

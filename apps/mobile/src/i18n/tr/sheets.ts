@@ -1,0 +1,1 @@
+export const sheets = { notSaved: 'Dosya kaydedilemedi. Yeniden deneyin.' };
