@@ -15,6 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { usePhotoUpload } from '../../../components/photos/use-photo-upload';
 import { PlacePicker } from '../../../components/PlacePicker';
@@ -27,7 +28,6 @@ import {
   Button,
   ChipGroup,
   ChoiceTiles,
-  confirm,
   Labelled,
   Link,
   Pending,
@@ -203,28 +203,20 @@ function Editor({ vehicle }: { vehicle: Vehicle | undefined }): ReactNode {
 
 function Removal({ vehicle, onRemoved }: { vehicle: Vehicle; onRemoved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const removal = useAction(vehicleRoutes.remove);
-
-  async function remove(): Promise<void> {
-    const agreed = await confirm({
-      title: t('vehicles.removeTitle', { plate: formatPlate(vehicle.plate) }),
-      message: t('vehicles.removeMessage'),
-      confirmLabel: t('vehicles.remove'),
-      danger: true,
-    });
-    if (agreed && (await removal.run({ params: { id: vehicle.id } })).ok) onRemoved();
-  }
-
   return (
-    <Button
-      needsConnection
+    <ActionButton
       variant="danger"
       icon={Trash}
       label={t('vehicles.remove')}
       testID="remove-vehicle"
-      busy={removal.isBusy}
       reason={vehicle.holds.length > 0 ? t('vehicles.removeBooked') : undefined}
-      onPress={remove}
+      route={vehicleRoutes.remove}
+      input={{ params: { id: vehicle.id } }}
+      question={{
+        title: t('vehicles.removeTitle', { plate: formatPlate(vehicle.plate) }),
+        message: t('vehicles.removeMessage'),
+      }}
+      onDone={onRemoved}
     />
   );
 }
