@@ -5,42 +5,9 @@ import {
   etdsAccountRoutes,
   reportRoutes,
 } from '@freight-match/core';
-import { startStandIn, type StandIn } from '@freight-match/uetds';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { fromBuild, spawnServer } from '../../apps/server/test/process';
-import { test as base, expect, expectAccessible, type Person } from '../harness';
+import { expect, expectAccessible, type Person } from '../harness';
 import { addVehicle } from '../loads/steps';
-
-const MADE_UP_DISTRICTS = 'province_code,district_code,district\n41,9001,Gebze\n6,9002,Çankaya\n';
-
-let standIn: StandIn;
-
-const test = base.extend({
-  server: [
-    async ({ browserName }, use) => {
-      standIn = await startStandIn({});
-      const DATA_DIR = await mkdtemp(join(tmpdir(), `freight-etds-${browserName}-`));
-      const UETDS_DISTRICTS_FILE = join(DATA_DIR, 'districts.csv');
-      await writeFile(UETDS_DISTRICTS_FILE, MADE_UP_DISTRICTS);
-      const env = {
-        DATA_DIR,
-        UETDS_DISTRICTS_FILE,
-        RATE_LIMIT_SCALE: '1000',
-        UETDS_URL: standIn.url,
-      };
-      const { url, stop } = await spawnServer({ cli: fromBuild, env });
-      await use({ url, restart: () => Promise.reject(new Error('This server is not restarted.')) });
-      await stop();
-      await standIn.close();
-      await rm(DATA_DIR, { recursive: true });
-    },
-    { scope: 'worker', timeout: 90_000 },
-  ],
-});
-test.use({ locale: 'tr-TR' });
-test.afterEach(() => standIn.clearSwitches());
+import { test } from './fixture';
 
 const tomorrow = dayOf(Date.now() + DAY_MS);
 
@@ -51,7 +18,10 @@ async function pick(carrier: Person, field: string, name: string) {
   await expect(carrier.byId('list-search')).toHaveCount(0);
 }
 
-test('a manual report is queued, sent and accepted with a reference', async ({ person }) => {
+test('a manual report is queued, sent and accepted with a reference', async ({
+  person,
+  standIn,
+}) => {
   const carrier = await person('carrier');
   const { byId } = carrier;
   await addVehicle(carrier);
@@ -95,6 +65,7 @@ test('a manual report is queued, sent and accepted with a reference', async ({ p
 
 test('a rejected report shows why, is accepted once edited, and can be cancelled and copied', async ({
   person,
+  standIn,
 }) => {
   const carrier = await person('carrier');
   const { byId, call } = carrier;
