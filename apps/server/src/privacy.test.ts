@@ -26,13 +26,15 @@ const cargo = {
 };
 const elsewhere = { phone: '0544 000 11 22' };
 
-/** A shipment in transit that a rival also bid for, and an open load between the same doors. */
+/** Between the same doors: a shipment in transit that a rival also bid for, and a load that the rival won and gave back. */
 async function createWorld() {
   const { server, owner, carrier, truck } = await startMarket();
   const rival = await server.signUp('carrier', elsewhere);
   const otherOwner = await server.signUp('cargo', elsewhere);
   const [load, openLoad] = [await postCargo(owner, cargo), await postCargo(owner, cargo)];
   const [post, rivalOffer] = [await postTruck(carrier), await bid(rival, load)];
+  const givenBack = await owner.call(offerRoutes.accept, at(await bid(rival, openLoad)));
+  await rival.call(shipmentRoutes.cancel, at(givenBack));
   const offer = await bid(carrier, load, truck);
   const shipment = await owner.call(offerRoutes.accept, at(offer));
   await carrier.call(shipmentRoutes.enterLoadingCode, {
@@ -48,7 +50,7 @@ async function createWorld() {
   const fix = await report();
 
   const records: Record<string, { id: string }[]> = {
-    shipments: [shipment],
+    shipments: [shipment, givenBack],
     loads: [load, openLoad],
     offers: [offer, rivalOffer],
     vehicles: [truck],

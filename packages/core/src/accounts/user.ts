@@ -33,7 +33,7 @@ export const user = z.object({
 });
 export type User = z.output<typeof user>;
 
-/** Another user. The phone is there only for the parties of a shipment. */
+/** Another user. The phone is there only for the parties of a shipment that was not cancelled. */
 export const party = z.object({
   id,
   name: z.string(),

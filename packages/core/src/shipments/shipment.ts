@@ -37,7 +37,7 @@ export const shipment = z.object({
   /** False when the vehicle's start or home base was unknown. */
   co2Calculated: z.boolean(),
   load,
-  /** The plate is null once its owner has deleted their account. */
+  /** The plate is masked after a cancellation, and null once its owner has deleted their account. */
   vehicle: z.object({
     plate: z.string().nullable(),
     type: vehicleType,

@@ -2,6 +2,8 @@ import {
   DAY_MS,
   deletedUserName,
   ERASED_WITHIN_DAYS,
+  fold,
+  formatPlate,
   HOUR_MS,
   loadRoutes,
   offerRoutes,
@@ -15,10 +17,11 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { nextEvent, startServer, type Person, type TestServer } from '../../../test';
 import { admit } from '../../../test/accounts';
-import { postTruck } from '../../../test/availability';
+import { postCargo, postTruck } from '../../../test/availability';
 import { contentsOf } from '../../../test/contents';
 import { startReporting } from '../../../test/etds';
 import { ANKARA, delivered, GEBZE, offered, postLoad, underWay } from '../../../test/journey';
+import { bid } from '../../../test/market';
 
 const identity = {
   name: 'Zübeyde Çağlayan',
@@ -26,6 +29,9 @@ const identity = {
   taxOrIdNo: '19191919190',
   companyName: 'Çağlayan Nakliyat',
 };
+
+/** Parts of it, as a notification or a search column might hold them. */
+const spellings = ['Zübeyde', 'Çağlayan', '5419876543', '987 65 43'];
 
 async function start() {
   const server = await startServer();
@@ -42,14 +48,16 @@ async function uploadPhoto(person: Person): Promise<string> {
   return (await person.call(photoRoutes.upload, { body })).url;
 }
 
-/** The traces that some row of some table still holds, each with that table's name. */
+/** The traces that some row of some table still holds, in any case or folding, each with that table's name. */
 async function found(server: TestServer, traces: string[]): Promise<Record<string, string[]>> {
   const tables = Object.entries(await contentsOf(server.db));
   const places = traces.map(
     (trace) =>
       [
         trace,
-        tables.filter(([, rows]) => rows.some((row) => row.includes(trace))).map(([name]) => name),
+        tables
+          .filter(([, rows]) => rows.some((row) => fold(row).includes(fold(trace))))
+          .map(([name]) => name),
       ] as const,
   );
   return Object.fromEntries(places.filter(([, names]) => names.length > 0));
@@ -106,6 +114,32 @@ test("an owner's loads vanish, and the carrier of an assigned one is told", asyn
   expect((await carrier.call(loadRoutes.search, { query })).items).toEqual([]);
 });
 
+test("a deleted owner's words, doors and photos leave the carriers' lists at once", async () => {
+  const people = await start();
+  const { owner, carrier } = people;
+  const { shipment, vehicle } = await delivered(people);
+  const photoUrl = await uploadPhoto(owner);
+  const load = await postCargo(owner, { photoUrls: [photoUrl] });
+  await bid(carrier, load, vehicle);
+  const traces = [
+    load.description,
+    photoUrl,
+    String(GEBZE.lng),
+    JSON.stringify(shipment.routePolyline),
+  ];
+  const seen = async () => {
+    const lists = [await carrier.call(offerRoutes.own), await carrier.call(shipmentRoutes.list)];
+    expect(lists.map(({ total }) => total)).toEqual([2, 1]);
+    return traces.filter((trace) => JSON.stringify(lists).includes(trace));
+  };
+  expect(await seen()).toEqual(traces);
+
+  await owner.call(profileRoutes.requestDeletion);
+
+  expect(await seen()).toEqual([]);
+  expect((await carrier.fetch(photoUrl)).status).toBe(404);
+});
+
 test("after 30 days no table holds a trace of a carrier, and the owner's history opens", async () => {
   const { server, addCarrier, send } = await startReporting();
   const [owner, carrier] = [await server.signUp('cargo'), await addCarrier()];
@@ -138,7 +172,8 @@ test("after 30 days no table holds a trace of a carrier, and the owner's history
   await carrier.call(profileRoutes.requestDeletion);
   const ownerAgain = await afterThePromise(server, owner);
 
-  expect(await found(server, traces)).toEqual({});
+  const otherSpellings = [formatPlate(vehicle.plate), ...spellings];
+  expect(await found(server, [...traces, ...otherSpellings])).toEqual({});
   // Only these keep the id, which now names a blank row.
   expect(await found(server, [carrier.id])).toEqual({
     [carrier.id]: ['offers', 'shipments', 'users', 'vehicles'],
@@ -193,7 +228,7 @@ test('after 30 days no table holds a trace of an owner, even from before a chang
   await owner.call(profileRoutes.requestDeletion);
   const carrierAgain = await afterThePromise(server, carrier);
 
-  expect(await found(server, traces)).toEqual({});
+  expect(await found(server, [...traces, ...spellings])).toEqual({});
   expect(
     await carrierAgain.call(shipmentRoutes.get, { params: { id: shipment.id } }),
   ).toMatchObject({

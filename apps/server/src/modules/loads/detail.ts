@@ -42,8 +42,9 @@ function findDetail(db: Db, caller: Caller, id: string): Promise<DetailRow | und
 
 function sightOf(row: DetailRow, caller: Caller, now: Date): Sight | null {
   if (caller.role === 'cargo') return row.companyId === caller.companyId ? 'owner' : null;
+  if (!row.owner) return null;
   if (row.carrierId === caller.id) return 'carrier';
-  return takesOffers(row, now) || (row.callerOffered && row.owner) ? 'stranger' : null;
+  return takesOffers(row, now) || row.callerOffered ? 'stranger' : null;
 }
 
 /** How much of a load the caller may see: null when nothing. */

@@ -42,8 +42,15 @@ export const isOpenLoad = sql<boolean>`loads.status = 'open'`;
 export const selectLoads = (db: Db): SelectQueryBuilder<Database, 'loads', LoadRow> =>
   db.selectFrom('loads').select(loadColumns);
 
+export const selectLoad = (db: Db, id: string): SelectQueryBuilder<Database, 'loads', LoadRow> =>
+  selectLoads(db).where('id', '=', id);
+
 export const findLoad = (db: Db, id: string): Promise<LoadRow | undefined> =>
-  selectLoads(db).where('id', '=', id).executeTakeFirst();
+  selectLoad(db, id).executeTakeFirst();
+
+/** The load of an offer or a shipment, which a foreign key keeps in being. */
+export const loadOf = (db: Db, { loadId }: { loadId: string }): Promise<LoadRow> =>
+  selectLoad(db, loadId).executeTakeFirstOrThrow();
 
 /** A load is closed from the moment its window ends, before the job that expires it has run. */
 export const takesOffers = (load: LoadRow, now: Date): boolean =>

@@ -21,7 +21,7 @@ export interface Reader {
   language: Language;
 }
 
-/** `carrier` is the one whose offer was accepted. */
+/** `carrier` is the one whose offer was accepted, unless the shipment was then cancelled. */
 export type Sight = 'owner' | 'carrier' | 'stranger';
 
 /** Null for a user who has deleted their account. */
@@ -47,8 +47,11 @@ export const ownerColumn = profileOf('loads.ownerId').as('owner');
 
 export function toLoad(row: OwnedRow, sight: Sight, language: Language, now: Date): Load {
   const { name, companyName } = shownProfile(row.owner, language);
-  const shown = sight === 'stranger' ? publicStop : (stop: Stop): Stop => stop;
-  const recipient = sight === 'stranger' ? null : row.recipient;
+  // Of a deleted owner's load, outsiders keep only what the purge will leave.
+  const hasVanished = sight !== 'owner' && !row.owner;
+  const isExact = sight !== 'stranger' && !hasVanished;
+  const shown = isExact ? (stop: Stop): Stop => stop : publicStop;
+  const recipient = isExact ? row.recipient : null;
   return {
     id: row.id,
     ownerId: row.ownerId,
@@ -61,10 +64,10 @@ export function toLoad(row: OwnedRow, sight: Sight, language: Language, now: Dat
     loadType: row.loadType,
     weightKg: row.weightKg,
     volumeM3: row.volumeM3,
-    description: row.description,
+    description: hasVanished ? '' : row.description,
     vehicleType: row.vehicleType,
     bodies: row.bodies,
-    photoUrls: row.photoUrls,
+    photoUrls: hasVanished ? [] : row.photoUrls,
     targetPriceTry: row.targetPriceKurus === null ? null : toLira(row.targetPriceKurus),
     recipient: recipient && {
       ...recipient,
@@ -88,7 +91,7 @@ const ownedRows = (db: Db, ids: readonly string[]): Promise<OwnedRow[]> =>
 export async function withLoads<Item extends { loadId: string }>(
   { db, now }: Reading,
   items: readonly Item[],
-  sight: Sight,
+  sight: Sight | ((item: Item) => Sight),
   language: Language,
 ): Promise<(Item & { load: Load })[]> {
   if (items.length === 0) return [];
@@ -96,9 +99,10 @@ export async function withLoads<Item extends { loadId: string }>(
     db,
     items.map(({ loadId }) => loadId),
   );
-  const loads = new Map(rows.map((row) => [row.id, toLoad(row, sight, language, now)]));
+  const byId = new Map(rows.map((row) => [row.id, row]));
   return items.flatMap((item) => {
-    const load = loads.get(item.loadId);
-    return load ? [{ ...item, load }] : [];
+    const row = byId.get(item.loadId);
+    const itsSight = typeof sight === 'function' ? sight(item) : sight;
+    return row ? [{ ...item, load: toLoad(row, itsSight, language, now) }] : [];
   });
 }

@@ -2,14 +2,7 @@ import type { RoadRoute } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
 import { notFound } from '../../http';
 import type { CargoCaller, Services, Tx } from '../../services';
-import {
-  aboutLoad,
-  closeLoads,
-  loadColumns,
-  loadNotOpen,
-  selectLoads,
-  takesOffers,
-} from '../loads';
+import { aboutLoad, closeLoads, loadColumns, loadNotOpen, selectLoad, takesOffers } from '../loads';
 import { notify } from '../notifications';
 import { assignShipment } from '../shipments';
 import { findVehicle, lockVehicle } from '../vehicles';
@@ -57,10 +50,7 @@ export async function prepareAcceptance(
 export async function acceptOffer(tx: Tx, geo: Geo, acceptance: Acceptance): Promise<string> {
   const { offerId, loadId, carrierId, vehicleId, route } = acceptance;
   const vehicle = await lockVehicle(tx, carrierId, vehicleId);
-  const open = await selectLoads(tx.db)
-    .where('id', '=', loadId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const open = await selectLoad(tx.db, loadId).forNoKeyUpdate().executeTakeFirstOrThrow();
   if (!takesOffers(open, tx.now)) throw loadNotOpen();
   const [offer] = await settleOffers(tx, 'accepted', (eb) => eb('id', '=', offerId));
   if (!offer || !vehicle) throw offerNotPending();

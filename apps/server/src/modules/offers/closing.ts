@@ -10,7 +10,7 @@ import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Database } from '../../db';
 import { Refusal } from '../../http';
 import type { Tx } from '../../services';
-import { aboutLoad, loadColumns, selectLoads, type LoadRow } from '../loads';
+import { aboutLoad, loadColumns, loadOf, type LoadRow } from '../loads';
 import { notify, notifyEach } from '../notifications';
 import type { OfferRow } from './events';
 
@@ -70,7 +70,7 @@ export async function withdrawOffers(
 ): Promise<number> {
   const withdrawn = await settleOffers(tx, 'withdrawn', which);
   for (const { id: offerId, loadId, carrierId } of withdrawn) {
-    const load = await selectLoads(tx.db).where('id', '=', loadId).executeTakeFirstOrThrow();
+    const load = await loadOf(tx.db, { loadId });
     const text = aboutLoad(
       load,
       cause === 'carrier'

@@ -9,7 +9,7 @@ import {
 import { newId } from '../../db';
 import { notFound, Refusal } from '../../http';
 import type { Tx } from '../../services';
-import { aboutLoad, loadNotOpen, selectLoads, takesOffers, type LoadRow } from '../loads';
+import { aboutLoad, loadNotOpen, selectLoad, takesOffers, type LoadRow } from '../loads';
 import { notify } from '../notifications';
 import { lockVehicle } from '../vehicles';
 import { offerMade } from './events';
@@ -41,10 +41,7 @@ export async function makeOffer(
       { field: 'vehicleId' },
     );
   // The lock keeps the load open until this offer is in, so that closing it rejects this one too.
-  const load = await selectLoads(tx.db)
-    .where('id', '=', loadId)
-    .forShare()
-    .executeTakeFirstOrThrow(notFound);
+  const load = await selectLoad(tx.db, loadId).forShare().executeTakeFirstOrThrow(notFound);
   if (!takesOffers(load, tx.now)) throw loadNotOpen();
   checkFit(vehicle, load, 422);
 

@@ -2,6 +2,7 @@ import { photoUrlOf, UNATTACHED_PHOTO_LIFE_MS } from '@freight-match/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../services';
 import type { Departure } from '../accounts';
+import { isStanding } from '../shipments';
 
 export async function sweepLoosePhotos(tx: Tx): Promise<void> {
   const tooOld = new Date(tx.now.getTime() - UNATTACHED_PHOTO_LIFE_MS);
@@ -16,7 +17,11 @@ export async function eraseVehiclePhoto(tx: Tx, vehicleId: string): Promise<void
     .where((eb) =>
       eb.not(
         eb.exists(
-          eb.selectFrom('shipments').select('id').where('shipments.vehicleId', '=', vehicleId),
+          eb
+            .selectFrom('shipments')
+            .select('id')
+            .where('shipments.vehicleId', '=', vehicleId)
+            .where(isStanding),
         ),
       ),
     )

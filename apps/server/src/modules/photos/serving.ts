@@ -2,10 +2,10 @@ import type { Db } from '../../db';
 import { notFound } from '../../http';
 import type { Caller } from '../../services';
 import { sightOfLoad } from '../loads';
-import { isPartyTo } from '../shipments';
+import { isPartyTo, isStanding } from '../shipments';
 import type { Reading } from '../vehicles';
 
-/** Its owner sees a vehicle, and so does the cargo side of a shipment that it was assigned to. */
+/** Its owner sees a vehicle, and so does the cargo side of a shipment that it carries or carried. */
 async function seesVehicle(db: Db, caller: Caller, vehicleId: string): Promise<boolean> {
   const seen = await db
     .selectFrom('vehicles')
@@ -20,7 +20,8 @@ async function seesVehicle(db: Db, caller: Caller, vehicleId: string): Promise<b
             .selectFrom('shipments')
             .select('shipments.id')
             .where('shipments.vehicleId', '=', vehicleId)
-            .where(isPartyTo(caller)),
+            .where(isPartyTo(caller))
+            .where(isStanding),
         ),
       ),
     )

@@ -13,6 +13,9 @@ export function isPartyTo(caller: Caller): RawBuilder<boolean> {
     : sql`shipments.company_id = ${caller.companyId}`;
 }
 
+/** A cancellation makes its parties strangers again. */
+export const isStanding = sql<boolean>`shipments.status <> 'cancelled'`;
+
 const ownShipment = (
   db: Db,
   caller: Caller,

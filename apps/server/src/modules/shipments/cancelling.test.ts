@@ -1,6 +1,12 @@
-import { loadRoutes, offerRoutes, shipmentRoutes, vehicleRoutes } from '@freight-match/core';
+import {
+  loadRoutes,
+  maskPlate,
+  offerRoutes,
+  shipmentRoutes,
+  vehicleRoutes,
+} from '@freight-match/core';
 import { expect, test } from 'vitest';
-import { book } from '../../../test/availability';
+import { book, towns } from '../../../test/availability';
 import { at, bid, codeOf, startMarket, told } from '../../../test/market';
 
 test.each([
@@ -24,6 +30,30 @@ test.each([
     expect((await carrier.refused(shipmentRoutes.enterLoadingCode, entry)).status).toBe(409);
   },
 );
+
+test('a cancellation makes the parties strangers again', async () => {
+  const market = await startMarket();
+  const { owner, carrier, truck } = market;
+  const shipment = await book(market, truck.id, {
+    origin: { ...towns.gebze, address: 'Gizli Sokak 7' },
+    recipient: { name: 'Zeynep Alıcı', phone: '0535 777 88 99' },
+  });
+  const carriers = await carrier.call(shipmentRoutes.cancel, at(shipment));
+
+  const { routePolyline, origin } = await carrier.call(loadRoutes.get, at(shipment.load));
+  expect(carriers).toMatchObject({
+    routePolyline,
+    load: { origin: { ...origin, address: null }, recipient: null },
+    cargoOwner: { name: owner.user.name, phone: null },
+  });
+  expect(await owner.call(shipmentRoutes.get, at(shipment))).toMatchObject({
+    routePolyline: shipment.routePolyline,
+    load: { origin: { address: 'Gizli Sokak 7' } },
+    carrier: { name: carrier.user.name, phone: null },
+    vehicle: { plate: maskPlate(truck.plate) },
+  });
+  expect((await owner.call(shipmentRoutes.list, { query: { q: truck.plate } })).items).toEqual([]);
+});
 
 test('a reopened load can be booked again', async () => {
   const market = await startMarket();

@@ -9,10 +9,11 @@ import {
 } from '@freight-match/core';
 import { notFound, Refusal } from '../../http';
 import type { Caller, Tx } from '../../services';
+import { loadOf } from '../loads';
 import { lockVehicle } from '../vehicles';
 import { findShipment, lockShipment, tellParties, type ShipmentRow } from './access';
 import { codeRefusal, issueCodes, readCode, spendTry, type StoredCode } from './codes';
-import { loadOf, markDelivered, markLoaded, movedOn, tellOtherSide } from './steps';
+import { markDelivered, markLoaded, movedOn, tellOtherSide } from './steps';
 
 interface Handover {
   step: 'load' | 'deliver';
@@ -43,7 +44,7 @@ const handovers: Record<CodeKind, Handover> = {
 };
 
 async function checkRoom(tx: Tx, shipment: ShipmentRow, vehicle: Vehicle): Promise<void> {
-  const found = loadingMisfits(vehicle, await loadOf(tx, shipment));
+  const found = loadingMisfits(vehicle, await loadOf(tx.db, shipment));
   if (found.length === 0) return;
   const { tr, en } = describeMisfits(found);
   throw new Refusal(422, 'no_room_aboard', {
@@ -55,7 +56,7 @@ async function checkRoom(tx: Tx, shipment: ShipmentRow, vehicle: Vehicle): Promi
 async function countWrongTry(tx: Tx, shipment: ShipmentRow, stored: StoredCode): Promise<Refusal> {
   const after = await spendTry(tx, stored);
   if (after.lockedUntil) {
-    const change = { shipment, load: await loadOf(tx, shipment) };
+    const change = { shipment, load: await loadOf(tx.db, shipment) };
     await tellOtherSide(tx, change, 'carrier', 'code_locked', handovers[stored.kind].lockWords);
   }
   tellParties(tx, shipment, 'shipments');

@@ -10,9 +10,9 @@ import type { Updateable } from 'kysely';
 import type { Database } from '../../db';
 import { Refusal } from '../../http';
 import type { Tx } from '../../services';
-import { aboutLoad, releaseLoad, selectLoads, type LoadRow } from '../loads';
+import { aboutLoad, loadOf, releaseLoad } from '../loads';
 import { notify } from '../notifications';
-import { tellParties, type ShipmentRow } from './access';
+import { tellParties } from './access';
 import {
   shipmentCancelled,
   shipmentDelivered,
@@ -27,9 +27,6 @@ export const movedOn = (): Refusal =>
     tr: 'Taşımanın şu anki durumunda bu işlem yapılamaz.',
     en: "This cannot be done in the shipment's present state.",
   });
-
-export const loadOf = (tx: Tx, { loadId }: ShipmentRow): Promise<LoadRow> =>
-  selectLoads(tx.db).where('id', '=', loadId).executeTakeFirstOrThrow();
 
 async function takeStep(
   tx: Tx,
@@ -46,7 +43,7 @@ async function takeStep(
     .returningAll()
     .executeTakeFirstOrThrow(movedOn);
   tellParties(tx, shipment, 'shipments', 'vehicles', 'tracking');
-  return { shipment, load: await loadOf(tx, shipment) };
+  return { shipment, load: await loadOf(tx.db, shipment) };
 }
 
 /** Tells the other side what `by` did. */

@@ -1,8 +1,11 @@
 import {
   currentTries,
+  maskPlate,
   toLira,
   type CodeKind,
+  type Language,
   type OwnListQuery,
+  type Party,
   type Shipment,
   type VehicleBody,
   type VehicleType,
@@ -20,9 +23,10 @@ import {
   type CountedPage,
   type Profile,
   type Reader,
+  type Sight,
 } from '../loads';
 import { isActiveShipment, type Reading } from '../vehicles';
-import { isPartyTo, type ShipmentRow } from './access';
+import { isPartyTo, isStanding, type ShipmentRow } from './access';
 
 interface CodeState {
   code: string | null;
@@ -34,12 +38,16 @@ interface Joined extends Record<CodeKind, CodeState> {
   carrier: Profile;
   cargoOwner: Profile;
   vehicle: { type: VehicleType; body: VehicleBody | null; photoUrl: string | null };
+  /** The line between the load's rounded points. Read only once the shipment has ended. */
+  publicPolyline: string | null;
 }
+
+type JoinedRow = ShipmentRow & Joined;
 
 /** For a carrier, the code itself never leaves the database. */
 const codeState = (kind: CodeKind, caller: Caller): RawBuilder<CodeState> => sql`(
   select json_build_object(
-    'code', case when ${caller.role === 'cargo'} and shipments.status <> 'cancelled' then code end,
+    'code', case when ${caller.role === 'cargo'} and ${isStanding} then code end,
     'triesLeft', tries_left,
     'lockedUntil', locked_until)
   from handover_codes where shipment_id = shipments.id and kind = ${kind}
@@ -50,6 +58,10 @@ const vehicleFacts = sql<Joined['vehicle']>`(
   from vehicles where vehicles.id = shipments.vehicle_id
 )`;
 
+const publicPolyline = sql<string | null>`(
+  select route_polyline from loads where loads.id = shipments.load_id and not (${isActiveShipment})
+)`;
+
 const joined = (caller: Caller) =>
   [
     codeState('loading', caller).as('loading'),
@@ -57,6 +69,7 @@ const joined = (caller: Caller) =>
     profileOf('shipments.carrierId').as('carrier'),
     profileOf('shipments.cargoOwnerId').as('cargoOwner'),
     vehicleFacts.as('vehicle'),
+    publicPolyline.as('publicPolyline'),
   ] as const;
 
 const iso = (time: Date | string | null): string | null => time && new Date(time).toISOString();
@@ -66,12 +79,28 @@ function codeEntry(state: CodeState, now: Date): Shipment['codeEntry'][CodeKind]
   return { triesLeft, lockedUntil: iso(lockedUntil) };
 }
 
+function sightOf({ status, cargoOwner }: JoinedRow, { role }: Caller): Sight {
+  if (role === 'cargo') return 'owner';
+  return status === 'cancelled' || !cargoOwner ? 'stranger' : 'carrier';
+}
+
+function vehicleOf({ vehicle, plate, carrier, status }: JoinedRow): Shipment['vehicle'] {
+  if (!carrier) return { ...vehicle, plate: null, photoUrl: null };
+  if (status === 'cancelled') return { ...vehicle, plate: maskPlate(plate), photoUrl: null };
+  return { ...vehicle, plate };
+}
+
+function partyOf(row: JoinedRow, side: 'carrier' | 'cargoOwner', language: Language): Party {
+  const { phone, ...names } = shownProfile(row[side], language);
+  return { id: row[`${side}Id`], ...names, phone: row.status === 'cancelled' ? null : phone };
+}
+
 async function toShipments(
   reading: Reading,
   { caller, language }: Reader,
-  rows: (ShipmentRow & Joined)[],
+  rows: JoinedRow[],
 ): Promise<Shipment[]> {
-  const sight = caller.role === 'cargo' ? 'owner' : 'carrier';
+  const sight = (row: JoinedRow): Sight => sightOf(row, caller);
   return (await withLoads(reading, rows, sight, language)).map((row) => ({
     id: row.id,
     loadId: row.loadId,
@@ -94,7 +123,7 @@ async function toShipments(
     cancelledAt: iso(row.cancelledAt),
     cancelledBy: row.cancelledBy,
     priceTry: toLira(row.priceKurus),
-    routePolyline: row.routePolyline,
+    routePolyline: sight(row) === 'stranger' ? (row.publicPolyline ?? '') : row.routePolyline,
     routeEstimated: row.routeEstimated,
     distanceKm: row.distanceKm,
     durationMin: row.durationMin,
@@ -102,11 +131,9 @@ async function toShipments(
     co2SavedKg: row.co2SavedKg,
     co2Calculated: row.avoidedEmptyKm !== null,
     load: row.load,
-    vehicle: row.carrier
-      ? { ...row.vehicle, plate: row.plate }
-      : { ...row.vehicle, plate: null, photoUrl: null },
-    carrier: { id: row.carrierId, ...shownProfile(row.carrier, language) },
-    cargoOwner: { id: row.cargoOwnerId, ...shownProfile(row.cargoOwner, language) },
+    vehicle: vehicleOf(row),
+    carrier: partyOf(row, 'carrier', language),
+    cargoOwner: partyOf(row, 'cargoOwner', language),
   }));
 }
 
@@ -127,6 +154,10 @@ export async function readShipment(
   return shipment;
 }
 
+const shipmentWords = sql`concat_ws(
+  ' ', ${loadWords('shipments.loadId')}, case when ${isStanding} then lower(plate) end
+)`;
+
 export async function listShipments(
   reading: Reading,
   reader: Reader,
@@ -138,10 +169,7 @@ export async function listShipments(
     own = own.where('cargoOwnerId', '=', caller.id);
   if (query.phase === 'current') own = own.where(isActiveShipment);
   if (query.phase === 'past') own = own.where((eb) => eb.not(isActiveShipment));
-  if (query.q)
-    own = own.where(
-      hasWords(sql`(${loadWords('shipments.loadId')} || ' ' || lower(plate))`, query.q),
-    );
+  if (query.q) own = own.where(hasWords(shipmentWords, query.q));
 
   const page = await newestFirst(own.selectAll().select(joined(caller)), 'shipments.id', query);
   return {
