@@ -161,7 +161,7 @@ export const accounts: typeof tr = {
       title: 'Crash reports',
       what: 'If the phone app crashes: the kind of error, its place in the code and the device model. No names, phones or codes.',
       why: 'To find and fix the fault. Reports go to Firebase Crashlytics.',
-      howLong: '90 days at Crashlytics.',
+      howLong: 'Crashlytics keeps a report for 90 days, then starts to remove it.',
     },
   },
   credits: {

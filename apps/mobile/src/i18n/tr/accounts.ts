@@ -159,7 +159,7 @@ export const accounts = {
       title: 'Çökme raporları',
       what: 'Telefon uygulaması çökerse hatanın türü, koddaki yeri ve cihaz modeli. Ad, telefon ya da kod içermez.',
       why: 'Hatayı bulup düzeltmek için. Raporlar Firebase Crashlytics’e gider.',
-      howLong: 'Crashlytics’te 90 gün.',
+      howLong: 'Crashlytics raporu 90 gün saklar, sonra silmeye başlar.',
     },
   },
   credits: {
