@@ -1,20 +1,30 @@
 // Signed-in people, each with a browser of their own, on the built server: `npm run build` first.
 import AxeBuilder from '@axe-core/playwright';
-import { createClient, sessionRoutes, type Client, type Role } from '@freight-match/core';
+import type { Role } from '@freight-match/core';
 import { test as base, type BrowserContext, type Locator, type Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { signUpAt, type Person as Account, type PersonDetails } from '../apps/server/test/person';
 import { fromBuild, spawnServer } from '../apps/server/test/process';
 import { fakeCameraArgs } from './trips/camera';
 
-export interface Person {
+export interface Browser {
   page: Page;
-  call: Client['call'];
   open: (path: string) => Promise<unknown>;
   /** Screens under the top one stay in the page, so only what is in sight counts. */
   byId: (testId: string) => Locator;
+}
+
+export interface Person extends Browser {
+  account: Account;
+  call: Account['call'];
+}
+
+interface Fixtures {
+  /** Signed out, unless given a token. A crash or a request to another host fails the test. */
+  newBrowser: (token?: string) => Promise<Browser>;
+  person: (role: Role, details?: PersonDetails) => Promise<Person>;
 }
 
 interface Server {
@@ -34,17 +44,14 @@ export async function expectAccessible(page: Page) {
   );
 }
 
-async function signUp(baseUrl: string, role: Role) {
-  const body = { email: `${randomUUID()}@example.com`, password: 'a-long-password' };
-  const { token } = await createClient({ baseUrl }).call(sessionRoutes.signUp, { body });
-  const { call } = createClient({ baseUrl, token: () => token });
-  await call(sessionRoutes.setUpRole, {
-    body: { role, name: 'Ayşe Demir', phone: '05320000000', taxOrIdNo: '12345678950' },
-  });
-  return { token, call };
-}
+const usual: PersonDetails = {
+  name: 'Ayşe Demir',
+  phone: '05320000000',
+  taxOrIdNo: '12345678950',
+  language: 'tr',
+};
 
-export const test = base.extend<{ person: (role: Role) => Promise<Person> }, { server: Server }>({
+export const test = base.extend<Fixtures, { server: Server }>({
   viewport: { width: 390, height: 844 },
   launchOptions: {
     executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
@@ -72,25 +79,34 @@ export const test = base.extend<{ person: (role: Role) => Promise<Person> }, { s
     { scope: 'worker', timeout: 90_000 },
   ],
 
-  person: async ({ browser, server }, use, testInfo) => {
+  newBrowser: async ({ browser, server }, use, testInfo) => {
     testInfo.setTimeout(90_000);
     const contexts: BrowserContext[] = [];
-    const crashes: Error[] = [];
-    await use(async (role) => {
-      const { token, call } = await signUp(server.url, role);
+    const faults: string[] = [];
+    await use(async (token) => {
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => crashes.push(error));
-      await page.addInitScript((value) => localStorage.setItem('session-token', value), token);
+      page.on('pageerror', (error) => faults.push(String(error.stack)));
+      page.on('request', (request) => {
+        if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url))
+          faults.push(`Outside request: ${request.url()}`);
+      });
+      if (token)
+        await page.addInitScript((value) => localStorage.setItem('session-token', value), token);
       return {
         page,
-        call,
         open: (path) => page.goto(`${server.url}/app/${path}`),
         byId: (testId) => page.getByTestId(testId).filter({ visible: true }),
       };
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(crashes).toEqual([]);
+    expect(faults).toEqual([]);
   },
+
+  person: ({ newBrowser, server }, use) =>
+    use(async (role, details) => {
+      const account = await signUpAt(server.url, role, { ...usual, ...details });
+      return { ...(await newBrowser(account.token)), account, call: account.call };
+    }),
 });

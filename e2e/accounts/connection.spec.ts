@@ -1,6 +1,6 @@
 import { CALL_TIMEOUT_MS, passwordRoutes, vehicleRoutes } from '@freight-match/core';
 import { expect } from '../harness';
-import { shot, test } from './visitor';
+import { test } from './visitor';
 
 const isApi = (url: URL) => !url.pathname.startsWith('/app/');
 const truck = (plate: string) => ({ body: { plate, type: 'truck', capacityKg: 24_000 } }) as const;
@@ -21,7 +21,6 @@ test('after a cold start with no server, saved lists show under a banner until i
   await page.reload();
   await expect(byId('offline-banner')).toBeVisible();
   await expect(byId(`vehicle-${first.id}`)).toBeVisible();
-  await shot(page, 'offline');
   await byId(`vehicle-${first.id}`).click();
   await expect(byId('back')).toBeVisible();
   await byId('back').click();

@@ -2,21 +2,21 @@ import { sessionRoutes } from '@freight-match/core';
 import { randomUUID } from 'node:crypto';
 import { PASSWORD, signUpAt } from '../../apps/server/test/person';
 import { expect, expectAccessible } from '../harness';
-import { shot, test } from './visitor';
+import { signIn, test } from './visitor';
 
 test('a new account picks the cargo role and reaches the empty cargo Home', async ({
   newBrowser,
 }) => {
-  const { page, open, byId, signIn } = await newBrowser();
+  const browser = await newBrowser();
+  const { page, open, byId } = browser;
   await open('');
   await expect(byId('screen-title')).toHaveText('Giriş yapın');
   await expectAccessible(page);
-  await shot(page, 'sign-in');
   await byId('switch-mode').click();
   const email = `${randomUUID()}@example.com`;
-  await signIn({ email, password: 'kısa' });
+  await signIn(browser, { email, password: 'kısa' });
   await expect(byId('password-error')).toHaveText('En az 8 karakter yazın.');
-  await signIn({ email, password: PASSWORD });
+  await signIn(browser, { email, password: PASSWORD });
 
   await expect(byId('role-setup-screen')).toBeVisible();
   await page.reload();
@@ -28,7 +28,6 @@ test('a new account picks the cargo role and reaches the empty cargo Home', asyn
   await expect(byId('phone-error')).toBeVisible();
   await expect(byId('tax-or-id-no-error')).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'role-setup');
   await byId('phone').fill('0532 111 22 33');
   await byId('tax-or-id-no').fill('10000000146');
   await byId('submit').click();
@@ -43,13 +42,14 @@ test('a wrong password can be tried again, and the link that was opened is then 
   server,
 }) => {
   const account = await signUpAt(server.url, 'cargo');
-  const { open, byId, signIn } = await newBrowser();
+  const browser = await newBrowser();
+  const { open, byId } = browser;
   await open('profile/team');
   await byId('switch-language').click();
-  await signIn({ ...account, password: 'a wrong one' });
+  await signIn(browser, { ...account, password: 'a wrong one' });
   await expect(byId('form-error')).toHaveText('The email or the password is wrong.');
 
-  await signIn(account);
+  await signIn(browser, account);
   await expect(byId('screen-title')).toHaveText('My team');
   await byId('back').click();
   await expect(byId('cargo-home')).toBeVisible();
@@ -59,7 +59,8 @@ test('signing out kills the token and leaves nothing of the user on the device',
   member,
   server,
 }) => {
-  const { page, byId, signIn, account } = await member('cargo');
+  const browser = await member('cargo');
+  const { page, byId, account } = browser;
   const stored = () => page.evaluate('JSON.stringify(localStorage)');
   await expect.poll(stored).toContain(account.email);
   const token = await page.evaluate('localStorage.getItem("session-token")');
@@ -74,6 +75,6 @@ test('signing out kills the token and leaves nothing of the user on the device',
   });
   expect(reply.status).toBe(401);
 
-  await signIn(await signUpAt(server.url, 'carrier'));
+  await signIn(browser, await signUpAt(server.url, 'carrier'));
   await expect(byId('carrier-home')).toBeVisible();
 });
