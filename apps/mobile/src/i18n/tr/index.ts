@@ -8,6 +8,7 @@ import { notifications } from './notifications';
 import { offers } from './offers';
 import { photos } from './photos';
 import { places } from './places';
+import { reportForm } from './report-form';
 import { routing } from './routing';
 import { sheets } from './sheets';
 import { shipments } from './shipments';
@@ -26,6 +27,7 @@ export const tr = {
   offers,
   photos,
   places,
+  reportForm,
   routing,
   sheets,
   shipments,

@@ -1,0 +1,7 @@
+export * from './CheckedField';
+export * from './DriverFields';
+export * from './GoodsFields';
+export * from './ListField';
+export * from './PartyFields';
+export * from './Reveal';
+export * from './typed';
