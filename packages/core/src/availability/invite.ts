@@ -47,6 +47,8 @@ export const inviteRoutes = {
     path: '/loads/:id/invites',
     summary: `Invite vehicles that fit an open load; a repeat changes nothing; ${DAILY_INVITE_LIMIT} a day`,
     access: 'cargo',
+    // A refusal means that the results on the screen are out of date.
+    topics: ['invites', 'availability'],
     body: z.object({ availabilityIds: z.array(id).min(1).max(MAX_INVITES_AT_ONCE) }),
     creates: true,
   }),

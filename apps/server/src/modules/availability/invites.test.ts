@@ -66,6 +66,14 @@ describe('an invite', () => {
     expect(await statuses(load)).toEqual(['offered']);
   });
 
+  test('asks nothing of a carrier whose offer is already in', async () => {
+    const [post, load] = [await postTruck(carrier), await postCargo(owner)];
+    await carrier.call(offerRoutes.make, offerOf(load, post.vehicleId));
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    expect(await statuses(load)).toEqual(['offered']);
+    expect(await inbox(carrier)).toEqual([]);
+  });
+
   test('expires with its load, and can be sent again when the load reopens', async () => {
     const winner = await server.signUp('carrier');
     const [post, other] = [await postTruck(carrier), await postTruck(winner)];

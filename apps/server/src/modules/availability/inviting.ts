@@ -68,8 +68,8 @@ const unfit = (): Refusal =>
     422,
     'vehicle_unfit',
     {
-      tr: 'Seçilen araçlardan biri artık ilanda değil ya da bu yüke uymuyor. Listeyi yenileyin.',
-      en: 'One of the chosen vehicles is no longer posted, or does not fit this load. Refresh the list.',
+      tr: 'Seçilen araçlardan biri artık ilanda değil ya da bu yüke uymuyor. Yeniden seçin.',
+      en: 'One of the chosen vehicles is no longer posted, or does not fit this load. Choose again.',
     },
     { field: 'availabilityIds' },
   );
@@ -88,7 +88,18 @@ const overTheLimit = ({ limit, left }: InviteAllowance, now: Date): Refusal =>
 const firstBy = <Item>(items: Item[], key: keyof Item): Item[] =>
   items.filter((item, at) => items.findIndex((other) => other[key] === item[key]) === at);
 
+async function biddersOn({ db }: Tx, loadId: string): Promise<Set<string>> {
+  const offers = await db
+    .selectFrom('offers')
+    .select('carrierId')
+    .where('loadId', '=', loadId)
+    .where('status', '=', 'pending')
+    .execute();
+  return new Set(offers.map(({ carrierId }) => carrierId));
+}
+
 async function recordInvites(tx: Tx, load: LoadRow, posts: OpenPost[]): Promise<void> {
+  const bidders = await biddersOn(tx, load.id);
   const invites = posts.map((post) => ({
     id: newId(),
     loadId: load.id,
@@ -96,7 +107,7 @@ async function recordInvites(tx: Tx, load: LoadRow, posts: OpenPost[]): Promise<
     availabilityId: post.id,
     vehicleId: post.vehicleId,
     carrierId: post.ownerId,
-    status: 'sent' as const,
+    status: bidders.has(post.ownerId) ? ('offered' as const) : ('sent' as const),
     createdAt: tx.now,
     updatedAt: tx.now,
   }));
@@ -109,8 +120,8 @@ async function recordInvites(tx: Tx, load: LoadRow, posts: OpenPost[]): Promise<
     tr: `${facts('tr')}. Teklifiniz bekleniyor.`,
     en: `${facts('en')}. Your offer is awaited.`,
   });
-  // A carrier makes one offer for a load, so a fleet hears once.
-  const told = firstBy(invites, 'carrierId');
+  // A carrier makes one offer for a load, so a fleet hears once, and one that has made it not at all.
+  const told = firstBy(invites, 'carrierId').filter(({ status }) => status === 'sent');
   await notifyEach(
     tx,
     told.map(({ id, carrierId, vehicleId }) => ({
