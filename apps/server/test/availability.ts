@@ -3,6 +3,7 @@ import {
   istanbulTime,
   loadRoutes,
   offerRoutes,
+  shipmentRoutes,
   vehicleRoutes,
   vehicleSearchRoutes,
   type Availability,
@@ -114,6 +115,16 @@ export async function book(
   const load = await postCargo(owner, details);
   const offer = await carrier.call(offerRoutes.make, offerOf(load, vehicleId));
   return owner.call(offerRoutes.accept, { params: { id: offer.id } });
+}
+
+export async function deliver(
+  { owner, carrier }: { owner: Caller; carrier: Caller },
+  { id }: Pick<Shipment, 'id'>,
+): Promise<void> {
+  const params = { id };
+  const { loadingCode } = await owner.call(shipmentRoutes.get, { params });
+  await carrier.call(shipmentRoutes.enterLoadingCode, { params, body: { code: loadingCode! } });
+  await owner.call(shipmentRoutes.confirmDelivery, { params });
 }
 
 /** From Gebze, tomorrow. */

@@ -1,4 +1,4 @@
-// The matching rules, stated again as plainly as possible and sharing no code with the product's.
+// The matching rules, stated again as plainly as possible. Only distances come from the product.
 import { greatCircleKm, type Place, type Point, type Vehicle } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
 
@@ -23,6 +23,7 @@ export interface Booked {
   at: number;
   from: number;
   until: number;
+  drop: Point;
 }
 
 export interface Asked {
@@ -49,6 +50,7 @@ export interface World {
 export interface Expected {
   id: string;
   freeCapacityKg: number;
+  freeVolumeM3: number | null;
   canTake: string[];
 }
 
@@ -107,8 +109,15 @@ function judge(world: World, post: Posted, asked: Asked): Expected | undefined {
     holds.every((hold) => hold.loadType === 'partial') &&
     (goesThere || onTheWay(world, post, asked.pickup, drop));
   const canTake = [...(full ? ['full'] : []), ...(partial ? ['partial'] : [])];
-  return canTake.length > 0 ? { id: post.id, freeCapacityKg: freeKg, canTake } : undefined;
+  if (canTake.length === 0) return;
+  const freeVolumeM3 = freeM3 === Infinity ? null : Math.max(freeM3, 0);
+  return { id: post.id, freeCapacityKg: freeKg, freeVolumeM3, canTake };
 }
+
+export const endsAtDelivery = (post: Posted, delivered: Booked): boolean =>
+  post.vehicle.id === delivered.vehicleId &&
+  post.at < delivered.at &&
+  greatCircleKm(post.centre, delivered.drop) > post.radiusKm;
 
 /** For each vehicle, its earliest post that matches. */
 export function bruteForce(world: World, asked: Asked): Expected[] {

@@ -2,6 +2,7 @@ import {
   addDays,
   availabilityRoutes,
   epochMs,
+  greatCircleKm,
   HOUR_MS,
   istanbulTime,
   MINUTE_MS,
@@ -22,13 +23,20 @@ import { expect, test } from 'vitest';
 import { startServer, type Person, type TestServer } from '../../../test';
 import {
   addTruck,
+  deliver,
   findVehicles,
   offerOf,
   postCargo,
   TOMORROW,
   towns,
 } from '../../../test/availability';
-import { bruteForce, type Asked, type Booked, type World } from '../../../test/brute-force-search';
+import {
+  bruteForce,
+  endsAtDelivery,
+  type Asked,
+  type Booked,
+  type World,
+} from '../../../test/brute-force-search';
 
 const VEHICLES = 16;
 
@@ -81,7 +89,10 @@ const post = fc.record({
 });
 
 const booking = fc.record({ step: fc.constant('book' as const), vehicle: index(VEHICLES), cargo });
-const cancellation = fc.record({ step: fc.constant('cancel' as const), which: index(100) });
+const ending = fc.record({
+  step: oneOf('cancel' as const, 'cancel', 'deliver', 'withdraw'),
+  which: index(100),
+});
 
 const search = fc.record({
   pickup,
@@ -102,7 +113,7 @@ const many = <Value>(value: fc.Arbitrary<Value>, length: number) =>
 
 const scenario = fc.record({
   vehicles: many(vehicles, VEHICLES),
-  steps: many(fc.oneof(post, post, post, booking, booking, booking, cancellation), 70),
+  steps: many(fc.oneof(post, post, post, booking, booking, booking, ending), 80),
   loads: many(fc.tuple(cargo, type, bodies), 8),
   searches: many(search, 30),
   // By the later of these, some bookings are overdue.
@@ -136,15 +147,27 @@ interface Market extends World {
   bookings: (Booked & { id: string })[];
 }
 
+async function end(market: Market, { step, which }: Drawn<typeof ending>) {
+  const takeOne = <Item>(items: Item[]) => items.splice(which % (items.length || 1), 1);
+  if (step === 'withdraw') {
+    for (const { id } of takeOne(market.posts))
+      await market.carrier.call(availabilityRoutes.withdraw, { params: { id } });
+    return;
+  }
+  for (const booked of takeOne(market.bookings))
+    if (step === 'cancel')
+      await market.owner.call(shipmentRoutes.cancel, { params: { id: booked.id } });
+    else {
+      await deliver(market, booked);
+      market.posts = market.posts.filter((made) => !endsAtDelivery(made, booked));
+    }
+}
+
 async function play(market: Market, step: Drawn<typeof scenario>['steps'][number]) {
   const { server, owner, carrier, fleet, posts, bookings } = market;
   server.clock.advance(MINUTE_MS);
   const at = server.clock.now().getTime();
-  if (step.step === 'cancel') {
-    for (const { id } of bookings.splice(step.which % (bookings.length || 1), 1))
-      await owner.call(shipmentRoutes.cancel, { params: { id } });
-    return;
-  }
+  if ('which' in step) return end(market, step);
 
   const vehicle = fleet[step.vehicle]!;
   if (step.step === 'book') {
@@ -155,8 +178,8 @@ async function play(market: Market, step: Drawn<typeof scenario>['steps'][number
     if (!offer) return;
     const { id } = await owner.call(offerRoutes.accept, { params: { id: offer.id } });
     const [from, until] = spanOf(load);
-    const [kg, m3] = [load.weightKg, load.volumeM3 ?? 0];
-    bookings.push({ id, vehicleId: vehicle.id, loadType: load.loadType, kg, m3, at, from, until });
+    const { loadType, weightKg: kg, volumeM3: m3 = 0, destination: drop } = step.cargo;
+    bookings.push({ id, vehicleId: vehicle.id, loadType, kg, m3, at, from, until, drop });
     return;
   }
 
@@ -203,6 +226,10 @@ async function expectAgreement(
 
   const byId = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
   expect(found.toSorted(byId)).toMatchObject(bruteForce(world, asked).sort(byId));
+  for (const { id, distanceKm } of found) {
+    const { centre } = world.posts.find((made) => made.id === id)!;
+    expect(distanceKm).toBeCloseTo(greatCircleKm(asked.pickup, centre), 1);
+  }
   const keys = found.map(sortKeys[order]);
   expect(keys).toEqual(keys.toSorted((a, b) => a - b));
   return found;
