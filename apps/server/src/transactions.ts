@@ -1,11 +1,11 @@
 import type { Topic } from '@freight-match/core';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeadlock } from './db/errors';
+import { isWorthRetrying } from './db/errors';
 import { roomOf } from './realtime';
 import type { Host, Services, Tx } from './services';
 
-const DEADLOCK_TRIES = 4;
-const DEADLOCK_PAUSE_MS = 20;
+const MAX_TRIES = 4;
+const RETRY_PAUSE_MS = 20;
 
 type Listener = (payload: never, tx: Tx) => unknown;
 
@@ -61,8 +61,8 @@ export function createTransactions({
         try {
           return await attempt(work);
         } catch (error) {
-          if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
-          await sleep(Math.random() * DEADLOCK_PAUSE_MS * tries);
+          if (!isWorthRetrying(error) || tries === MAX_TRIES) throw error;
+          await sleep(Math.random() * RETRY_PAUSE_MS * tries);
         }
       }
     },

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const NOT_SUPPORTED = '0A000';
 const LOST_A_RACE = ['40001', '40P01'];
 // Connection failures, exhausted resources, and a server that is stopping, starting or too slow.
 const UNAVAILABLE = /^(08|53|57)/;
@@ -17,8 +18,21 @@ export function isUniqueViolation(error: unknown, constraint: string): boolean {
   );
 }
 
-export function isDeadlock(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && LOST_A_RACE.includes(error.code ?? '');
+/** A migration, perhaps by a newer process, has changed the columns of a prepared statement. */
+export function isStaleStatement(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === NOT_SUPPORTED &&
+    error.routine === 'RevalidateCachedQuery'
+  );
+}
+
+/** Whether the transaction failed through no fault of its own, and may simply run again. */
+export function isWorthRetrying(error: unknown): boolean {
+  return (
+    isStaleStatement(error) ||
+    (error instanceof pg.DatabaseError && LOST_A_RACE.includes(error.code ?? ''))
+  );
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

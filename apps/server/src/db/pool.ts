@@ -1,10 +1,12 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { DatabaseUnavailableError } from './errors';
+import { DatabaseUnavailableError, isStaleStatement } from './errors';
+import { keepStatements } from './statements';
 
 const { builtins } = pg.types;
 const TEXT_ARRAY: number = 1009;
 const DATE_ARRAY: number = 1182;
+const IDLE = 'I';
 
 const types = new pg.TypeOverrides();
 // Counts and sums of kuruş stay far below 2^53.
@@ -25,16 +27,26 @@ export function createPool(config: pg.PoolConfig): PostgresPool {
   const broken = new WeakSet<pg.ClientBase>();
   pool.on('connect', (client) => client.on('error', () => broken.add(client)));
   pool.on('error', (_, client) => broken.add(client));
+  const statements = keepStatements(pool);
+
+  async function run(client: pg.PoolClient, text: string, values: unknown[]): Promise<object> {
+    const inTransaction = client.getTransactionStatus() !== IDLE;
+    try {
+      return await client.query({ text, values, name: statements.nameOf(text, values) });
+    } catch (error) {
+      if (broken.has(client)) unavailable(error);
+      if (!isStaleStatement(error)) throw error;
+      statements.forgetAll();
+      if (inTransaction) throw error;
+      return run(client, text, values);
+    }
+  }
 
   return {
     end: () => pool.end(),
     connect: async () => {
       const client = await pool.connect().catch(unavailable);
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query(text, values).catch((error: unknown) => {
-          if (broken.has(client)) unavailable(error);
-          throw error;
-        });
+      const query = (text: string, values: unknown[]): Promise<object> => run(client, text, values);
       return { query, release: () => client.release() } as unknown as PostgresPoolClient;
     },
   };

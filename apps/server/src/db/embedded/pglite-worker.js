@@ -64,13 +64,8 @@ async function answer(request) {
     await database.close();
     process.exit(0);
   }
-  await database.execProtocolRawStream(request, {
-    syncToFs: false,
-    onRawData: (bytes) => {
-      const copy = bytes.slice();
-      parentPort?.postMessage(copy, [copy.buffer]);
-    },
-  });
+  const reply = database.execProtocolRawSync(request);
+  parentPort?.postMessage(reply, [/** @type {ArrayBuffer} */ (reply.buffer)]);
 }
 
 parentPort?.on('message', (/** @type {Uint8Array | null} */ request) => void answer(request));
