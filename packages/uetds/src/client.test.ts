@@ -14,7 +14,7 @@ import {
   sampleReason as reason,
   sampleTrip as trip,
 } from './samples';
-import { serviceAt } from './service';
+import { plateFor, serviceAt } from './service';
 import { startStandIn, type StandIn } from './stand-in';
 import { MAX_REPLY_BYTES } from './transport';
 
@@ -208,4 +208,11 @@ it("takes only the ministry's production address for production", () => {
   );
   expect(serviceAt(`https://servis.turkiye.gov.tr.example.com${path}`)).toBe('other');
   expect(serviceAt(`http://127.0.0.1${path}`)).toBe('other');
+});
+
+it("sends the ministry's test plates to its test service, and to no other", () => {
+  const ministry = 'https://servis.turkiye.gov.tr/services/g2g/kdgm';
+  expect(plateFor(`${ministry}/test/uetdsesya`, '06TST123')).toBe('06TEST123');
+  expect(plateFor(`${ministry}/test/uetdsesya`, '06ABC123')).toBe('06ABC123');
+  expect(plateFor(`${ministry}/uetdsesya`, '06TST123')).toBe('06TST123');
 });

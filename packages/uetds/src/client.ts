@@ -1,7 +1,8 @@
 import { fold, type Moment } from '@freight-match/core';
 import { readDay, wireDay, wireLoad, wireTrip, type FiledLoad, type FiledTrip } from './filing';
-import { resultCodes, type ReplyOf, type WireResult } from './operations';
+import { resultCodes, type ReplyOf, type WireResult, type WireTrip } from './operations';
 import { accepted, isSuccess, rejection, setback, type Outcome } from './outcome';
+import { plateFor } from './service';
 import { connect, type Connection } from './transport';
 
 export { CALL_TIMEOUT_MS as UETDS_TIMEOUT_MS, type Connection } from './transport';
@@ -116,14 +117,17 @@ function readPdf(reply: ReplyOf<'seferRaporuV3'>): Outcome<Buffer> {
 
 export function createUetdsClient(connection: Connection): UetdsClient {
   const send = connect(connection);
+  const sent = (plate: string): string => plateFor(connection.url, plate);
+  const sentTrip = ({ plate, trailerPlate, ...trip }: FiledTrip): WireTrip =>
+    wireTrip({ ...trip, plate: sent(plate), trailerPlate: trailerPlate && sent(trailerPlate) });
   return {
     testAccount: () => send('ipListele', {}, plain),
     addTrip: (trip) =>
-      send('yeniSeferEkleV3', { seferBilgileriInput: wireTrip(trip) }, (reply) =>
+      send('yeniSeferEkleV3', { seferBilgileriInput: sentTrip(trip) }, (reply) =>
         valued(reply, reply.seferId),
       ),
     editTrip: (seferId, trip) =>
-      send('seferDuzenleV3', { seferId, seferBilgileriInput: wireTrip(trip) }, plain),
+      send('seferDuzenleV3', { seferId, seferBilgileriInput: sentTrip(trip) }, plain),
     cancelTrip: (seferId, { code, note }) =>
       send(
         'seferIptalEtV3',
@@ -138,25 +142,29 @@ export function createUetdsClient(connection: Connection): UetdsClient {
       send('yukDuzenleV3', { yukId, yukBilgileriInput: wireLoad(load) }, plain),
     cancelLoad: (yukId, { code, note }) =>
       send('yukIptalEtV3', { yukId, yukIptalTurKodu: code, yukIptalAciklama: note }, plain),
-    listTrips: async (plaka, day) =>
+    listTrips: async (plate, day) =>
       neverRejected(
-        await send('seferListesiV3', { seferBaslangicTarihi: wireDay(day), plaka }, readTrips),
+        await send(
+          'seferListesiV3',
+          { seferBaslangicTarihi: wireDay(day), plaka: sent(plate) },
+          readTrips,
+        ),
       ),
     listLoads: async (seferId) =>
       neverRejected(await send('seferDetayiV3', { seferId }, readLoads)),
     loadDetail: (yukId) =>
       send('yukDetayiV3', { yukId }, (reply) => valued(reply, reply.yukDetayi)),
     tripPdf: (seferId) => send('seferRaporuV3', { seferId }, readPdf),
-    licenceOf: (plaka) =>
-      send('yetkiBelgesiKontrol', { plaka }, (reply) =>
+    licenceOf: (plate) =>
+      send('yetkiBelgesiKontrol', { plaka: sent(plate) }, (reply) =>
         valued(reply, {
           kind: reply.belgeTuru ?? null,
           holder: reply.unetNo ?? null,
           validUntil: readDay(reply.belgeGecerlilikTarihi),
         }),
       ),
-    inspectionOf: (plaka) =>
-      send('aracMuayeneSorgula', { plaka }, (reply) =>
+    inspectionOf: (plate) =>
+      send('aracMuayeneSorgula', { plaka: sent(plate) }, (reply) =>
         valued(reply, readDay(reply.muayeneGecerlilikTarihi)),
       ),
     certificatesOf: (kimlikNo) =>

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { done, freeText, id, idParams, pageOf, route, timestamp } from '../api';
 import { says } from '../text';
 import { queueBlock, shownCrew } from './report';
-import { crew } from './trip';
+import { crew, driversDiffer } from './trip';
 
 const MAX_CREDENTIAL_LENGTH = 50;
 
@@ -77,7 +77,7 @@ export const etdsAccountRoutes = {
     ...oneCrew,
     method: 'PUT',
     summary: "Set a vehicle's usual driver and trailer",
-    body: crew,
+    body: crew.check(driversDiffer),
     response: usualCrew,
   }),
   removeCrew: route({

@@ -137,3 +137,9 @@ export function referenceLabel(
 ): string | null {
   return reference && test ? `${reference} (${testMark[language]})` : reference;
 }
+
+export const reportPdfName = ({
+  reference,
+  test,
+}: Pick<EtdsReport, 'reference' | 'test'>): string =>
+  `${test ? 'TEST-' : ''}u-etds-${reference}.pdf`;

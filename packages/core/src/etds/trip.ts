@@ -116,6 +116,14 @@ export const crew = z.object({
 });
 export type Crew = z.output<typeof crew>;
 
+export const driversDiffer = z.refine<Crew>(
+  ({ driverIdNo, secondDriverIdNo }) => secondDriverIdNo !== driverIdNo,
+  says(
+    { tr: 'İkinci şoför başka biri olmalı.', en: 'The second driver must be someone else.' },
+    'secondDriverIdNo',
+  ),
+);
+
 export const reportInput = crew
   .extend({
     vehicleId: id,
@@ -140,11 +148,5 @@ export const reportInput = crew
       'endsAt',
     ),
   )
-  .refine(
-    (trip) => trip.secondDriverIdNo !== trip.driverIdNo,
-    says(
-      { tr: 'İkinci şoför başka biri olmalı.', en: 'The second driver must be someone else.' },
-      'secondDriverIdNo',
-    ),
-  );
+  .check(driversDiffer);
 export type ReportInput = z.output<typeof reportInput>;

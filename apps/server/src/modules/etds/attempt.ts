@@ -6,7 +6,7 @@ import { notify } from '../notifications';
 import { noteVerdict } from './account';
 import { leaseEnd, type Claim } from './claim';
 import { connectionWith, credentialsOf, isTest } from './connection';
-import { blankRecord, holds } from './ministry-record';
+import { blankRecord, holds, isUntouched } from './ministry-record';
 import { reconcile, type Errand, type Run } from './reconcile';
 import { maskForeignNumbers, type ReportRow } from './rows';
 import { settle, type Attempt } from './settle';
@@ -21,9 +21,15 @@ const unreadableCredentials: Setback = {
   code: null,
   message: 'Kayıtlı şifre okunamıyor; yeniden girin.',
 };
+const filedForReal: Setback = {
+  outcome: 'not_filed',
+  code: null,
+  message: 'Bu kayıt gerçek serviste; sunucu şu an bir test servisine bağlı.',
+};
 
 function errandOf({ status, cancellation }: ReportRow): Errand {
-  if (cancellation && (status === 'sending' || status === 'cancelled')) return 'cancel';
+  if (cancellation && (status === 'sending' || status === 'cancelled'))
+    return cancellation.filedByHand ? 'giveWay' : 'cancel';
   return status === 'sending' ? 'file' : 'sweep';
 }
 
@@ -44,14 +50,22 @@ async function checkpoint(
 async function makeAttempt(services: Services, claim: Claim, lists: CodeLists): Promise<Attempt> {
   const { report, account, wasAbandoned } = claim;
   const { config } = services;
-  // What a test service holds says nothing about production, nor the other way round.
-  const test = isTest(config);
-  const record = report.ministry.test === test ? report.ministry : blankRecord(test);
+  const begun = { report, wasAbandoned, startedAt: services.clock() };
+  const stopped = (setback: Setback): Attempt => ({
+    ...begun,
+    record: report.ministry,
+    setback,
+    loadErrors: [],
+    isFiled: false,
+  });
+  if (wasAbandoned) return stopped(abandoned);
   const connection = connectionWith(config, credentialsOf(config, account));
-  if (wasAbandoned || !connection) {
-    const setback = wasAbandoned ? abandoned : unreadableCredentials;
-    return { report, record, setback, loadErrors: [], isFiled: false, wasAbandoned };
-  }
+  if (!connection) return stopped(unreadableCredentials);
+
+  // What a test service holds can be forgotten. What production holds must never be.
+  const test = isTest(config);
+  if (test && !report.ministry.test && !isUntouched(report.ministry)) return stopped(filedForReal);
+  const record = report.ministry.test === test ? report.ministry : blankRecord(test);
 
   const wanted = wantedOf(services, report, lists);
   const run: Run = {
@@ -66,7 +80,7 @@ async function makeAttempt(services: Services, claim: Claim, lists: CodeLists): 
   const masked = ({ message }: Setback): string | null =>
     message && maskForeignNumbers(message, report.payload);
   return {
-    report,
+    ...begun,
     record: run.record,
     setback: setback && { ...setback, message: masked(setback) },
     loadErrors: run.refusedLoads.map(({ loadId, setback }) => ({
@@ -74,7 +88,6 @@ async function makeAttempt(services: Services, claim: Claim, lists: CodeLists): 
       message: masked(setback) ?? `U-ETDS ${setback.code}`,
     })),
     isFiled: [wanted.trip, ...wanted.loads].every((item) => holds(run.record, item)),
-    wasAbandoned,
   };
 }
 

@@ -33,7 +33,10 @@ type ClaimedRow = ReportRow & {
   wasAbandoned: boolean;
 };
 
-/** Leases due reports: a few from every carrier, and of each carrier's those that leave first. */
+/**
+ * Leases due reports: a few from every carrier, and of each carrier's those that leave first.
+ * Searches for late copies come after every report that is still to be filed.
+ */
 export async function claimDue(services: Services, room: Room): Promise<Claim[]> {
   const now = services.clock();
   const { rows } = await sql<ClaimedRow>`
@@ -53,7 +56,8 @@ export async function claimDue(services: Services, room: Room): Promise<Claim[]>
       lateral (
         select id, lease_id is not null as was_abandoned from etds_reports
         where carrier_id = lane.carrier_id and due_at <= ${now}
-        order by starts_at limit lane.free for no key update skip locked
+        order by status not in ('queued', 'sending'), starts_at
+        limit lane.free for no key update skip locked
       ) due
     )
     update etds_reports report

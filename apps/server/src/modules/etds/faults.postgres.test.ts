@@ -126,7 +126,7 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
     const now = clock.now().getTime();
     if (dueAt && dueAt.getTime() <= now) continue;
     const next = Math.max(now + STEP_MS, dueAt?.getTime() ?? Infinity);
-    // A late request lands within ten minutes: after the first retry, and before any sweep.
+    // A late request lands within ten minutes: after the first retry, and before the last sweep.
     for (const { sentAt, land } of late) if (next - sentAt > STEP_MS) land();
     late = late.filter(({ sentAt }) => next - sentAt <= STEP_MS);
     await sleep(0);

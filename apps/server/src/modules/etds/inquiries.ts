@@ -3,6 +3,7 @@ import {
   dayOf,
   formatInIstanbul,
   istanbulTime,
+  reportPdfName,
   type EtdsReport,
   type Language,
   type ReportAdvice,
@@ -121,6 +122,6 @@ export async function fetchPdf(
   return {
     bytes: result.value,
     contentType: 'application/pdf',
-    filename: `${test ? 'TEST-' : ''}u-etds-${reference}.pdf`,
+    filename: reportPdfName(report),
   };
 }

@@ -1,5 +1,11 @@
 // What a carrier is told. None of it may let them believe that an unfiled trip has been filed.
-import { formatMoment, type Moment, type QueueBlock, type Text } from '@freight-match/core';
+import {
+  formatMoment,
+  formatPlate,
+  type Moment,
+  type QueueBlock,
+  type Text,
+} from '@freight-match/core';
 import type { Message } from '../notifications';
 
 const fileByHand: Text = {
@@ -104,11 +110,11 @@ const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
 export function reportTrouble(
   purpose: keyof typeof troubles,
   trouble: Trouble,
-  startsAt: Moment,
+  { plate, startsAt }: { plate: string; startsAt: Moment },
 ): Message {
   const trip = {
-    tr: `${formatMoment(startsAt, 'tr')} seferi`,
-    en: `The trip of ${formatMoment(startsAt, 'en')}`,
+    tr: `${formatPlate(plate)} plakalı aracın ${formatMoment(startsAt, 'tr')} seferi`,
+    en: `The trip of ${formatPlate(plate)} on ${formatMoment(startsAt, 'en')}`,
   };
   return { type: `report_${trouble}`, text: joined(trip, troubles[purpose][trouble]) };
 }

@@ -8,12 +8,15 @@ import type {
   Setback,
   UetdsClient,
 } from '@freight-match/uetds';
-import type { MinistryRecord } from '../../db/tables/etds';
+import type { MinistryRecord, SentItem } from '../../db/tables/etds';
 import { holds, idOf, withFiled, withId, withUnanswered } from './ministry-record';
 import type { Wanted } from './wanted';
 
-/** A sweep only removes copies that arrived late, after the report itself was finished. */
-export type Errand = 'file' | 'cancel' | 'sweep';
+/**
+ * `giveWay` cancels our copy of a trip that the carrier has filed by hand. A sweep only removes
+ * copies that arrived late, after the report itself was finished.
+ */
+export type Errand = 'file' | 'cancel' | 'giveWay' | 'sweep';
 
 export interface Run {
   errand: Errand;
@@ -78,12 +81,14 @@ const findUnansweredTrip: Step = async (run) => {
   return keepOne(run, wanted.trip.number, ids, (id) => client.cancelTrip(id, wanted.tripReason));
 };
 
+const isCopyOf = (item: SentItem, { id, number }: Entry): boolean =>
+  id === item.id || number === item.number;
+
+/** Loads that someone added on e-Devlet are left alone. */
 async function matchLoads(run: Run, listed: Entry[]): Promise<Setback | undefined> {
   const { client, record, wanted } = run;
   for (const item of record.items.filter(({ number }) => number !== wanted.trip.number)) {
-    const ids = listed
-      .filter(({ id, number }) => id === item.id || number === item.number)
-      .map(({ id }) => id);
+    const ids = listed.filter((entry) => isCopyOf(item, entry)).map(({ id }) => id);
     const setback = await keepOne(run, item.number, ids, (id) =>
       client.cancelLoad(id, wanted.loadReason),
     );
@@ -92,16 +97,18 @@ async function matchLoads(run: Run, listed: Entry[]): Promise<Setback | undefine
   return undefined;
 }
 
-/** Reads which loads the trip really has. Those that someone added on e-Devlet are left alone. */
-const readTrip: Step = async (run) => {
-  const tripId = tripIdOf(run);
-  if (!tripId) return undefined;
-  const listed = await call(run, () => run.client.listLoads(tripId));
-  if (listed.outcome !== 'accepted') return listed;
-  if (listed.value) return run.errand === 'cancel' ? undefined : matchLoads(run, listed.value);
-  forgetTrip(run);
-  return undefined;
-};
+/** Reads which loads the trip really has, and goes on with them unless it has been cancelled. */
+const readTrip =
+  (next: (run: Run, listed: Entry[]) => Promise<Setback | undefined>): Step =>
+  async (run) => {
+    const tripId = tripIdOf(run);
+    if (!tripId) return undefined;
+    const listed = await call(run, () => run.client.listLoads(tripId));
+    if (listed.outcome !== 'accepted') return listed;
+    if (listed.value) return next(run, listed.value);
+    forgetTrip(run);
+    return undefined;
+  };
 
 // Digests go too: a late copy that is found afterwards could be any version.
 function forgetTrip(run: Run): void {
@@ -195,18 +202,25 @@ const cancelTrip: Step = async (run) => {
   return setbackOf(cancelled);
 };
 
+/** A trip of ours that the carrier completed on e-Devlet is their filing now, and must stand. */
+async function cancelUnlessTakenOver(run: Run, listed: Entry[]): Promise<Setback | undefined> {
+  const isOurs = (entry: Entry): boolean => run.record.items.some((item) => isCopyOf(item, entry));
+  return listed.every(isOurs) ? cancelTrip(run) : matchLoads(run, listed);
+}
+
 const steps: Record<Errand, Step[]> = {
   file: [
     findUnansweredTrip,
-    readTrip,
+    readTrip(matchLoads),
     createTrip,
     correctTrip,
     correctLoads,
     addLoads,
     cancelRemovedLoads,
   ],
-  cancel: [findUnansweredTrip, readTrip, cancelTrip],
-  sweep: [findUnansweredTrip, readTrip, cancelRemovedLoads],
+  cancel: [findUnansweredTrip, readTrip(cancelTrip)],
+  giveWay: [findUnansweredTrip, readTrip(cancelUnlessTakenOver)],
+  sweep: [findUnansweredTrip, readTrip(matchLoads), cancelRemovedLoads],
 };
 
 /** What stopped it, or nothing when the ministry's record is now the wanted one. */

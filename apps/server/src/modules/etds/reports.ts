@@ -1,6 +1,7 @@
 // What a carrier does to reports. Each change only states what is wanted; the queue does the rest.
 import { reportAllows, type ReportAction } from '@freight-match/core';
 import { sql, type Updateable } from 'kysely';
+import type { Config } from '../../config';
 import { newId, type Database } from '../../db';
 import type { Cancellation, StoredTrip } from '../../db/tables/etds';
 import { notFound, Refusal } from '../../http';
@@ -51,6 +52,16 @@ async function linkShipments(tx: Tx, reportId: string, trip: StoredTrip): Promis
   if (linked.length < links.length) throw shipmentTaken();
 }
 
+export async function warnIfBlocked(
+  tx: Tx,
+  config: Config,
+  carrierId: string,
+  reportId: string,
+): Promise<void> {
+  const block = queueBlockOf(config, await findAccount(tx.db, carrierId));
+  if (block) await notify(tx, { userId: carrierId }, { ...queueIsBlocked(block), reportId });
+}
+
 /** Queues the reports, and gives the ids of those that were new. */
 export async function saveReports(
   tx: Tx,
@@ -87,9 +98,7 @@ export async function saveReports(
   for (const [id, { prepared }] of trips) if (saved.has(id)) await linkShipments(tx, id, prepared);
 
   const [reportId] = saved;
-  const block = queueBlockOf(config, await findAccount(tx.db, carrierId));
-  if (reportId && block)
-    await notify(tx, { userId: carrierId }, { ...queueIsBlocked(block), reportId });
+  if (reportId) await warnIfBlocked(tx, config, carrierId, reportId);
   await announce(tx, carrierId);
   return [...saved];
 }

@@ -1,13 +1,18 @@
 import { DAY_MS, MINUTE_MS, notificationRoutes, reportRoutes } from '@freight-match/core';
-import type { Operation, StandInFault } from '@freight-match/uetds';
+import {
+  createUetdsClient,
+  sampleLoad,
+  type Operation,
+  type StandInFault,
+} from '@freight-match/uetds';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
-import { startReporting } from '../../../test/etds';
+import { ETDS_PASSWORD, startReporting } from '../../../test/etds';
 import { claimDue } from './claim';
 import { attemptReport, LeaseLostError } from './attempt';
 import { cachedCodeLists } from './code-lists';
 import { createQueue } from './queue';
-import { SWEEP_AFTER_MS } from './settle';
+import { SWEEP_TIMES_MS } from './settle';
 
 /** Holds up the first such call inside the stand-in until `release`. */
 function gate(held: Operation, account?: string) {
@@ -157,13 +162,55 @@ describe('never twice', () => {
       await expect(stalled).rejects.toThrow(LeaseLostError);
       expect(standIn.trips().flatMap((trip) => [trip, ...trip.loads])).toHaveLength(3);
 
-      server.clock.advance(SWEEP_AFTER_MS);
+      server.clock.advance(MINUTE_MS);
       await send();
       const report = await carrier.reread(saved);
       expect(report).toMatchObject({ status: 'accepted', attempts: 2 });
       expect(filed()).toMatchObject([{ id: report.reference, loads: [{}] }]);
     },
   );
+
+  it('still finds a copy that arrives after the first looks, and then stops looking', async () => {
+    const stall = gate('yeniSeferEkleV3');
+    const { server, addCarrier, send, filed } = await startReporting({}, stall);
+    const { services, clock, db } = server;
+    await (await addCarrier()).save();
+    const [claim] = await claimDue(services, { busy: [], perCarrier: 1, carriers: 1 });
+    const stalled = attemptReport(services, claim!, await cachedCodeLists(db));
+    await stall.reached();
+    clock.advance(MINUTE_MS);
+    await send();
+
+    const acceptedAt = clock.now().getTime();
+    for (const waitMs of SWEEP_TIMES_MS) {
+      if (waitMs === SWEEP_TIMES_MS.at(-1)) {
+        stall.release();
+        await expect(stalled).rejects.toThrow(LeaseLostError);
+        expect(filed()).toHaveLength(2);
+      }
+      clock.set(acceptedAt + waitMs);
+      await send();
+    }
+    expect(filed()).toHaveLength(1);
+    expect(await db.selectFrom('etdsReports').select('dueAt').execute()).toEqual([{ dueAt: null }]);
+  });
+
+  it('files a waiting report before it looks for late copies of an earlier one', async () => {
+    const { server, standIn, addCarrier, send } = await startReporting();
+    const carrier = await addCarrier();
+    standIn.setSwitches({ fault: 'drop_reply', times: 1 });
+    await carrier.save({ startsAt: server.clock.in(0) });
+    await send();
+    server.clock.advance(MINUTE_MS);
+    await send();
+    server.clock.advance(MINUTE_MS);
+    const waiting = await carrier.save();
+    const room = { busy: [], perCarrier: 1, carriers: 1 };
+    expect(await claimDue(server.services, room)).toMatchObject([{ report: { id: waiting.id } }]);
+    expect(await claimDue(server.services, room)).toMatchObject([
+      { report: { status: 'accepted' } },
+    ]);
+  });
 
   it('sends an edit that was made while the report was being sent', async () => {
     const slowness = gate('sefereYukEkleV3');
@@ -200,6 +247,40 @@ describe('never twice', () => {
       cancellation: { filedByHand: true },
     });
     expect(standIn.trips()).toMatchObject([{ cancellation: { code: '1' }, loads: [] }]);
+  });
+
+  it('leaves standing a trip of ours that the carrier completed on e-Devlet', async () => {
+    const { standIn, addCarrier, send, filed } = await startReporting();
+    const carrier = await addCarrier();
+    standIn.setSwitches({ fault: 'refuse_load', times: 1 });
+    const saved = await carrier.save();
+    await send();
+    const credentials = { username: carrier.username, password: ETDS_PASSWORD };
+    const eDevlet = createUetdsClient({ url: standIn.url, credentials });
+    await eDevlet.addLoads(filed()[0]!.id, [sampleLoad]);
+
+    await carrier.call(reportRoutes.fileByHand, { params: saved });
+    await send();
+    expect((await carrier.reread(saved)).status).toBe('cancelled');
+    expect(filed()).toMatchObject([{ loads: [{ fields: { firmaYukNo: sampleLoad.number } }] }]);
+  });
+
+  it("does not call a production filing cancelled on a test service's word", async () => {
+    const { server, addCarrier, send } = await startReporting();
+    const carrier = await addCarrier();
+    const saved = await carrier.save();
+    await send();
+    const stored = server.db.selectFrom('etdsReports').select('ministry');
+    const ministry = { ...(await stored.executeTakeFirstOrThrow()).ministry, test: false };
+    await server.db
+      .updateTable('etdsReports')
+      .set({ ministry: JSON.stringify(ministry) })
+      .execute();
+
+    await carrier.call(reportRoutes.cancel, { params: saved });
+    await send();
+    expect((await carrier.reread(saved)).status).toBe('queued');
+    expect(await stored.execute()).toEqual([{ ministry }]);
   });
 
   it('cancels a report that was never sent without calling the ministry', async () => {

@@ -7,15 +7,20 @@ import { asItCame, noAnswer, reportTrouble, type Trouble } from './messages';
 import { idOf, mayGainCopies } from './ministry-record';
 import type { ReportRow } from './rows';
 
-/** Long enough for a request that timed out to have been carried out or dropped. */
-export const SWEEP_AFTER_MS = 15 * MINUTE_MS;
+/**
+ * When to look for late copies, counted from a report's last attempt. Most arrive within moments,
+ * and by the last look a request that timed out has been carried out or dropped.
+ */
+export const SWEEP_TIMES_MS = [1, 2, 5, 15, 60].map((minutes) => minutes * MINUTE_MS);
 // With each wait longer than the last, they span the five days in which a trip can be cancelled.
+const SWEEP_RETRY_STEP_MS = 15 * MINUTE_MS;
 const SWEEP_TRIES = 32;
 const TIMELINE_LENGTH = 50;
 
 export interface Attempt {
   /** The report as the worker took it. */
   report: ReportRow;
+  startedAt: Date;
   record: MinistryRecord;
   setback: Setback | undefined;
   loadErrors: LoadError[];
@@ -42,6 +47,9 @@ function purposeOf({ cancellation, reference }: ReportRow): ReportAttempt['purpo
   return reference ? 'correct' : 'file';
 }
 
+const nextSweep = ({ updatedAt }: ReportRow, now: Date): Date | null =>
+  SWEEP_TIMES_MS.map((waitMs) => after(updatedAt, waitMs)).find((time) => time > now) ?? null;
+
 /** A sweep changes nothing that the carrier sees. */
 function afterSweep(current: ReportRow, attempt: Attempt, now: Date): ReportRow {
   const { record, setback } = attempt;
@@ -51,9 +59,12 @@ function afterSweep(current: ReportRow, attempt: Attempt, now: Date): ReportRow 
     return {
       ...current,
       setbacks,
-      dueAt: setbacks < SWEEP_TRIES ? after(now, setbacks * SWEEP_AFTER_MS) : null,
+      dueAt: setbacks < SWEEP_TRIES ? after(now, setbacks * SWEEP_RETRY_STEP_MS) : null,
     };
   }
+  // Counted from the look's start, since a copy may have arrived while it was under way.
+  const dueAt = nextSweep(current, attempt.startedAt);
+  if (dueAt) return { ...current, dueAt };
   const ministry = { ...record, unansweredTrips: [], unansweredLoads: false };
   return { ...current, ministry, dueAt: null };
 }
@@ -85,10 +96,10 @@ function withAttemptNoted(current: ReportRow, attempt: Attempt, now: Date): Repo
 
 function afterTry(current: ReportRow, attempt: Attempt, now: Date): Settlement {
   const { report, record, setback, loadErrors } = attempt;
-  const sweepAt = mayGainCopies(record) ? after(now, SWEEP_AFTER_MS) : null;
+  const sweepAt = mayGainCopies(record) ? nextSweep(current, now) : null;
   const finished = { ...current, loadErrors, setbacks: 0, dueAt: sweepAt };
   const about = (trouble: Trouble): Message =>
-    reportTrouble(purposeOf(report), trouble, report.startsAt);
+    reportTrouble(purposeOf(report), trouble, report.payload);
   if (!setback)
     return {
       next: { ...finished, status: report.cancellation ? 'cancelled' : 'accepted', error: null },

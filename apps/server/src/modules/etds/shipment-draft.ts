@@ -48,6 +48,12 @@ function reportOfRun(db: Db, { runId, vehicleId }: ShipmentRow): Promise<ReportR
     );
 }
 
+/** A truck that has not left yet leaves now at the earliest: an earlier time would look late. */
+function departureOf(shipment: ShipmentRow, pickupFrom: Date, now: Date): Date {
+  if (shipment.status === 'loaded') return now;
+  return shipment.startedAt ?? shipment.loadedAt ?? (pickupFrom > now ? pickupFrom : now);
+}
+
 export async function draftOf(
   { db, now }: { db: Db; now: Date },
   shipment: ShipmentRow,
@@ -72,7 +78,7 @@ export async function draftOf(
   const driverName = driverIdNo === usual?.driverIdNo ? usual?.driverName : null;
   const crew = driverIdNo ? storedCrew({ ...usual, driverName, ...given, driverIdNo }) : null;
 
-  const start = shipment.loadedAt ?? (load.pickupFrom > now ? load.pickupFrom : now);
+  const start = departureOf(shipment, load.pickupFrom, now);
   const minutes = Math.max(
     SHORTEST_TRIP_MINUTES,
     minutesWithRests(shipment.durationMin, load.vehicleType),
@@ -80,8 +86,7 @@ export async function draftOf(
   const startsAt = start.toISOString();
   const endsAt = new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
 
-  // The load may since have gone to another carrier.
-  const recipient = shipment.status === 'cancelled' ? null : load.recipient;
+  const { recipient } = load;
   const receiverName = given.receiverName ?? recipient?.name ?? null;
   const recipientNumber = recipient?.taxOrIdNo;
   const goodsKindId = given.goodsKindId ?? load.goodsKindId;

@@ -10,7 +10,7 @@ import { saveCrew, storedCrew } from './crews';
 import { reportIncomplete } from './messages';
 import { orRefuse, prepareReport } from './prepare';
 import { readReport, type Reader } from './queries';
-import { cancel, lockOwnReport, replaceTrip, saveReports } from './reports';
+import { cancel, lockOwnReport, replaceTrip, saveReports, warnIfBlocked } from './reports';
 import type { ReportRow } from './rows';
 import { draftOf, type Draft } from './shipment-draft';
 
@@ -30,6 +30,16 @@ async function reportOf(db: Db, shipmentId: string): Promise<ReportRow | undefin
   return report?.status !== 'cancelled' || report.cancellation?.filedByHand ? report : undefined;
 }
 
+const nobody = { name: null, taxOrIdNo: null };
+
+/** The load of a cancelled shipment may have gone to another carrier, or its owner may have left. */
+const withoutParties = (draft: ShipmentReport['draft']): ShipmentReport['draft'] => ({
+  ...draft,
+  sender: nobody,
+  receiver: nobody,
+  goodsNote: '',
+});
+
 export async function readShipmentReport(
   reader: Reader,
   now: Date,
@@ -44,7 +54,7 @@ export async function readShipmentReport(
     missing: report ? [] : missing,
     automatic: account?.automatic ?? false,
     blockedBy: queueBlockOf(config, account),
-    draft: known,
+    draft: shipment.status === 'cancelled' ? withoutParties(known) : known,
   };
 }
 
@@ -64,8 +74,12 @@ async function file(
   trip: StoredTrip,
 ): Promise<void> {
   const latest = run && (await lockOwnReport(tx, carrierId, run.id));
-  if (latest && !latest.cancellation) await replaceTrip(tx, latest, joined(latest.payload, trip));
-  else await saveReports(tx, services, carrierId, [{ prepared: trip, source: 'shipment' }]);
+  if (!latest || latest.cancellation) {
+    await saveReports(tx, services, carrierId, [{ prepared: trip, source: 'shipment' }]);
+    return;
+  }
+  await replaceTrip(tx, latest, joined(latest.payload, trip));
+  await warnIfBlocked(tx, services.config, carrierId, latest.id);
 }
 
 /** The shipment and its vehicle must be locked, so that two loads of a run cannot start two trips. */

@@ -92,6 +92,33 @@ describe('automatic reporting', () => {
     ]);
   });
 
+  it('starts the trip no earlier than its report, however long ago it was loaded', async () => {
+    const { server, carrier, assign, enterCode } = await startMarketplace({ automatic: false });
+    const shipment = await assign();
+    await enterCode(shipment);
+    server.clock.advance(HOUR_MS);
+    const { report } = await carrier.call(shipmentReportRoutes.file, {
+      params: shipment,
+      body: {},
+    });
+    expect(report?.payload.startsAt).toBe(server.clock.in(0));
+  });
+
+  it('tells the carrier of each load that cannot be sent, also when it joins a trip', async () => {
+    const { carrier, assign, enterCode } = await startMarketplace();
+    await carrier.call(etdsAccountRoutes.remove);
+    for (const shipment of [await assign(), await assign()]) await enterCode(shipment);
+    const { items } = await carrier.call(notificationRoutes.list);
+    expect(items.filter(({ type }) => type === 'report_delayed')).toHaveLength(2);
+  });
+
+  it('no longer names the parties once the shipment is cancelled', async () => {
+    const { owner, assign, stateOf } = await startMarketplace();
+    const shipment = await assign();
+    await owner.call(shipmentRoutes.cancel, { params: shipment });
+    expect(JSON.stringify(await stateOf(shipment))).not.toMatch(/Yılmaz|Başkent|Paletli|•/);
+  });
+
   it('puts the partial loads of a run on one trip, each with its own loading time', async () => {
     const { server, assign, enterCode, send, filed } = await startMarketplace();
     const [first, second] = [await assign(), await assign({ weightKg: 2500 })];
