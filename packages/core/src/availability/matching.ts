@@ -15,7 +15,7 @@ import {
   type VehicleBody,
   type VehicleType,
 } from '../vehicles';
-import type { Direction } from './direction';
+import { goesThatWay, type Direction } from './direction';
 import type { LoadChoice } from './post';
 
 /** A post with its vehicle. */
@@ -103,14 +103,6 @@ export function roomOf(supply: Supply, when: When): Room {
   };
 }
 
-function goesThatWay(supply: Supply, { direction }: Demand, loadType: LoadType): boolean {
-  const wanted = supply.destinationProvinceCodes;
-  if (!direction || wanted.length === 0 || wanted.includes(direction.dropProvinceCode)) return true;
-  return (
-    loadType === 'partial' && wanted.some((code) => direction.onTheWayTo(code, supply.vehicle.type))
-  );
-}
-
 export function matchOf(supply: Supply, demand: Demand): Match | null {
   const { weightKg = 0, volumeM3 = 0, maxDistanceKm = Infinity } = demand;
   if (supply.date > demand.dateTo || supply.dateTo < demand.date) return null;
@@ -134,7 +126,7 @@ export function matchOf(supply: Supply, demand: Demand): Match | null {
     (loadType) =>
       loadTypesOf(supply.loadType).includes(loadType) &&
       misfits(vehicle, { ...cargo, loadType }).length === 0 &&
-      goesThatWay(supply, demand, loadType),
+      goesThatWay(supply.destinationProvinceCodes, demand.direction, loadType, vehicle.type),
   );
   return canTake.length > 0 ? { ...room, distanceKm, canTake } : null;
 }

@@ -11,6 +11,7 @@ import * as availability from './008-availability';
 import * as etds from './009-etds';
 import * as routing from './010-routing';
 import * as photos from './011-photos';
+import * as mirrors from './012-mirrors';
 import * as etdsSweepsLast from './013-etds-sweeps-last';
 
 /** Listed by hand, since the bundle has no folder to scan. They run in the order of their names. */
@@ -27,5 +28,6 @@ export const migrations: Record<string, Migration> = {
   '009-etds': etds,
   '010-routing': routing,
   '011-photos': photos,
+  '012-mirrors': mirrors,
   '013-etds-sweeps-last': etdsSweepsLast,
 };

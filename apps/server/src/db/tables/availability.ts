@@ -9,7 +9,7 @@ export interface AvailabilityTables {
     status: PostStatus;
     /** Only for its carrier. */
     exactCenter: JSONColumnType<Point>;
-    /** Rounded. Whatever strangers search, sort or see comes from these two, `pos` and `reach`. */
+    /** Rounded. Whatever strangers search, sort or see comes from these two. */
     lat: number;
     lng: number;
     provinceCode: number;
@@ -25,12 +25,6 @@ export interface AvailabilityTables {
     statedAt: Date;
     /** Set until the saved searches and open loads of that moment have been told of it. */
     alertsDueAt: Date | null;
-    /** The vehicle's type and body, and the most that it could have free, for the indexes. */
-    typeCode: number;
-    kind: number;
-    bodyCode: number;
-    maxKg: number;
-    maxM3: number;
   };
   savedSearches: {
     id: string;

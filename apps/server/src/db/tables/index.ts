@@ -7,7 +7,6 @@ import type { LoadsTables } from './loads';
 import type { NotificationsTables } from './notifications';
 import type { OffersTables } from './offers';
 import type { PhotosTables } from './photos';
-import type { RoutingTables } from './routing';
 import type { ShipmentsTables } from './shipments';
 import type { TrackingTables } from './tracking';
 import type { VehiclesTables } from './vehicles';
@@ -24,7 +23,6 @@ export interface Database
     TrackingTables,
     AvailabilityTables,
     EtdsTables,
-    RoutingTables,
     PhotosTables {}
 
 /** What a query runs on: `services.db`, or `tx.db` inside a transaction. */

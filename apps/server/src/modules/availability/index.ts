@@ -1,6 +1,5 @@
 import {
   availabilityRoutes,
-  DAY_MS,
   HOUR_MS,
   inviteRoutes,
   MINUTE_MS,
@@ -9,6 +8,7 @@ import {
   type Demand,
   type Page,
 } from '@freight-match/core';
+import { mirror } from '../../mirror';
 import type { Host, Job, Module, Services, Tx } from '../../services';
 import { accountClosed, accountPurged, roleChanging } from '../accounts';
 import { loadClosed, loadReopened } from '../loads';
@@ -17,15 +17,17 @@ import { shipmentAssigned, shipmentCancelled, shipmentDelivered } from '../shipm
 import { vehicleRemoved, vehicleSaved, type Reading } from '../vehicles';
 import { forgetAlertsOf, sendNextAlerts } from './alerts';
 import { demandOfLoad, demandOfQuery, openLoadOf, refusePastDay } from './demand';
-import { learnWaysToSeats } from './destinations';
 import { answerInvites, listInvites, stepInvites } from './invites';
 import { allowanceOf, invitableLoads, sendInvites } from './inviting';
+import { listedRows } from './listings';
+import { PostIndex } from './post-index';
 import { editPost, postFleet, postsOfVehicle, postVehicle, readPost, withdrawPost } from './posts';
 import { removeSearch, savedSearchesOf, saveSearch } from './saved-searches';
-import { countVehicles, searchVehicles } from './search';
+import { countVehicles, searchVehicles, type Searching } from './search';
 import {
   endPostsLeftBehind,
   expirePast,
+  followBookings,
   followVehicle,
   forgetUser,
   withdrawPostsOf,
@@ -65,15 +67,21 @@ function servePosts(services: Services, host: Host, alerts: Job): void {
 
 function serveSearches(services: Services, host: Host): void {
   const { db, geo, transact } = services;
-  async function ofLoad(companyId: string, loadId: string): Promise<[Reading, Demand]> {
-    const reading = readingOf(services);
-    return [reading, demandOfLoad(geo, await openLoadOf(reading, companyId, loadId), reading.now)];
+  const posts = mirror(services, host, {
+    table: 'availability',
+    rows: listedRows(db),
+    createCopy: () => new PostIndex(),
+  });
+  const begin = async (): Promise<Searching> => ({ index: await posts(), ...readingOf(services) });
+  async function ofLoad(companyId: string, loadId: string): Promise<[Searching, Demand]> {
+    const load = await openLoadOf(readingOf(services), companyId, loadId);
+    const searching = await begin();
+    return [searching, demandOfLoad(geo, load, searching.now)];
   }
 
-  host.handle(vehicleSearchRoutes.byDay, ({ query }) => {
-    const reading = readingOf(services);
-    refusePastDay(query.date, reading.now);
-    return searchVehicles(reading, demandOfQuery(geo, query), query);
+  host.handle(vehicleSearchRoutes.byDay, async ({ query }) => {
+    refusePastDay(query.date, services.clock());
+    return searchVehicles(await begin(), demandOfQuery(geo, query), query);
   });
   host.handle(vehicleSearchRoutes.forLoad, async ({ caller, params, query }) =>
     searchVehicles(...(await ofLoad(caller.companyId, params.id)), query),
@@ -123,7 +131,7 @@ function serveInvites(services: Services, host: Host): void {
 function followEvents(host: Host, alerts: Job): void {
   host.on(vehicleSaved, async ({ vehicle, previous }, tx) => {
     if (!previous) return;
-    await followVehicle(tx, vehicle);
+    await followVehicle(tx, vehicle.id);
     tx.afterCommit(alerts.wake);
   });
   host.on(vehicleRemoved, async ({ vehicle }, tx) => {
@@ -142,7 +150,8 @@ function followEvents(host: Host, alerts: Job): void {
 
   host.on(shipmentDelivered, (change, tx) => endPostsLeftBehind(tx, change));
   for (const event of [shipmentAssigned, shipmentCancelled, shipmentDelivered])
-    host.on(event, ({ shipment }, tx): undefined => {
+    host.on(event, async ({ shipment }, tx) => {
+      await followBookings(tx, shipment.vehicleId);
       tx.changed({ companyId: shipment.companyId }, 'availability');
       tx.changed({ userId: shipment.carrierId }, 'availability');
     });
@@ -152,11 +161,10 @@ function followEvents(host: Host, alerts: Job): void {
 }
 
 export const availabilityModule: Module = (services, host) => {
-  const { geo, transact } = services;
+  const { transact } = services;
   const alerts = host.every('vehicle-alerts', MINUTE_MS, async () => {
     while (await sendNextAlerts(services));
   });
-  host.every('learn-ways-to-seats', DAY_MS, () => learnWaysToSeats(geo));
   host.every('expire-availability', HOUR_MS, () => transact(expirePast));
 
   servePosts(services, host, alerts);

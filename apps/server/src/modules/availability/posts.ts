@@ -18,10 +18,10 @@ import type { Geo } from '@freight-match/geo';
 import type { Selectable } from 'kysely';
 import { newId, type Database } from '../../db';
 import { mapPage, newestFirst, notFound, Refusal } from '../../http';
+import { noteChanges } from '../../mirror';
 import type { Tx } from '../../services';
 import { outsideTurkey } from '../places';
 import { findVehicle, lockVehicle, type Reading } from '../vehicles';
-import { indexedFacts } from './kinds';
 import { isOpenPost } from './supply';
 
 type PostRow = Selectable<Database['availability']>;
@@ -96,7 +96,6 @@ async function statedColumns(
     freeVolumeM3: stated.freeVolumeM3 ?? null,
     destinationProvinceCodes: [...new Set(stated.destinationProvinceCodes)],
     alertsDueAt: tx.now,
-    ...indexedFacts(post.vehicle, stated),
   };
 }
 
@@ -122,6 +121,7 @@ export async function postVehicle(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await noteChanges(tx, 'availability', [row]);
   tx.changed({ userId: ownerId }, 'availability');
   return toAvailability(row, tx.now);
 }
@@ -181,6 +181,7 @@ async function changeOpenPost(
     .where('dateTo', '>=', dayOf(tx.now))
     .returningAll()
     .executeTakeFirstOrThrow(postNotOpen);
+  await noteChanges(tx, 'availability', [row]);
   tx.changed({ userId: post.ownerId }, 'availability');
   return toAvailability(row, tx.now);
 }

@@ -20,26 +20,24 @@ import {
 import * as z from 'zod';
 import { decodeCursor, mapPage, toPage } from '../../http';
 import type { Reading } from '../vehicles';
-import {
-  nearestFirst,
-  positionOf,
-  streams,
-  type Candidate,
-  type Position,
-  type Stream,
-} from './candidates';
-import { narrowingOf } from './narrowing';
-import { openPostsOf, toFoundVehicle } from './supply';
+import { comparePositions, orders, type Position } from './orders';
+import type { Lookup } from './post-index';
+import { openPosts, openPostsOf, toFoundVehicle, type OpenPost } from './supply';
 
 /** A first batch has this many to spare, for the candidates that the rules turn down. */
-const SPARE_SHARE = 0.3;
+const SPARE_SHARE = 0.2;
 const LARGEST_BATCH = 400;
 const NEAR_MISS_CANDIDATES = 25;
 
-const cursor = z.tuple([z.number().min(0), id]);
+const cursor = z.tuple([z.number(), id]);
+
+/** The index only names the posts that might match. What is shown is read from the database. */
+export interface Searching extends Reading {
+  index: { next: (lookup: Lookup) => Position[] | Promise<Position[]> };
+}
 
 interface Found {
-  post: Candidate;
+  post: OpenPost;
   match: Match;
   position: Position;
 }
@@ -61,40 +59,54 @@ async function oneEach(reading: Reading, demand: Demand, found: Found[]): Promis
   );
 }
 
+/** The posts at these positions, in their order, without any that have just ended. */
+async function postsAt(
+  reading: Reading,
+  positions: Position[],
+): Promise<{ post: OpenPost; key: number }[]> {
+  const posts = await openPosts(
+    reading,
+    positions.map(([, id]) => id),
+  );
+  const byId = new Map(posts.map((post) => [post.id, post]));
+  return positions.flatMap(([key, id]) => {
+    const post = byId.get(id);
+    return post ? [{ post, key }] : [];
+  });
+}
+
 /** Reads on until nothing unread could come before the last of the first `count` matches. */
 async function firstMatches(
-  reading: Reading,
+  searching: Searching,
   demand: Demand,
-  stream: Stream,
-  { after, count }: { after?: Position; count: number },
+  { order, pageEnd, count }: Pick<Lookup, 'order' | 'pageEnd'> & { count: number },
 ): Promise<Found[]> {
+  const size = Math.ceil(count * (1 + SPARE_SHARE));
   const found: Found[] = [];
-  let frontier: Position | undefined;
-  for (
-    let size = Math.ceil(count * (1 + SPARE_SHARE));
-    ;
-    size = Math.min(size * 2, LARGEST_BATCH)
-  ) {
-    const batch = await stream.read(frontier, size);
-    const matches = batch.flatMap((post) => {
+  for (let lookup: Lookup = { demand, order, pageEnd, size }; ;) {
+    const batch = await searching.index.next(lookup);
+    const matches = (await postsAt(searching, batch)).flatMap(({ post, key }) => {
       const match = matchOf(post, demand);
       if (!match) return [];
-      const position = stream.placeOf(post, match);
-      return after && stream.compare(position, after) <= 0 ? [] : [{ post, match, position }];
+      const position: Position = [orders[order].keyOfMatch?.(match) ?? key, post.id];
+      return pageEnd && comparePositions(position, pageEnd) <= 0 ? [] : [{ post, match, position }];
     });
-    found.push(...(await oneEach(reading, demand, matches)));
-    found.sort((a, b) => stream.compare(a.position, b.position));
+    found.push(...(await oneEach(searching, demand, matches)));
+    found.sort((a, b) => comparePositions(a.position, b.position));
 
-    const [lastRead, lastWanted] = [batch[size - 1], found[count - 1]];
-    if (!lastRead) return found.slice(0, count);
-    frontier = positionOf(lastRead);
-    if (lastWanted && stream.compare(lastWanted.position, frontier) <= 0)
+    const [lastRead, lastWanted] = [batch[lookup.size - 1], found[count - 1]];
+    if (!lastRead || (lastWanted && comparePositions(lastWanted.position, lastRead) <= 0))
       return found.slice(0, count);
+    lookup = { ...lookup, after: lastRead, size: Math.min(lookup.size * 2, LARGEST_BATCH) };
   }
 }
 
-async function nearMisses(reading: Reading, demand: Demand, fits: Found[]): Promise<NearVehicle[]> {
-  const today = dayOf(reading.now);
+async function nearMisses(
+  searching: Searching,
+  demand: Demand,
+  fits: Found[],
+): Promise<NearVehicle[]> {
+  const today = dayOf(searching.now);
   const earliest = addDays(demand.date, -NEAR_MISS_DAYS);
   const loosened: Demand = {
     ...demand,
@@ -102,11 +114,16 @@ async function nearMisses(reading: Reading, demand: Demand, fits: Found[]): Prom
     dateTo: addDays(demand.dateTo, NEAR_MISS_DAYS),
     weightKg: demand.weightKg && nearMissWeight(demand.weightKg),
   };
-  const stream = nearestFirst(reading, narrowingOf(loosened, NEAR_MISS_KM));
+  const nearest = await searching.index.next({
+    demand: loosened,
+    slackKm: NEAR_MISS_KM,
+    order: 'nearest',
+    size: NEAR_MISS_CANDIDATES,
+  });
 
   const shown = new Set(fits.map(({ post }) => post.vehicleId));
   const misses: NearVehicle[] = [];
-  for (const post of await stream.read(undefined, NEAR_MISS_CANDIDATES)) {
+  for (const { post } of await postsAt(searching, nearest)) {
     const miss = !shown.has(post.vehicleId) && nearMissOf(post, demand, today);
     if (!miss) continue;
     shown.add(post.vehicleId);
@@ -116,23 +133,24 @@ async function nearMisses(reading: Reading, demand: Demand, fits: Found[]): Prom
 }
 
 export async function searchVehicles(
-  reading: Reading,
+  searching: Searching,
   demand: Demand,
-  query: ResultsQuery,
+  { order, limit, ...query }: ResultsQuery,
 ): Promise<VehicleResults> {
-  const after = decodeCursor(cursor, query.cursor);
-  const stream = await streams[query.order](reading, narrowingOf(demand), after);
-  const found = await firstMatches(reading, demand, stream, { after, count: query.limit + 1 });
-  const page = toPage(found, query.limit, ({ position }) => position);
-  const littleFits = !after && page.nextCursor === null && found.length < FEW_MATCHES;
+  const pageEnd = decodeCursor(cursor, query.cursor);
+  const found = await firstMatches(searching, demand, { order, pageEnd, count: limit + 1 });
+  const page = toPage(found, limit, ({ position }) => position);
+  const littleFits = !pageEnd && page.nextCursor === null && found.length < FEW_MATCHES;
   return {
     ...mapPage(page, ({ post, match }) => toFoundVehicle(post, match)),
-    nearMisses: littleFits ? await nearMisses(reading, demand, found) : [],
+    nearMisses: littleFits ? await nearMisses(searching, demand, found) : [],
   };
 }
 
-export async function countVehicles(reading: Reading, demand: Demand): Promise<FitCount> {
-  const stream = nearestFirst(reading, narrowingOf(demand));
-  const { length } = await firstMatches(reading, demand, stream, { count: MAX_FIT_COUNT + 1 });
+export async function countVehicles(searching: Searching, demand: Demand): Promise<FitCount> {
+  const { length } = await firstMatches(searching, demand, {
+    order: 'nearest',
+    count: MAX_FIT_COUNT + 1,
+  });
   return { count: Math.min(length, MAX_FIT_COUNT), more: length > MAX_FIT_COUNT };
 }

@@ -8,9 +8,9 @@ import {
   type VehicleBody,
   type VehicleType,
 } from '@freight-match/core';
-import { sql, type AliasedRawBuilder, type Selectable, type RawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../db';
-import { holdsOf, type Reading } from '../vehicles';
+import { holdsColumn, toHolds, type Reading } from '../vehicles';
 
 /** Written out, so that the planner can use the partial indexes that state the same. */
 export const isOpenPost = sql<boolean>`availability.status = 'open'`;
@@ -34,8 +34,6 @@ const postFields = [
   'statedAt',
 ] as const;
 
-export const postColumns = sql.join(postFields.map((field) => sql.ref(field)));
-
 export interface Provider {
   vehicle: {
     type: VehicleType;
@@ -51,7 +49,6 @@ type SupplyRow = Provider & Pick<Selectable<Database['availability']>, (typeof p
 
 export type OpenPost = SupplyRow & Supply;
 
-// Subqueries, not joins: they leave the planner nothing to weigh, and a search is planned each time.
 export const vehicleColumn = sql<Provider['vehicle']>`(
   select json_build_object(
     'type', type, 'body', body, 'capacityKg', capacity_kg, 'volumeM3', volume_m3, 'plate', plate)
@@ -67,42 +64,25 @@ export const carrierColumn = (
   from users where users.id = ${sql.ref(userIdColumn)}
 )`.as('carrier');
 
-/** Gives the rows of `availability` that a query finds, with their vehicles, holds and carriers. */
-export async function readSupply<Extra = object>(
-  reading: Reading,
-  query: RawBuilder<unknown>,
-  extra: (keyof Extra & string)[] = [],
-): Promise<(OpenPost & Extra)[]> {
-  const columns = [
-    postColumns,
-    vehicleColumn,
-    carrierColumn('ownerId'),
-    ...extra.map((name) => sql.ref(name)),
-  ];
-  const { rows } = await sql<SupplyRow & Extra>`
-    select ${sql.join(columns)} from (${query}) post`.execute(reading.db);
-  const holds = await holdsOf(
-    reading,
-    rows.map(({ vehicleId }) => vehicleId),
-  );
-  return rows.map((row) => ({
-    ...row,
-    areaCenter: { lat: row.lat, lng: row.lng },
-    vehicle: { ...row.vehicle, holds: holds.get(row.vehicleId) ?? [] },
-  }));
-}
-
 async function openPostsBy(
-  reading: Reading,
+  { db, now }: Reading,
   column: 'id' | 'vehicleId',
   ids: readonly string[],
 ): Promise<OpenPost[]> {
-  const posts = await readSupply(
-    reading,
-    sql`select * from availability where ${sql.ref(column)} = any(${ids}) and ${isOpenPost}`,
-  );
-  const today = dayOf(reading.now);
-  return posts.filter((post) => post.dateTo >= today);
+  if (ids.length === 0) return [];
+  const rows = await db
+    .selectFrom('availability')
+    .select(postFields)
+    .select([vehicleColumn, carrierColumn('ownerId'), holdsColumn('availability.vehicleId')])
+    .where(sql<boolean>`${sql.ref(column)} = any(${ids})`)
+    .where(isOpenPost)
+    .where('dateTo', '>=', dayOf(now))
+    .execute();
+  return rows.map(({ holds, ...row }) => ({
+    ...row,
+    areaCenter: { lat: row.lat, lng: row.lng },
+    vehicle: { ...row.vehicle, holds: toHolds(holds, now) },
+  }));
 }
 
 export const openPosts = (reading: Reading, ids: readonly string[]): Promise<OpenPost[]> =>

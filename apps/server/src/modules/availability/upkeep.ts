@@ -1,37 +1,51 @@
 // How posts follow what happens to their days, their vehicles and their owners.
-import { dayOf, greatCircleKm, type Vehicle } from '@freight-match/core';
+import { dayOf, greatCircleKm } from '@freight-match/core';
+import { sql, type Expression, type SqlBool, type Updateable } from 'kysely';
+import type { Database } from '../../db';
+import { noteChanges } from '../../mirror';
 import type { Tx } from '../../services';
 import type { ShipmentChange } from '../shipments';
-import { indexedFacts } from './kinds';
 import { isOpenPost, openPostsOf } from './supply';
 
-export async function expirePast({ db, now }: Tx): Promise<void> {
-  const today = dayOf(now);
-  await db
+async function changeOpenPosts(
+  tx: Tx,
+  which: Expression<SqlBool>,
+  change: Updateable<Database['availability']>,
+): Promise<void> {
+  const changed = await tx.db
     .updateTable('availability')
-    .set({ status: 'expired' })
+    .set(change)
     .where(isOpenPost)
-    .where('dateTo', '<', today)
+    .where(which)
+    .returning('id')
     .execute();
-  await db.deleteFrom('savedSearches').where('date', '<', today).execute();
+  await noteChanges(tx, 'availability', changed);
 }
 
-export async function followVehicle(tx: Tx, vehicle: Vehicle): Promise<void> {
-  for (const post of await openPostsOf(tx, [vehicle.id]))
-    await tx.db
-      .updateTable('availability')
-      .set({ ...indexedFacts(vehicle, post), alertsDueAt: tx.now })
-      .where('id', '=', post.id)
-      .execute();
+const ofVehicle = (id: string): Expression<SqlBool> => sql`vehicle_id = ${id}`;
+
+export async function expirePast(tx: Tx): Promise<void> {
+  const today = dayOf(tx.now);
+  await changeOpenPosts(tx, sql`date_to < ${today}`, { status: 'expired' });
+  await tx.db.deleteFrom('savedSearches').where('date', '<', today).execute();
 }
 
-export async function withdrawPostsOf({ db }: Tx, vehicleId: string): Promise<void> {
-  await db
-    .updateTable('availability')
-    .set({ status: 'withdrawn' })
+/** An edited vehicle may suit searches that it did not. */
+export const followVehicle = (tx: Tx, vehicleId: string): Promise<void> =>
+  changeOpenPosts(tx, ofVehicle(vehicleId), { alertsDueAt: tx.now });
+
+export const withdrawPostsOf = (tx: Tx, vehicleId: string): Promise<void> =>
+  changeOpenPosts(tx, ofVehicle(vehicleId), { status: 'withdrawn' });
+
+/** The index knows which vehicles are booked. */
+export async function followBookings(tx: Tx, vehicleId: string): Promise<void> {
+  const posts = await tx.db
+    .selectFrom('availability')
+    .select('id')
     .where(isOpenPost)
-    .where('vehicleId', '=', vehicleId)
+    .where(ofVehicle(vehicleId))
     .execute();
+  await noteChanges(tx, 'availability', posts);
 }
 
 /** A post from before the booking says where the vehicle was, which the delivery has disproved. */
@@ -45,16 +59,7 @@ export async function endPostsLeftBehind(
       greatCircleKm(post.areaCenter, load.destination) > post.radiusKm,
   );
   if (left.length === 0) return;
-  await tx.db
-    .updateTable('availability')
-    .set({ status: 'moved' })
-    .where(isOpenPost)
-    .where(
-      'id',
-      'in',
-      left.map(({ id }) => id),
-    )
-    .execute();
+  await changeOpenPosts(tx, sql`id = any(${left.map(({ id }) => id)})`, { status: 'moved' });
 }
 
 /** Nothing here is a record that the other party keeps, so all of it goes at once. */
@@ -65,6 +70,11 @@ export async function forgetUser(tx: Tx, userId: string): Promise<void> {
     .returning('companyId')
     .execute();
   for (const { companyId } of invites) tx.changed({ companyId }, 'invites', 'availability');
-  await tx.db.deleteFrom('availability').where('ownerId', '=', userId).execute();
+  const posts = await tx.db
+    .deleteFrom('availability')
+    .where('ownerId', '=', userId)
+    .returning('id')
+    .execute();
+  await noteChanges(tx, 'availability', posts);
   await tx.db.deleteFrom('savedSearches').where('userId', '=', userId).execute();
 }

@@ -1,9 +1,10 @@
 import { MINUTE_MS, routingRoutes } from '@freight-match/core';
 import { sql } from 'kysely';
+import { mirror, noteChanges } from '../../mirror';
 import type { Limit, Module } from '../../services';
 import { loadClosed, loadPosted, loadReopened } from '../loads';
 import { isPartyTo } from '../shipments';
-import { keepOpenLoads, noteChange } from './open-loads';
+import { openLoadRows, OpenLoads } from './open-loads';
 import { planSmartRoute } from './smart-route';
 
 /** A ranking costs many times an ordinary call. */
@@ -11,11 +12,15 @@ const RANKINGS_PER_USER: Limit = { max: 120, windowMs: MINUTE_MS };
 
 export const routingModule: Module = (services, host) => {
   const { db } = services;
-  const openLoads = keepOpenLoads(services);
+  const openLoads = mirror(services, host, {
+    table: 'loads',
+    rows: openLoadRows(db),
+    createCopy: () => new OpenLoads(),
+  });
 
   host.handle(
     routingRoutes.smartRoute,
-    (call) => planSmartRoute(services, openLoads, call, call.query),
+    async (call) => planSmartRoute(services, await openLoads(), call, call.query),
     { limit: RANKINGS_PER_USER },
   );
 
@@ -29,7 +34,5 @@ export const routingModule: Module = (services, host) => {
   );
 
   for (const event of [loadPosted, loadReopened, loadClosed])
-    host.on(event, ({ load }, tx) => noteChange(tx, load.id));
-
-  host.every('keep-open-loads', MINUTE_MS, openLoads.upkeep);
+    host.on(event, ({ load }, tx) => noteChanges(tx, 'loads', [load]));
 };

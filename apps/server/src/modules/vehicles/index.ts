@@ -6,7 +6,7 @@ import { addVehicle, editVehicle, eraseFleet, removeVehicle, retireFleet } from 
 import { findVehicle, listVehicles, lockFleet } from './queries';
 
 export * from './events';
-export { holdsOf, isActiveShipment, type Reading } from './holds';
+export { holdsColumn, isActiveShipment, toHolds, type Reading } from './holds';
 export { findVehicle, lockVehicle } from './queries';
 
 export const vehiclesModule: Module = ({ db, clock, transact }, host) => {
