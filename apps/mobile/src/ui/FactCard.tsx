@@ -30,7 +30,7 @@ export function FactCard({ title, facts, total, testID, children }: FactCardProp
       {facts
         .filter((fact) => fact.value)
         .map((fact) => (
-          <FactRow key={fact.label} {...fact} variant="value" />
+          <FactRow key={fact.label} {...fact} />
         ))}
       {total?.value ? (
         <>
@@ -43,12 +43,12 @@ export function FactCard({ title, facts, total, testID, children }: FactCardProp
   );
 }
 
-function FactRow({
+export function FactRow({
   label,
   value,
   testID,
-  variant,
-}: Fact & { variant: 'value' | 'section' }): ReactNode {
+  variant = 'value',
+}: Fact & { variant?: 'value' | 'section' }): ReactNode {
   return (
     <Row gap="lg" align="baseline">
       <Text variant="caption" style={{ maxWidth: '50%' }}>

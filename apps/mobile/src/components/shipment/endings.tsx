@@ -3,8 +3,9 @@ import { canTakeStep, shipmentRoutes, type Shipment } from '@freight-match/core'
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction, useUser } from '../../store';
-import { Button, confirm, Link, Notice } from '../../ui';
+import { useUser } from '../../store';
+import { Link, Notice } from '../../ui';
+import { ActionButton } from '../ActionButton';
 
 interface EndingProps {
   shipment: Shipment;
@@ -13,27 +14,18 @@ interface EndingProps {
 export function CancelShipment({ shipment: { id, status } }: EndingProps): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
-  const cancel = useAction(shipmentRoutes.cancel);
   if (!canTakeStep('cancel', status, role)) return null;
-
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
-      danger: true,
-      title: t('shipments.cancel.title'),
-      message: t(`shipments.cancel.message.${role}`),
-      confirmLabel: t('shipments.cancel.button'),
-    });
-    if (agreed) await cancel.run({ params: { id } });
-  }
-
   return (
-    <Button
-      needsConnection
+    <ActionButton
       variant="danger"
       label={t('shipments.cancel.button')}
       testID="cancel-shipment"
-      busy={cancel.isBusy}
-      onPress={ask}
+      route={shipmentRoutes.cancel}
+      input={{ params: { id } }}
+      question={{
+        title: t('shipments.cancel.title'),
+        message: t(`shipments.cancel.message.${role}`),
+      }}
     />
   );
 }
@@ -41,26 +33,19 @@ export function CancelShipment({ shipment: { id, status } }: EndingProps): React
 export function ConfirmWithoutCode({ shipment: { id, status } }: EndingProps): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
-  const deliver = useAction(shipmentRoutes.confirmDelivery);
   if (!canTakeStep('confirm', status, role)) return null;
-
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
-      title: t('shipments.confirm.title'),
-      message: t('shipments.confirm.message'),
-      confirmLabel: t('shipments.confirm.yes'),
-    });
-    if (agreed) await deliver.run({ params: { id } });
-  }
-
   return (
-    <Button
-      needsConnection
+    <ActionButton
       variant="soft"
       label={t('shipments.confirm.button')}
       testID="confirm-without-code"
-      busy={deliver.isBusy}
-      onPress={ask}
+      route={shipmentRoutes.confirmDelivery}
+      input={{ params: { id } }}
+      question={{
+        title: t('shipments.confirm.title'),
+        message: t('shipments.confirm.message'),
+        confirmLabel: t('shipments.confirm.yes'),
+      }}
     />
   );
 }

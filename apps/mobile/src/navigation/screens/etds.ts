@@ -1,14 +1,16 @@
 import { EtdsAccountScreen } from '../../screens/etds/EtdsAccountScreen';
-import { ReportDetailScreen } from '../../screens/etds/ReportDetailScreen';
+import { ReportDetailScreen } from '../../screens/etds/detail/ReportDetailScreen';
 import { ReportLoadScreen } from '../../screens/etds/ReportLoadScreen';
-import { ReportsScreen } from '../../screens/etds/ReportsScreen';
+import { ReportsScreen } from '../../screens/etds/list/ReportsScreen';
+import { UsualCrewScreen } from '../../screens/etds/UsualCrewScreen';
 import type { ScreenEntry } from '../types';
 
 export interface EtdsParams {
   Reports: undefined;
-  ReportLoad: { id?: string; copyOf?: string } | undefined;
+  ReportLoad: { id?: string; copyOf?: string; addLoad?: boolean } | undefined;
   ReportDetail: { id: string };
   EtdsAccount: undefined;
+  UsualCrew: { id: string };
 }
 
 export const etdsScreens: ScreenEntry[] = [
@@ -16,4 +18,5 @@ export const etdsScreens: ScreenEntry[] = [
   { name: 'ReportLoad', component: ReportLoadScreen, path: 'report-load', role: 'carrier' },
   { name: 'ReportDetail', component: ReportDetailScreen, path: 'reports/:id', role: 'carrier' },
   { name: 'EtdsAccount', component: EtdsAccountScreen, path: 'etds-account', role: 'carrier' },
+  { name: 'UsualCrew', component: UsualCrewScreen, path: 'usual-driver/:id', role: 'carrier' },
 ];

@@ -16,7 +16,7 @@ import { TextField, useForm, useLeaveGuard } from '../../forms';
 import type { ScreenProps } from '../../navigation/types';
 import { skipToken, useAction, useQuery } from '../../store';
 import { Button, DateTimeField, Link, Notice, Pending, Screen, Section, toast } from '../../ui';
-import { ConnectionNotice } from './ConnectionNotice';
+import { ConnectionNotice } from '../../components/etds/ConnectionNotice';
 import { ListField } from './ListField';
 import { LoadFields } from './LoadFields';
 import {

@@ -7,6 +7,7 @@ import {
 } from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ShipmentReport } from '../../components/etds/ShipmentReport';
 import { Contacts } from '../../components/shipment/Contacts';
 import { DriverStep } from '../../components/shipment/DriverStep';
 import {
@@ -48,6 +49,9 @@ function Detail({
       <ShareLinkCard shipmentId={shipment.id} />
     </>
   );
+  const report = isDriver && <ShipmentReport shipment={shipment} />;
+  // The report is due before the truck leaves, so it stands above Start trip.
+  const isReportFirst = shipment.status === 'loaded';
   const record = (
     <>
       <StatusTimeline shipment={shipment} />
@@ -72,7 +76,9 @@ function Detail({
         second={
           <>
             {wide && sharing}
+            {isReportFirst && report}
             {isActive && nextStep}
+            {!isReportFirst && report}
             {!isRecordFirst && record}
             {(!wide || isActive) && <Contacts shipment={shipment} />}
             <ConfirmWithoutCode shipment={shipment} />

@@ -8,11 +8,13 @@ import { PhotoField } from '../../../components/photos/PhotoField';
 import { TextField } from '../../../forms';
 import { useText } from '../../../i18n';
 import { ChoiceTiles } from '../../../ui';
+import { GoodsKindField } from './GoodsKindField';
 import type { StepProps } from './step-props';
 
 const icons = { full: Boxes, partial: Package };
 
-export function CargoStep({ form: { control }, upload }: StepProps): ReactNode {
+export function CargoStep({ form, upload }: StepProps): ReactNode {
+  const { control } = form;
   const { t } = useTranslation();
   const text = useText();
   return (
@@ -44,6 +46,7 @@ export function CargoStep({ form: { control }, upload }: StepProps): ReactNode {
         placeholder={t('loads.post.cargo.example')}
         testID="load-description"
       />
+      <GoodsKindField form={form} />
       <Controller
         control={control}
         name="photoUrls"

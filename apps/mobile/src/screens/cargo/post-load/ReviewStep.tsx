@@ -1,4 +1,5 @@
 import {
+  codeListRoutes,
   formatKg,
   formatM3,
   formatWindow,
@@ -14,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { vehicleIcons, vehicleKind } from '../../../components/vehicles/look';
 import { AmountField } from '../../../forms';
 import { useLanguage } from '../../../i18n';
+import { useQuery } from '../../../store';
 import { Menu, MenuItem } from '../../../ui';
 import type { StepProps } from './step-props';
 
@@ -26,6 +28,7 @@ export function ReviewStep({ form, change }: StepProps): ReactNode {
   const draft = form.getValues();
   const volume = typedM3.safeParse(draft.volumeM3).data;
   const photos = draft.photoUrls?.length ?? 0;
+  const kinds = useQuery(codeListRoutes.goodsKinds, {}).data?.items;
   const answers = [
     {
       step: 'cargo',
@@ -33,6 +36,7 @@ export function ReviewStep({ form, change }: StepProps): ReactNode {
       label: draft.description,
       caption: listed(
         loadTypeNames[draft.loadType][language],
+        kinds?.find(({ id }) => id === draft.goodsKindId)?.name,
         photos > 0 && t('photos.count', { count: photos }),
       ),
     },

@@ -16,6 +16,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
+import { UsualCrewItem } from '../../../components/etds/UsualCrewItem';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { usePhotoUpload } from '../../../components/photos/use-photo-upload';
 import { PlacePicker } from '../../../components/PlacePicker';
@@ -30,6 +31,7 @@ import {
   ChoiceTiles,
   Labelled,
   Link,
+  Menu,
   Pending,
   Screen,
   Stack,
@@ -196,6 +198,11 @@ function Editor({ vehicle }: { vehicle: Vehicle | undefined }): ReactNode {
           />
         )}
       />
+      {vehicle && (
+        <Menu>
+          <UsualCrewItem vehicleId={vehicle.id} label={t('etds.crew.title')} />
+        </Menu>
+      )}
       {vehicle && <Removal vehicle={vehicle} onRemoved={() => finish(t('vehicles.removed'))} />}
     </Screen>
   );

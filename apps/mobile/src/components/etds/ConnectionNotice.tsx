@@ -13,18 +13,25 @@ export function ConnectionNotice(): ReactNode {
   return account?.connection === 'test' && <Notice tone="warning" text={t('etds.testService')} />;
 }
 
-export function BlockNotice({ block }: { block: QueueBlock }): ReactNode {
+export function BlockNotice({ block, title }: { block: QueueBlock; title?: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="warning" title={title} text={t(`etds.blocked.${block}`)} testID="queue-blocked">
+      <AccountLink block={block} />
+    </Notice>
+  );
+}
+
+/** The way to lift a block, for those that a carrier can lift. */
+export function AccountLink({ block }: { block: QueueBlock }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (block === 'not_connected') return null;
   return (
-    <Notice tone="warning" text={t(`etds.blocked.${block}`)} testID="queue-blocked">
-      {block !== 'not_connected' && (
-        <Link
-          label={t('etds.account.open')}
-          testID="fix-etds-account"
-          onPress={() => navigation.navigate('EtdsAccount')}
-        />
-      )}
-    </Notice>
+    <Link
+      label={t(`etds.unblock.${block}`)}
+      testID="fix-etds-account"
+      onPress={() => navigation.navigate('EtdsAccount')}
+    />
   );
 }

@@ -1,10 +1,8 @@
-import { SECOND_MS, type ReportStatus } from '@freight-match/core';
+import type { ReportStatus } from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StatusTone } from '../../theme';
 import { StatusChip } from '../../ui';
-
-export const STATUS_POLL_MS = 5 * SECOND_MS;
 
 const tones: Record<ReportStatus, StatusTone> = {
   queued: 'waiting',

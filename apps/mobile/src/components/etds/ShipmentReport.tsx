@@ -1,0 +1,119 @@
+import {
+  referenceLabel,
+  shipmentReportRoutes,
+  type EtdsReport,
+  type Shipment,
+  type ShipmentReport as ReportState,
+} from '@freight-match/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n';
+import { useQuery } from '../../store';
+import { Button, Card, FactRow, Link, Notice, Pending, Row, Text } from '../../ui';
+import { AutomaticSwitch } from './AutomaticSwitch';
+import { BlockNotice } from './ConnectionNotice';
+import { MissingDetailsForm } from './MissingDetailsForm';
+import { ReportStatusChip } from './ReportStatusChip';
+import { StandingNotice } from './StandingNotice';
+import { useStatusPoll } from './use-status-poll';
+import { partyLabel } from './wording';
+
+/** The carrier's view of a shipment's U-ETDS report, or of what stands between it and one. */
+export function ShipmentReport({ shipment: { id, status } }: { shipment: Shipment }): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery(shipmentReportRoutes.get, { params: { id } }, useStatusPoll());
+  const state = query.data;
+  const report = state?.report;
+  if (status === 'cancelled' || (status === 'delivered' && !report)) return null;
+
+  function body(): ReactNode {
+    if (!state) return <Pending query={query} />;
+    if (report) return <Reported shipmentId={id} report={report} />;
+    if (status === 'assigned') return <BeforeLoading state={state} />;
+    return <Unreported shipmentId={id} state={state} />;
+  }
+
+  return (
+    <Card testID="shipment-report">
+      <Row>
+        <Text variant="overline" heading={2} grow>
+          {t('etds.shipment.title')}
+        </Text>
+        {report && <ReportStatusChip status={report.status} />}
+      </Row>
+      {body()}
+    </Card>
+  );
+}
+
+function Reported({ shipmentId, report }: { shipmentId: string; report: EtdsReport }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { loads } = report.payload;
+  const load = loads.find((each) => each.shipmentId === shipmentId);
+  const reference = referenceLabel(report, language);
+  const needsFixing = report.status === 'rejected' || report.status === 'failed';
+  const Opener = needsFixing ? Button : Link;
+  return (
+    <>
+      <StandingNotice report={report} />
+      {reference && (
+        <FactRow label={t('etds.reference')} value={reference} testID="report-reference" />
+      )}
+      {load &&
+        (['sender', 'receiver'] as const).map((side) => (
+          <FactRow key={side} label={t(`reportForm.${side}.name`)} value={partyLabel(load[side])} />
+        ))}
+      {loads.length > 1 && (
+        <Text variant="caption" testID="report-shared-trip">
+          {t('etds.shipment.sharedTrip', { count: loads.length })}
+        </Text>
+      )}
+      <Opener
+        label={t('etds.shipment.open')}
+        testID="open-report"
+        onPress={() => navigation.navigate('ReportDetail', { id: report.id })}
+      />
+    </>
+  );
+}
+
+function BeforeLoading({ state }: { state: ReportState }): ReactNode {
+  const { t } = useTranslation();
+  const { automatic, missing, blockedBy } = state;
+  if (blockedBy) return <BlockNotice block={blockedBy} />;
+  const details = missing.map((detail) => t(`etds.shipment.missing.${detail}`)).join(', ');
+  const plan = automatic ? 'willFile' : 'willOffer';
+  return (
+    <>
+      <Text testID="report-plan">
+        {details ? t('etds.shipment.willAsk', { details }) : t(`etds.shipment.${plan}`)}
+      </Text>
+      {!automatic && <AutomaticSwitch value={automatic} />}
+    </>
+  );
+}
+
+function Unreported({ shipmentId, state }: { shipmentId: string; state: ReportState }): ReactNode {
+  const { t } = useTranslation();
+  const { blockedBy, missing } = state;
+  const title = t('etds.shipment.unreported');
+  // Nothing is worth typing while there is no account or no connection to send it with.
+  const canFile = !blockedBy || blockedBy === 'account_held';
+  return (
+    <>
+      {blockedBy ? (
+        <BlockNotice block={blockedBy} title={title} />
+      ) : (
+        <Notice
+          tone="warning"
+          title={title}
+          text={t(missing.length > 0 ? 'etds.shipment.incomplete' : 'etds.shipment.ready')}
+        />
+      )}
+      {canFile && <MissingDetailsForm shipmentId={shipmentId} state={state} />}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { etdsAccountRoutes, notificationRoutes, reportRoutes } from '@freight-match/core';
+import { readFile } from 'node:fs/promises';
+import { expect, expectAccessible, type Person } from '../harness';
+import { test } from './fixture';
+import { saveReport } from './saved-report';
+
+const signIn = (carrier: Person, username: string) =>
+  carrier.call(etdsAccountRoutes.save, { body: { username, password: 'şifre' } });
+
+async function afterFirstTry(carrier: Person, sender?: string) {
+  const { id } = await saveReport(carrier, sender);
+  const read = () => carrier.call(reportRoutes.get, { params: { id } });
+  await expect.poll(async () => (await read()).timeline).toHaveLength(1);
+  return read();
+}
+
+test('the list shows how each report stands, finds it, and gives its PDF', async ({
+  person,
+  standIn,
+}) => {
+  const carrier = await person('carrier');
+  const { byId, page } = carrier;
+  await signIn(carrier, '999201');
+  const accepted = await afterFirstTry(carrier, 'Çağlar Mobilya');
+  standIn.setSwitches({ fault: 'reject', message: 'Plaka yetki belgenizde yok' });
+  const rejected = await afterFirstTry(carrier);
+  standIn.setSwitches({ fault: 'unavailable' });
+  const delayed = await afterFirstTry(carrier);
+  standIn.clearSwitches();
+  const cards = page.getByTestId(/^report-[\da-f-]{36}$/);
+  const cardOf = ({ id }: { id: string }) => byId(`report-${id}`);
+
+  await page.setViewportSize({ width: 320, height: 1200 });
+  await carrier.open('reports');
+  await expect(cardOf(delayed)).toContainText('Sonraki deneme');
+  await expect(cardOf(rejected)).toContainText('Plaka yetki belgenizde yok');
+  await expect(cardOf(accepted)).toContainText(`${accepted.reference} (TEST`);
+  await expectAccessible(page);
+
+  await byId('report-view-needingAttention').click();
+  await expect(cards).toHaveText([/Reddedildi/]);
+  await byId('report-search').fill('caglar');
+  await byId('show-all-reports').click();
+  await expect(cards).toHaveCount(3);
+  await byId('open-filters').click();
+  await byId(`filter-vehicle-${delayed.payload.vehicleId}`).click();
+  await expect(cards).toHaveText([/Sırada/]);
+  await byId('reset-filters').click();
+  await byId('show-reports').click();
+  await byId('report-search').fill('caglar');
+  await expect(cards).toHaveText([/Kabul edildi/]);
+
+  const [pdf] = await Promise.all([
+    page.waitForEvent('download'),
+    byId(`pdf-${accepted.id}`).click(),
+  ]);
+  expect(pdf.suggestedFilename()).toBe(`TEST-u-etds-${accepted.reference}.pdf`);
+  expect(await readFile(await pdf.path(), 'latin1')).toMatch(/^%PDF-/);
+});
+
+test('the notice of a first failure opens the report, and filing by hand cancels our copy', async ({
+  person,
+  standIn,
+}) => {
+  const carrier = await person('carrier');
+  const { byId } = carrier;
+  await signIn(carrier, '999202');
+  standIn.setSwitches({ fault: 'drop_reply', operation: 'yeniSeferEkleV3', times: 1 });
+  const { id } = await afterFirstTry(carrier);
+  const [notice] = (await carrier.call(notificationRoutes.list, { query: {} })).items;
+
+  await carrier.open('inbox');
+  await byId(`notification-${notice?.id}`).click();
+  await expect(byId('report-standing')).toContainText('önce e-Devlet’ten bildirin');
+  await expect(byId('report-attempts')).toContainText(/yanıtsız kaldı.*Sonraki deneme/);
+  await expectAccessible(carrier.page);
+  await byId('file-by-hand').click();
+  await byId('confirm-yes').click();
+  await expect(byId('report-standing')).toContainText('Kendiniz bildirdiniz');
+  expect(standIn.trips().filter(({ fields }) => fields.firmaSeferNo === id)).toMatchObject([
+    { cancellation: { note: 'e-Devlet’ten bildirildi' } },
+  ]);
+});
+
+test('a refused account holds its report until it works again, in English too', async ({
+  person,
+  standIn,
+}) => {
+  const carrier = await person('carrier', { language: 'en' });
+  const { byId } = carrier;
+  await carrier.page.addInitScript(() => localStorage.setItem('language', 'en'));
+  await signIn(carrier, '999203');
+  standIn.setSwitches({ fault: 'forbidden', account: '999203' });
+  const { id } = await afterFirstTry(carrier);
+
+  await carrier.open(`reports/${id}`);
+  await expect(byId('report-standing')).toContainText('The ministry refuses your account');
+  await byId('fix-etds-account').click();
+  await expect(byId('etds-account-problem')).toContainText('Yetki Hatası');
+  await expectAccessible(carrier.page);
+  standIn.clearSwitches();
+  await byId('check-etds-account').click();
+  await expect(byId('etds-account-status')).toHaveText('Working');
+  await byId('back').click();
+  await expect(byId('report-reference')).toContainText('TEST, not an official filing');
+
+  await byId('cancel-report').click();
+  await byId('cancel-reason-2').click();
+  await byId('cancel-note').fill('Şanzıman arızası');
+  await byId('confirm-cancel-report').click();
+  await expect(byId('report-status')).toHaveText('Cancelled');
+  expect(standIn.trips().filter(({ fields }) => fields.firmaSeferNo === id)).toMatchObject([
+    { cancellation: { code: '2', note: 'Şanzıman arızası' } },
+  ]);
+});
