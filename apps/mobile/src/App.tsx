@@ -1,15 +1,14 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { restoreLanguage, useLanguage } from './i18n';
 import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { fontFiles } from './platform/fonts';
+import { GestureRoot } from './platform/gesture-root';
 import { LaunchScreen } from './screens/auth/LaunchScreen';
 import { createStore } from './store/create-store';
 import { watchDevice } from './store/device-signals';
@@ -41,9 +40,7 @@ function Root(): ReactNode {
   return (
     <UserProvider user={session.user}>
       <StatusBar style="dark" />
-      <BottomSheetModalProvider>
-        <RootNavigator session={session} />
-      </BottomSheetModalProvider>
+      <RootNavigator session={session} />
       <Overlays />
     </UserProvider>
   );
@@ -53,13 +50,13 @@ export function App(): ReactNode {
   const [store] = useState(createStore);
   return (
     <Provider store={store}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <CrashBoundary>
             <Root />
           </CrashBoundary>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Provider>
   );
 }

@@ -1,15 +1,13 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, stroke } from '../theme';
-import { Dialog, Layer, Scrim } from './Dialog';
+import { Dialog, Layer } from './Dialog';
 import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
-import { sheetLook } from './sheet-look';
+import { RisingPanel } from './sheet-panels/RisingPanel';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { useLayout } from './use-layout';
@@ -66,22 +64,13 @@ export function Sheet({ open, title, testID, onClose, footer, children }: SheetP
           </Dialog>
         ) : (
           <>
-            <GestureHandlerRootView style={styles.fill}>
-              <Scrim onPress={onClose} />
-              <BottomSheet
-                {...sheetLook}
-                enablePanDownToClose
-                topInset={insets.top + space.xxl}
-                onClose={onClose}
-              >
-                <BottomSheetScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={{ paddingBottom: foot ? 0 : insets.bottom }}
-                >
-                  {content}
-                </BottomSheetScrollView>
-              </BottomSheet>
-            </GestureHandlerRootView>
+            <RisingPanel
+              topInset={insets.top + space.xxl}
+              bottomInset={foot ? 0 : insets.bottom}
+              onClose={onClose}
+            >
+              {content}
+            </RisingPanel>
             {foot}
           </>
         )}

@@ -1,10 +1,17 @@
 import type { BottomSheetBackgroundProps, BottomSheetProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, motionMs, radius, shadow, size, space } from '../theme';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors, motionMs, radius, shadow, size, space } from '../../theme';
+
+export const panelLook = {
+  borderTopLeftRadius: radius.sheet,
+  borderTopRightRadius: radius.sheet,
+  backgroundColor: colors.page,
+  boxShadow: shadow.sheet,
+} satisfies ViewStyle;
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, styles.background]} />;
+  return <View style={[style, panelLook, styles.background]} />;
 }
 
 function Handle(): ReactNode {
@@ -22,13 +29,7 @@ export const sheetLook = {
 } satisfies Partial<BottomSheetProps>;
 
 const styles = StyleSheet.create({
-  background: {
-    pointerEvents: 'none',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.page,
-    boxShadow: shadow.sheet,
-  },
+  background: { pointerEvents: 'none' },
   handle: {
     alignSelf: 'center',
     width: size.tile,

@@ -1,0 +1,1 @@
+export { DraggedPanel as MapPanel } from './DraggedPanel';
