@@ -1,4 +1,5 @@
 export * from './direction';
+export * from './fleet';
 export * from './invite';
 export * from './matching';
 export * from './near-miss';

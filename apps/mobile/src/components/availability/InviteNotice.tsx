@@ -1,5 +1,6 @@
 import { inviteRoutes } from '@freight-match/core';
 import Handshake from 'lucide-react-native/icons/handshake';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useQuery } from '../../store';
@@ -9,7 +10,8 @@ import { Link, Notice } from '../../ui';
 export function InviteNotice({ loadId }: { loadId: string }): ReactNode {
   const { t } = useTranslation();
   const params = { id: loadId };
-  const status = useQuery(inviteRoutes.list, { params }).data?.items[0]?.status;
+  const invites = useQuery(inviteRoutes.list, { params }).data?.items;
+  const status = invites?.find((invite) => invite.status !== 'expired')?.status;
   const { run: see } = useAction(inviteRoutes.see, { silent: true });
   const decline = useAction(inviteRoutes.decline);
 
@@ -29,6 +31,7 @@ export function InviteNotice({ loadId }: { loadId: string }): ReactNode {
       testID="invite-notice"
     >
       <Link
+        icon={X}
         label={t('availability.invite.decline')}
         color="ink"
         testID="decline-invite"

@@ -1,19 +1,24 @@
 import {
   availabilityRoutes,
+  fleetRoutes,
   formatKg,
   loadTypesOf,
+  pointText,
   roomOf,
+  townLabel,
   type Availability,
+  type LastDrop,
   type Vehicle,
 } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AvailabilityParams } from '../../navigation/screens/availability';
 import { useAction, useQuery } from '../../store';
 import { Button, Card, confirm, Link, Row, Stack, StatusChip, Text } from '../../ui';
 import { PostFacts } from './PostFacts';
-import { choiceName, today } from './wording';
+import { choiceName, dayName, today } from './wording';
 
 function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +26,9 @@ function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): 
   const withdraw = useAction(availabilityRoutes.withdraw);
   const date = post.date < today() ? today() : post.date;
   const { freeKg } = roomOf({ ...post, vehicle }, { date });
+  const free = t('availability.card.free', { amount: formatKg(freeKg) });
+  // A booking takes room on its own days only.
+  const varies = freeKg !== roomOf({ ...post, vehicle }, { date: post.dateTo }).freeKg;
 
   async function askAndWithdraw(): Promise<void> {
     const agreed = await confirm({
@@ -36,7 +44,7 @@ function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): 
     <Card tone="inset" padding="md" gap="xs" testID={`post-${post.id}`}>
       <Row>
         <Text variant="strong" grow>
-          {t('availability.card.free', { amount: formatKg(freeKg) })}
+          {varies ? `${dayName(date)}: ${free}` : free}
         </Text>
         <StatusChip tone="done" label={t('availability.post.live')} />
       </Row>
@@ -60,38 +68,52 @@ function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): 
   );
 }
 
+interface NextPost {
+  action: 'start' | 'another' | 'again' | 'returnAction';
+  params: AvailabilityParams['PostAvailability'];
+}
+
+/** What the carrier most likely wants to post, given the vehicle's posts, newest first. */
+function nextPost(vehicleId: string, posts: Availability[], drop: LastDrop | undefined): NextPost {
+  const [last] = posts;
+  if (posts.some((post) => post.status === 'open'))
+    return { action: 'another', params: { vehicleId } };
+  if (drop)
+    return { action: 'returnAction', params: { vehicleId, from: pointText(drop.areaCenter) } };
+  if (last && last.status !== 'moved') return { action: 'again', params: { copyOf: last.id } };
+  return { action: 'start', params: { vehicleId } };
+}
+
 /** A vehicle's open posts, and the way to a new one. It holds buttons, so it must not sit in one. */
 export function VehicleAvailability({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const posts = useQuery(availabilityRoutes.ofVehicle, { params: { id: vehicle.id } }).data?.items;
-  const open = (posts ?? [])
+  const { id } = vehicle;
+  const posts = useQuery(availabilityRoutes.ofVehicle, { params: { id } }).data?.items ?? [];
+  const lastDrops = useQuery(fleetRoutes.outlook, {}).data?.lastDrops;
+  const drop = lastDrops?.find(({ vehicleId }) => vehicleId === id);
+  const open = posts
     .filter((post) => post.status === 'open')
     .sort((a, b) => a.date.localeCompare(b.date));
-  const ended = open.length === 0 ? posts?.[0] : undefined;
-  const again = ended && ended.status !== 'moved' ? ended : undefined;
-  const action = open.length > 0 ? 'another' : again ? 'again' : 'start';
+  const { action, params } = nextPost(id, posts, drop);
+  const status = posts[0]?.status;
+  const news = drop
+    ? t('availability.post.unloaded', { town: townLabel(drop) })
+    : status && status !== 'open' && t(`availability.post.ended.${status}`);
 
   return (
     <Stack gap="sm">
       {open.map((post) => (
         <OpenPost key={post.id} post={post} vehicle={vehicle} />
       ))}
-      {ended && ended.status !== 'open' && (
-        <Text variant="caption">{t(`availability.post.ended.${ended.status}`)}</Text>
-      )}
+      {open.length === 0 && news && <Text variant="caption">{news}</Text>}
       <Button
         compact
         variant={open.length > 0 ? 'soft' : 'second'}
         icon={Megaphone}
         label={t(`availability.post.${action}`)}
-        testID={`post-availability-${vehicle.id}`}
-        onPress={() =>
-          navigation.navigate(
-            'PostAvailability',
-            again ? { copyOf: again.id } : { vehicleId: vehicle.id },
-          )
-        }
+        testID={`post-availability-${id}`}
+        onPress={() => navigation.navigate('PostAvailability', params)}
       />
     </Stack>
   );

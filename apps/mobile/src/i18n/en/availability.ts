@@ -24,6 +24,12 @@ export const availability: typeof tr = {
     outside: '{{amount}} outside its area',
     far: '{{amount}} beyond your limit',
   },
+  adjust: {
+    later: 'Search that day',
+    earlier: 'Search that day',
+    short: 'Search that weight',
+    far: 'Lift the limit',
+  },
   find: {
     title: 'Find vehicles',
     origin: 'From',
@@ -36,6 +42,8 @@ export const availability: typeof tr = {
     showMap: 'Show the map',
     showList: 'Show the list',
     map: 'Map of the vehicles that fit',
+    previous: 'Previous vehicle',
+    next: 'Next vehicle',
     found_one: '{{count}} vehicle fits',
     found_other: '{{count}} vehicles fit',
     foundMore: '{{count}}+ vehicles fit',
@@ -93,6 +101,8 @@ export const availability: typeof tr = {
     unfit: 'The vehicle does not fit this load',
     noLoads:
       'You have no open load. Post one from this search, and the invitations go out with it.',
+    mixed:
+      'A load names one vehicle type and one load type. As {{kind}}, it fits {{count}} of the vehicles that you chose.',
     newLoad: 'Post a new load and invite',
     allowance: 'You can send {{limit}} invitations a day. Left today: {{left}}.',
     sent_one: '{{count}} vehicle invited',
@@ -127,6 +137,7 @@ export const availability: typeof tr = {
     again: 'Post again',
     vehicles: 'Vehicles',
     allVehicles: 'All vehicles',
+    alreadyPosted: 'Already posted on these days',
     moreVehicles: 'Add more vehicles',
     chooseVehicle: 'Choose at least one vehicle.',
     where: 'Where is it free?',
@@ -158,6 +169,7 @@ export const availability: typeof tr = {
       expired: 'Its last post has expired.',
       moved: 'Its last post ended when it delivered in another area.',
     },
+    unloaded: 'Unloaded in {{town}}. Do not drive back empty.',
     returnTitle: 'Do not drive back empty',
     returnText: 'Let cargo owners around {{town}} find your vehicle.',
     returnAction: 'Post for a return load',

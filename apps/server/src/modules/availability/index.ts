@@ -1,5 +1,6 @@
 import {
   availabilityRoutes,
+  fleetRoutes,
   HOUR_MS,
   inviteRoutes,
   MINUTE_MS,
@@ -17,6 +18,7 @@ import { shipmentAssigned, shipmentCancelled, shipmentDelivered } from '../shipm
 import { vehicleRemoved, vehicleSaved, type Reading } from '../vehicles';
 import { forgetAlertsOf, sendNextAlerts } from './alerts';
 import { demandOfLoad, demandOfQuery, openLoadOf, refusePastDay } from './demand';
+import { outlookOf } from './fleet';
 import { answerInvites, listInvites, stepInvites } from './invites';
 import { allowanceOf, invitableLoads, sendInvites } from './inviting';
 import { listedRows } from './listings';
@@ -60,6 +62,7 @@ function servePosts(services: Services, host: Host, alerts: Job): void {
   host.handle(availabilityRoutes.get, ({ caller, params }) =>
     readPost(readingOf(services), caller.id, params.id),
   );
+  host.handle(fleetRoutes.outlook, ({ caller }) => outlookOf(readingOf(services), caller.id));
   host.handle(availabilityRoutes.ofVehicle, ({ caller, params, query }) =>
     postsOfVehicle(readingOf(services), caller.id, params.id, query),
   );

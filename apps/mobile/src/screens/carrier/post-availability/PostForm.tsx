@@ -1,5 +1,6 @@
 import {
   availabilityRoutes,
+  fleetRoutes,
   formatKm,
   MAX_AREA_KM,
   MIN_AREA_KM,
@@ -8,13 +9,13 @@ import {
 } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useController, type DefaultValues } from 'react-hook-form';
+import { useController, useWatch, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LoadChoiceControl } from '../../../components/availability/LoadChoiceControl';
 import { PlacePicker } from '../../../components/PlacePicker';
 import { AmountField, useForm, useLeaveGuard } from '../../../forms';
 import { MapView } from '../../../platform/map';
-import { useAction } from '../../../store';
+import { useAction, useQuery } from '../../../store';
 import { mapSizes, radius } from '../../../theme';
 import {
   Button,
@@ -85,6 +86,10 @@ export function PostForm({ title, editedId, fleet, start, likelyArea }: PostForm
   const { field: destinations } = useController({ control, name: 'destinationProvinceCodes' });
   const place = area.value as Place | undefined;
   const count = vehicleIds.value.length;
+  const [date, dateTo] = useWatch({ control, name: ['date', 'dateTo'] });
+  const posted = (useQuery(fleetRoutes.outlook, {}).data?.posted ?? [])
+    .filter((days) => days.date <= dateTo && date <= days.dateTo)
+    .map(({ vehicleId }) => vehicleId);
 
   useEffect(() => {
     if (likelyArea && !place) setValue('areaCenter', likelyArea);
@@ -138,6 +143,7 @@ export function PostForm({ title, editedId, fleet, start, likelyArea }: PostForm
           <>
             <VehicleChoice
               fleet={fleet}
+              posted={posted}
               value={vehicleIds.value}
               onChange={editedId ? undefined : choose}
             />

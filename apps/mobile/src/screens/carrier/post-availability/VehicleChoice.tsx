@@ -8,13 +8,15 @@ import { Card, Checkbox, Divider, IconTile, Link, Row, Stack, Text } from '../..
 
 interface VehicleChoiceProps {
   fleet: Vehicle[];
+  /** Those that already have a post on the chosen days. They cannot be ticked. */
+  posted: string[];
   value: string[];
   /** Left out, the choice is fixed. */
   onChange?: (ids: string[]) => void;
 }
 
 /** The vehicle that the form was opened for, which unfolds into the whole fleet. */
-export function VehicleChoice({ fleet, value, onChange }: VehicleChoiceProps): ReactNode {
+export function VehicleChoice({ fleet, posted, value, onChange }: VehicleChoiceProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [unfolded, setUnfolded] = useState(value.length === 0);
@@ -41,13 +43,17 @@ export function VehicleChoice({ fleet, value, onChange }: VehicleChoiceProps): R
       </Card>
     );
 
-  const all = fleet.slice(0, MAX_FLEET_POSTS).map(({ id }) => id);
+  const all = fleet
+    .map(({ id }) => id)
+    .filter((id) => !posted.includes(id))
+    .slice(0, MAX_FLEET_POSTS);
   return (
     <Card padding="md" gap="xs" role="group" aria-label={t('availability.post.vehicles')}>
       <Checkbox
         label={t('availability.post.allVehicles')}
         testID="all-vehicles"
-        value={value.length >= all.length}
+        value={all.length > 0 && all.every((id) => value.includes(id))}
+        disabled={all.length === 0}
         onChange={(on) => onChange?.(on ? all : [])}
       />
       <Divider />
@@ -55,7 +61,12 @@ export function VehicleChoice({ fleet, value, onChange }: VehicleChoiceProps): R
         <Checkbox
           key={vehicle.id}
           label={formatPlate(vehicle.plate)}
-          caption={vehicleSummary(vehicle, language)}
+          caption={
+            posted.includes(vehicle.id)
+              ? t('availability.post.alreadyPosted')
+              : vehicleSummary(vehicle, language)
+          }
+          disabled={posted.includes(vehicle.id) && !value.includes(vehicle.id)}
           testID={`post-vehicle-${vehicle.id}`}
           value={value.includes(vehicle.id)}
           onChange={(on) =>
