@@ -63,6 +63,11 @@ export function FoundVehicleCard({
   const { narrow } = useLayout();
   return (
     <Card selected={selected} testID={`${shortfall ? 'near' : 'found'}-${id}`}>
+      {shortfall && (
+        <Row>
+          <ShortfallTag shortfall={shortfall} />
+        </Row>
+      )}
       <Row gap="md" align="start">
         {!narrow && (
           <IconTile icon={vehicleIcons[vehicle.type]} tint={shortfall ? 'neutral' : 'action'} />
@@ -86,7 +91,6 @@ export function FoundVehicleCard({
       <Row>
         {tick}
         <Row gap="xs" wrap grow>
-          {shortfall && <ShortfallTag shortfall={shortfall} />}
           {found.canTake.map((loadType) => (
             <Tag key={loadType} label={choiceName(loadType)} />
           ))}

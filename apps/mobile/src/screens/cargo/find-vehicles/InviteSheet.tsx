@@ -3,6 +3,7 @@ import {
   formatWindow,
   inviteRoutes,
   laneLabel,
+  vehicleTypeNames,
   type FoundVehicle,
   type InvitableLoad,
   type SearchTerms,
@@ -10,10 +11,11 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { choiceName } from '../../../components/availability/wording';
 import { useLanguage } from '../../../i18n';
 import { useQuery } from '../../../store';
-import { Button, ChoiceRows, Loaded, Sheet, Text, type RowOption } from '../../../ui';
-import { prefillOf } from './prefill';
+import { Button, ChoiceRows, Loaded, Notice, Sheet, Text, type RowOption } from '../../../ui';
+import { kindForMost, prefillOf } from './prefill';
 import type { Inviting } from './use-inviting';
 
 interface InviteSheetProps {
@@ -37,6 +39,7 @@ export function InviteSheet({ vehicles, terms, inviting, onInvited }: InviteShee
   );
   const fitting = loads.filter((load) => load.availabilityIds.length > 0);
   const picked = fitting.find((load) => load.id === pickedId) ?? fitting[0];
+  const kind = kindForMost(vehicles, terms.weightKg);
 
   function rowOf(load: InvitableLoad): RowOption<string> {
     const count = load.availabilityIds.length;
@@ -63,7 +66,7 @@ export function InviteSheet({ vehicles, terms, inviting, onInvited }: InviteShee
     inviting.stopAsking();
     inviting.clear();
     navigation.navigate('PostLoad', {
-      prefill: prefillOf(terms, vehicles),
+      prefill: prefillOf(terms, kind),
       inviteAvailabilityIds: availabilityIds,
     });
   }
@@ -100,19 +103,31 @@ export function InviteSheet({ vehicles, terms, inviting, onInvited }: InviteShee
       }
     >
       <Loaded query={options}>
-        {() =>
-          loads.length === 0 ? (
-            <Text>{t('availability.invite.noLoads')}</Text>
-          ) : (
-            <ChoiceRows
-              label={t('availability.find.fromLoad')}
-              testID="invite-load"
-              options={loads.map(rowOf)}
-              value={picked?.id}
-              onChange={pick}
-            />
-          )
-        }
+        {() => (
+          <>
+            {loads.length === 0 ? (
+              <Text>{t('availability.invite.noLoads')}</Text>
+            ) : (
+              <ChoiceRows
+                label={t('availability.find.fromLoad')}
+                testID="invite-load"
+                options={loads.map(rowOf)}
+                value={picked?.id}
+                onChange={pick}
+              />
+            )}
+            {!picked && kind && kind.takers < vehicles.length && (
+              <Notice
+                tone="info"
+                testID="mixed-choice"
+                text={t('availability.invite.mixed', {
+                  kind: `${vehicleTypeNames[kind.vehicleType][language]} · ${choiceName(kind.loadType)}`,
+                  count: kind.takers,
+                })}
+              />
+            )}
+          </>
+        )}
       </Loaded>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import {
   vehicleOrder,
+  type FitCount,
   type FoundVehicle,
   type SearchTerms,
   type VehicleOrder,
@@ -11,10 +12,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fitCountName } from '../../../components/availability/wording';
 import type { List as Paged } from '../../../store';
-import { size, space } from '../../../theme';
-import { Button, ChipGroup, EmptyState, Link, List, Row, Section, Stack, Text } from '../../../ui';
-import { FoundVehicleCard } from './FoundVehicleCard';
+import { size } from '../../../theme';
+import { Button, ChipGroup, EmptyState, Link, List, Row, Stack, Text } from '../../../ui';
 import { InvitableCard } from './InvitableCard';
+import { NearMisses } from './NearMisses';
 import { prefillOf } from './prefill';
 import type { Inviting } from './use-inviting';
 
@@ -43,6 +44,9 @@ export function NothingFits({ terms }: { terms?: SearchTerms }): ReactNode {
 
 interface ResultsProps {
   results: Paged<FoundVehicle, VehicleResults>;
+  /** How many fit in all, where that is known before the last page. */
+  total: FitCount | undefined;
+  onAdjust: (change: Partial<SearchTerms>) => void;
   order: VehicleOrder;
   onOrder: (order: VehicleOrder) => void;
   inviting: Inviting;
@@ -51,10 +55,9 @@ interface ResultsProps {
 }
 
 export function Results(props: ResultsProps): ReactNode {
-  const { results, order, onOrder, inviting, header, empty } = props;
+  const { results, total, onAdjust, order, onOrder, inviting, header, empty } = props;
   const { t } = useTranslation();
   const count = results.items.length;
-  const nearMisses = results.firstPage?.nearMisses ?? [];
   return (
     <List
       testID="vehicle-results"
@@ -68,7 +71,9 @@ export function Results(props: ResultsProps): ReactNode {
             <Stack gap="none">
               <Row style={{ minHeight: size.touch }}>
                 <Text variant="section" heading={2} testID="vehicle-count" aria-live="polite" grow>
-                  {fitCountName({ count, more: results.hasMore })}
+                  {fitCountName(
+                    total && total.count > count ? total : { count, more: results.hasMore },
+                  )}
                 </Text>
                 {count > 1 && inviting.chooseAll && (
                   <Link
@@ -94,17 +99,7 @@ export function Results(props: ResultsProps): ReactNode {
           )}
         </>
       }
-      footer={
-        nearMisses.length > 0 && (
-          <Stack style={{ paddingTop: space.lg }}>
-            <Section title={t('availability.find.nearMisses')} testID="near-misses">
-              {nearMisses.map((miss) => (
-                <FoundVehicleCard key={miss.id} found={miss} />
-              ))}
-            </Section>
-          </Stack>
-        )
-      }
+      footer={<NearMisses misses={results.firstPage?.nearMisses ?? []} onAdjust={onAdjust} />}
     />
   );
 }

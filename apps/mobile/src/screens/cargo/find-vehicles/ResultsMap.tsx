@@ -3,16 +3,16 @@ import {
   formatNumber,
   pointText,
   townLabel,
+  townName,
   type FoundVehicle,
   type Point,
 } from '@freight-match/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { MapView, type MapCircle, type MapMarker } from '../../../platform/map';
-import { radius, shadow, size, space } from '../../../theme';
-import { Stack } from '../../../ui';
+import { radius } from '../../../theme';
 import { InvitableCard } from './InvitableCard';
+import { SpotPreview } from './SpotPreview';
 import type { Inviting } from './use-inviting';
 
 const KG_IN_TONNE = 1000;
@@ -35,7 +35,8 @@ const around = ({ lat, lng }: Point): Point[] =>
 export function ResultsMap({ pickup, results, inviting }: ResultsMapProps): ReactNode {
   const { t } = useTranslation();
   // Carriers who chose the same town share one point, so a marker stands for all that are there.
-  const [spot, setSpot] = useState<string>();
+  const [opened, setOpened] = useState<{ spot: string; at: number }>();
+  const close = (): void => setOpened(undefined);
   const spots = useMemo(() => {
     const found = new Map<string, FoundVehicle[]>();
     for (const each of results) {
@@ -44,7 +45,10 @@ export function ResultsMap({ pickup, results, inviting }: ResultsMapProps): Reac
     }
     return found;
   }, [results]);
-  const shown = spot === undefined ? undefined : spots.get(spot);
+  const spot = opened?.spot;
+  const there = (spot ? spots.get(spot) : undefined) ?? [];
+  const at = Math.min(opened?.at ?? 0, there.length - 1);
+  const shown = there[at];
   const [lat, lng] = [pickup?.lat, pickup?.lng];
 
   const markers = useMemo((): MapMarker[] => {
@@ -62,7 +66,7 @@ export function ResultsMap({ pickup, results, inviting }: ResultsMapProps): Reac
 
   const circles = useMemo(
     (): MapCircle[] =>
-      (shown ?? []).map(({ id, areaCenter, radiusKm }) => ({ id, centre: areaCenter, radiusKm })),
+      shown ? [{ id: shown.id, centre: shown.areaCenter, radiusKm: shown.radiusKm }] : [],
     [shown],
   );
 
@@ -77,33 +81,21 @@ export function ResultsMap({ pickup, results, inviting }: ResultsMapProps): Reac
       circles={circles}
       fit={pickup ? [...around(pickup), ...results.map((found) => found.areaCenter)] : TURKIYE}
       fitKey={[lat, lng, ...spots.keys()].join()}
-      onMarkerPress={setSpot}
-      onPress={() => setSpot(undefined)}
-      style={styles.map}
+      onMarkerPress={(id) => setOpened({ spot: id, at: 0 })}
+      onPress={close}
+      style={{ borderRadius: radius.panel }}
     >
-      {shown && (
-        <ScrollView style={styles.preview} testID="map-preview">
-          <Stack gap="sm">
-            {shown.map((found) => (
-              <InvitableCard key={found.id} found={found} inviting={inviting} />
-            ))}
-          </Stack>
-        </ScrollView>
+      {spot && shown && (
+        <SpotPreview
+          town={townName(shown)}
+          at={at}
+          count={there.length}
+          onTurn={(next) => setOpened({ spot, at: next })}
+          onClose={close}
+        >
+          <InvitableCard found={shown} inviting={inviting} />
+        </SpotPreview>
       )}
     </MapView>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1, borderRadius: radius.panel },
-  preview: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    bottom: space.sm,
-    maxWidth: size.splitList,
-    maxHeight: '65%',
-    borderRadius: radius.card,
-    boxShadow: shadow.floating,
-  },
-});

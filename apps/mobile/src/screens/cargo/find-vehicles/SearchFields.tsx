@@ -10,7 +10,7 @@ import type { SearchForm } from './search-form';
 /** "8 tonnes from Gebze to Ankara tomorrow": all that most searches need. */
 export function SearchFields({ search }: { search: SearchForm }): ReactNode {
   const { t } = useTranslation();
-  const { wide, narrow } = useLayout();
+  const { wide } = useLayout();
   const { form, draft, change } = search;
   return (
     <Grid columns={wide ? 2 : 1} gap="sm">
@@ -42,7 +42,7 @@ export function SearchFields({ search }: { search: SearchForm }): ReactNode {
           )}
         </Row>
       </Grid>
-      <Grid columns={narrow ? 1 : 2} gap="sm">
+      <Grid columns={2} gap="sm">
         <DateField
           label={t('availability.find.date')}
           testID="search-date"

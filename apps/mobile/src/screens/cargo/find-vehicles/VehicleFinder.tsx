@@ -1,69 +1,37 @@
-import {
-  laneLabel,
-  loadRoutes,
-  vehicleSearchRoutes,
-  type Load,
-  type SearchTerms,
-  type VehicleOrder,
-} from '@freight-match/core';
+import { type SearchTerms, type VehicleOrder } from '@freight-match/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
-import Package from 'lucide-react-native/icons/package';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Truck from 'lucide-react-native/icons/truck';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadChoiceControl } from '../../../components/availability/LoadChoiceControl';
-import { skipToken, useList, useQuery } from '../../../store';
 import { size } from '../../../theme';
 import {
   Button,
-  Card,
   Chip,
   EmptyState,
   IconButton,
-  IconTile,
   Row,
   Screen,
   Sheet,
   Split,
   Stack,
-  Text,
   useLayout,
 } from '../../../ui';
 import { FilterSheet } from './FilterSheet';
+import { ForLoad } from './ForLoad';
 import { InviteSheet } from './InviteSheet';
 import { NothingFits, Results } from './Results';
 import { ResultsMap } from './ResultsMap';
 import { SaveSearch } from './SaveSearch';
-import { draftOf, filterCount, queryOf, termsOfLoad, useSearchForm } from './search-form';
+import { draftOf, filterCount, termsOfLoad, useSearchForm } from './search-form';
 import { SearchFields } from './SearchFields';
-import { askedName, Shortcuts, type Starts } from './Shortcuts';
+import { Shortcuts, type Starts } from './Shortcuts';
 import { useInviting, type Inviting } from './use-inviting';
-
-function ForLoad({ load, onLeave }: { load: Load | undefined; onLeave: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card tone="inset" padding="md" testID="searched-load">
-      <Row gap="md">
-        <IconTile icon={Package} />
-        <Stack gap="none" grow>
-          <Text variant="overline">{t('availability.find.forLoad')}</Text>
-          {load && <Text variant="cardTitle">{laneLabel(load.origin, load.destination)}</Text>}
-          {load && <Text variant="caption">{askedName(termsOfLoad(load))}</Text>}
-        </Stack>
-        <IconButton
-          icon={X}
-          label={t('availability.find.leaveLoad')}
-          testID="leave-load"
-          onPress={onLeave}
-        />
-      </Row>
-    </Card>
-  );
-}
+import { useResults } from './use-results';
 
 function ChosenBar({ inviting }: { inviting: Inviting }): ReactNode {
   const { t } = useTranslation();
@@ -97,21 +65,12 @@ export function VehicleFinder(start: { loadId?: string; terms?: SearchTerms }): 
   const [order, setOrder] = useState<VehicleOrder>('nearest');
   const [onMap, setOnMap] = useState(false);
   const [sheet, setSheet] = useState<'filters' | 'shortcuts'>();
+  // A changed search starts a new list, at its top.
+  const [adjustments, setAdjustments] = useState(0);
   const search = useSearchForm(start.terms);
   const terms = loadId ? undefined : search.terms;
 
-  const ofLoad = loadId ? { params: { id: loadId } } : undefined;
-  const load = useQuery(loadRoutes.get, ofLoad ?? skipToken).data;
-  const forLoad = useList(
-    vehicleSearchRoutes.forLoad,
-    ofLoad ? { ...ofLoad, query: { order } } : skipToken,
-  );
-  const byDay = useList(
-    vehicleSearchRoutes.byDay,
-    terms ? { query: { ...queryOf(terms), order } } : skipToken,
-    { keepPrevious: true },
-  );
-  const results = loadId ? forLoad : byDay;
+  const { load, results, total } = useResults({ loadId, terms }, order);
   const inviting = useInviting(results.items, loadId);
 
   const closeSheet = (): void => setSheet(undefined);
@@ -129,6 +88,12 @@ export function VehicleFinder(start: { loadId?: string; terms?: SearchTerms }): 
   function leaveLoad(change?: Partial<SearchTerms>): void {
     if (load) starts.onSearch({ ...termsOfLoad(load), ...change });
     else setLoadId(undefined);
+  }
+
+  function adjust(change: Partial<SearchTerms>): void {
+    setAdjustments(adjustments + 1);
+    if (terms) starts.onSearch({ ...terms, ...change });
+    else leaveLoad(change);
   }
 
   const count = filterCount(search.draft);
@@ -216,7 +181,10 @@ export function VehicleFinder(start: { loadId?: string; terms?: SearchTerms }): 
         show={onMap ? 'detail' : 'list'}
         list={
           <Results
+            key={adjustments}
             results={results}
+            total={total}
+            onAdjust={adjust}
             order={order}
             onOrder={setOrder}
             inviting={inviting}
