@@ -30,15 +30,19 @@ test('the list shows how each report stands, finds it, and gives its PDF', async
   const cards = page.getByTestId(/^report-[\da-f-]{36}$/);
   const cardOf = ({ id }: { id: string }) => byId(`report-${id}`);
 
+  await carrier.call(notificationRoutes.markRead, { body: {} });
   await page.setViewportSize({ width: 320, height: 1200 });
-  await carrier.open('reports');
+  await carrier.open('home');
+  await byId('show-unfiled-reports').click();
+  await expect(cards).toHaveText([/Reddedildi/]);
+  await byId('report-view-all').click();
   await expect(cardOf(delayed)).toContainText('Sonraki deneme');
   await expect(cardOf(rejected)).toContainText('Plaka yetki belgenizde yok');
-  await expect(cardOf(accepted)).toContainText(`${accepted.reference} (TEST`);
+  await expect(byId('report-reference')).toContainText(`${accepted.reference} (TEST`);
   await expectAccessible(page);
 
-  await byId('report-view-needingAttention').click();
-  await expect(cards).toHaveText([/Reddedildi/]);
+  await byId('report-view-waiting').click();
+  await expect(cards).toHaveText([/Sırada/]);
   await byId('report-search').fill('caglar');
   await byId('show-all-reports').click();
   await expect(cards).toHaveCount(3);

@@ -9,6 +9,7 @@ import {
 import type { StandIn } from '@freight-match/uetds';
 import { expect, expectAccessible, type Person } from '../harness';
 import { addVehicle, openLoad, shownLoad } from '../loads/steps';
+import { enterCode, gebze, standAt } from '../trips/deal';
 import { test } from './fixture';
 
 const DRIVER = '10000000146';
@@ -26,6 +27,7 @@ const partialLoad = (owner: Person, details: Partial<RouteInput<typeof loadRoute
 
 async function startCarrier(carrier: Person, username: string) {
   await carrier.call(etdsAccountRoutes.save, { body: { username, password: 'şifre' } });
+  await standAt(carrier, gebze);
   const { id: vehicleId, plate } = await addVehicle(carrier);
 
   /** Wins the load, opens its shipment, and gives the step that enters the loading code. */
@@ -34,10 +36,7 @@ async function startCarrier(carrier: Person, username: string) {
     const offer = await carrier.call(offerRoutes.make, { params: { id: loadId }, body });
     const shipment = await owner.call(offerRoutes.accept, { params: { id: offer.id } });
     await carrier.open(`shipments/${shipment.id}`);
-    return async () => {
-      await carrier.byId('code-input').fill(shipment.loadingCode!);
-      await carrier.byId('code-submit').click();
-    };
+    return () => enterCode(carrier, shipment.loadingCode!);
   }
   const trips = (standIn: StandIn) =>
     standIn.trips().filter(({ fields }) => fields.plaka1 === plate);
@@ -124,8 +123,8 @@ test('a shipment asks for just what its report lacks, above Start trip', async (
   const { win, trips } = await startCarrier(carrier, '999102');
   await call(etdsAccountRoutes.setAutomatic, { body: { automatic: true } });
   const posted = await partialLoad(owner, { recipient: { name: 'Başkent Depo Ltd.' } });
-  const enterCode = await win(owner, posted.id);
-  await enterCode();
+  const load = await win(owner, posted.id);
+  await load();
 
   await byId('report-shipment').click();
   await expect(byId('missing-driver')).toHaveAttribute('aria-invalid', 'true');

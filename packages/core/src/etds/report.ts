@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, timestamp } from '../api';
-import type { Language } from '../text';
+import type { Language, Text } from '../text';
 import { MINUTE_MS } from '../time';
 
 /** The waits before the five retries. */
@@ -128,14 +128,17 @@ export function reportAllows(
 export const isReportUnderWay = ({ status }: Pick<EtdsReport, 'status'>): boolean =>
   status === 'queued' || status === 'sending';
 
-const testMark = { tr: 'TEST, resmî bildirim değil', en: 'TEST, not an official filing' };
+export const testMark: Text = {
+  tr: '(TEST, resmî bildirim değil)',
+  en: '(TEST, not an official filing)',
+};
 
-/** The only way in which a reference is shown, so that a test never passes for a filing. */
+/** A reference is never shown without its mark, so that a test cannot pass for a filing. */
 export function referenceLabel(
   { reference, test }: Pick<EtdsReport, 'reference' | 'test'>,
   language: Language,
 ): string | null {
-  return reference && test ? `${reference} (${testMark[language]})` : reference;
+  return reference && test ? `${reference} ${testMark[language]}` : reference;
 }
 
 export const reportPdfName = ({

@@ -1,5 +1,4 @@
 import {
-  referenceLabel,
   shipmentReportRoutes,
   type EtdsReport,
   type Shipment,
@@ -8,13 +7,14 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n';
 import { useQuery } from '../../store';
 import { Button, Card, FactRow, Link, Notice, Pending, Row, Text } from '../../ui';
 import { AutomaticSwitch } from './AutomaticSwitch';
 import { BlockNotice } from './ConnectionNotice';
 import { MissingDetailsForm } from './MissingDetailsForm';
+import { hasReference, Reference } from './Reference';
 import { ReportStatusChip } from './ReportStatusChip';
+import { isPlainlyAccepted } from './standing';
 import { StandingNotice } from './StandingNotice';
 import { useStatusPoll } from './use-status-poll';
 import { partyLabel } from './wording';
@@ -49,19 +49,15 @@ export function ShipmentReport({ shipment: { id, status } }: { shipment: Shipmen
 
 function Reported({ shipmentId, report }: { shipmentId: string; report: EtdsReport }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useNavigation();
   const { loads } = report.payload;
   const load = loads.find((each) => each.shipmentId === shipmentId);
-  const reference = referenceLabel(report, language);
   const needsFixing = report.status === 'rejected' || report.status === 'failed';
   const Opener = needsFixing ? Button : Link;
   return (
     <>
-      <StandingNotice report={report} />
-      {reference && (
-        <FactRow label={t('etds.reference')} value={reference} testID="report-reference" />
-      )}
+      {!isPlainlyAccepted(report) && <StandingNotice report={report} />}
+      {hasReference(report) && <Reference report={report} />}
       {load &&
         (['sender', 'receiver'] as const).map((side) => (
           <FactRow key={side} label={t(`reportForm.${side}.name`)} value={partyLabel(load[side])} />

@@ -37,3 +37,7 @@ export function standingOf(report: Facts): Standing {
   if (error ?? report.blockedBy) return reference ? 'changeDelayed' : 'delayed';
   return reference ? 'changeOnItsWay' : 'onItsWay';
 }
+
+/** Its chip and reference then say all that there is to say. */
+export const isPlainlyAccepted = ({ status, error }: Facts): boolean =>
+  status === 'accepted' && !error;

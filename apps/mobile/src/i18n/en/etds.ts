@@ -84,6 +84,12 @@ export const etds: typeof tr = {
     account_held:
       'The ministry refuses your account, so reports are not sent. File on e-Devlet until it is fixed.',
   },
+  unfiled: {
+    waiting_one: 'A U-ETDS report cannot be sent',
+    waiting_other: '{{count}} U-ETDS reports cannot be sent',
+    needingAttention_one: 'A U-ETDS report did not go through',
+    needingAttention_other: '{{count}} U-ETDS reports did not go through',
+  },
   unblock: { no_account: 'Enter my account', account_held: 'Fix the account' },
   testService: 'This server is connected to a test service. Reports made here are not official.',
   account: {
@@ -153,7 +159,7 @@ export const etds: typeof tr = {
     open: 'Open report',
   },
   list: {
-    search: 'Plate, firm, place, reference',
+    search: 'Plate, firm, reference',
     view: { all: 'All', waiting: 'Waiting', needingAttention: 'Problems' },
     filters: 'Filters',
     from: 'Trips from',

@@ -73,6 +73,12 @@ export const etds = {
     account_held:
       'Bakanlık hesabınızı reddediyor; bildirimler gönderilmiyor. Hesap düzelene kadar e-Devlet’ten bildirin.',
   },
+  unfiled: {
+    waiting_one: '{{count}} U-ETDS bildirimi gönderilemiyor',
+    waiting_other: '{{count}} U-ETDS bildirimi gönderilemiyor',
+    needingAttention_one: '{{count}} U-ETDS bildirimi tamamlanamadı',
+    needingAttention_other: '{{count}} U-ETDS bildirimi tamamlanamadı',
+  },
   unblock: { no_account: 'Hesabımı gir', account_held: 'Hesabı düzelt' },
   testService: 'Bu sunucu bir test servisine bağlı. Buradaki bildirimler resmî değildir.',
   account: {
@@ -141,7 +147,7 @@ export const etds = {
     open: 'Bildirimi aç',
   },
   list: {
-    search: 'Plaka, firma, yer, referans',
+    search: 'Plaka, firma, referans',
     view: { all: 'Tümü', waiting: 'Bekleyen', needingAttention: 'Sorunlu' },
     filters: 'Filtreler',
     from: 'İlk sefer günü',

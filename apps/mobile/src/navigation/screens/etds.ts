@@ -6,7 +6,7 @@ import { UsualCrewScreen } from '../../screens/etds/UsualCrewScreen';
 import type { ScreenEntry } from '../types';
 
 export interface EtdsParams {
-  Reports: undefined;
+  Reports: { view?: string } | undefined;
   ReportLoad: { id?: string; copyOf?: string; addLoad?: boolean } | undefined;
   ReportDetail: { id: string };
   EtdsAccount: undefined;

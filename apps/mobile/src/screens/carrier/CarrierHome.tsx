@@ -14,6 +14,7 @@ import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnfiledNotice } from '../../components/etds/UnfiledNotice';
 import { HOME_LIST_LENGTH, HomeList } from '../../components/home/HomeList';
 import { HomeScreen } from '../../components/home/HomeScreen';
 import { OfferCard } from '../../components/OfferCard';
@@ -54,6 +55,7 @@ export function CarrierHome({ navigation }: ScreenProps<'Home'>): ReactNode {
 
   return (
     <HomeScreen testID="carrier-home">
+      <UnfiledNotice />
       {vehicles.firstPage?.items.length === 0 && <NoVehicles filled />}
       <Columns
         first={

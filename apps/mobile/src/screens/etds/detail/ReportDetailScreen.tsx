@@ -1,13 +1,13 @@
-import { formatPlate, referenceLabel, reportRoutes, type EtdsReport } from '@freight-match/core';
+import { formatPlate, reportRoutes, type EtdsReport } from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasReference, Reference } from '../../../components/etds/Reference';
 import { ReportStatusChip } from '../../../components/etds/ReportStatusChip';
 import { StandingNotice } from '../../../components/etds/StandingNotice';
 import { useStatusPoll } from '../../../components/etds/use-status-poll';
-import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { useQuery } from '../../../store';
-import { Card, Columns, Loaded, Screen, Stack, Text, useLayout } from '../../../ui';
+import { Card, Columns, Loaded, Screen, useLayout } from '../../../ui';
 import { PdfButton } from '../PdfButton';
 import { Cancellation } from './Cancellation';
 import { MoreActions, SendActions } from './actions';
@@ -47,7 +47,12 @@ function Detail({ report }: { report: EtdsReport }): ReactNode {
         <>
           <StandingNotice report={report} />
           <SendActions report={report} />
-          <Reference report={report} />
+          {hasReference(report) && (
+            <Card>
+              <Reference large report={report} />
+              <PdfButton report={report} />
+            </Card>
+          )}
           {wide && followUp}
         </>
       }
@@ -61,24 +66,5 @@ function Detail({ report }: { report: EtdsReport }): ReactNode {
         </>
       }
     />
-  );
-}
-
-function Reference({ report }: { report: EtdsReport }): ReactNode {
-  const { t } = useTranslation();
-  const reference = referenceLabel(report, useLanguage());
-  if (!reference || report.status === 'cancelled') return null;
-  return (
-    <Card>
-      <Stack gap="xs">
-        <Text variant="overline" heading={2}>
-          {t('etds.reference')}
-        </Text>
-        <Text selectable variant="price" testID="report-reference">
-          {reference}
-        </Text>
-      </Stack>
-      <PdfButton report={report} />
-    </Card>
   );
 }

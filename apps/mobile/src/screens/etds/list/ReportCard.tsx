@@ -1,18 +1,13 @@
-import {
-  formatKg,
-  formatMoment,
-  formatPlate,
-  referenceLabel,
-  type EtdsReport,
-} from '@freight-match/core';
+import { formatKg, formatMoment, formatPlate, type EtdsReport } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasReference, Reference } from '../../../components/etds/Reference';
 import { ReportStatusChip } from '../../../components/etds/ReportStatusChip';
-import { standingOf, standingTones } from '../../../components/etds/standing';
+import { isPlainlyAccepted, standingOf, standingTones } from '../../../components/etds/standing';
 import { lanesOf } from '../../../components/etds/wording';
 import { useLanguage } from '../../../i18n';
-import { Divider, ListCard, Stack, Text } from '../../../ui';
+import { Divider, ListCard, Row, Stack, Text } from '../../../ui';
 import { PdfButton } from '../PdfButton';
 
 export function ReportCard({ report }: { report: EtdsReport }): ReactNode {
@@ -23,15 +18,12 @@ export function ReportCard({ report }: { report: EtdsReport }): ReactNode {
   const { loads } = payload;
   const plate = formatPlate(payload.plate);
   const lanes = lanesOf(report);
-  const caption = [
-    formatMoment(payload.startsAt, language),
-    formatKg(loads.reduce((sum, { weightKg }) => sum + weightKg, 0)),
-    ...(loads.length > 1 ? [t('etds.list.loads', { count: loads.length })] : []),
-  ].join(' · ');
+  const weight = formatKg(loads.reduce((sum, { weightKg }) => sum + weightKg, 0));
+  const customer =
+    loads.length > 1 ? t('etds.list.loads', { count: loads.length }) : loads[0]?.sender.name;
+  const caption = `${formatMoment(payload.startsAt, language)} · ${weight}\n${customer}`;
   const standing = standingOf(report);
   const headline = t(`etds.standing.${standing}.title`);
-  const reference = status !== 'cancelled' && referenceLabel(report, language);
-  const isFiled = status === 'accepted' && !error;
 
   return (
     <ListCard
@@ -42,32 +34,38 @@ export function ReportCard({ report }: { report: EtdsReport }): ReactNode {
       route={lanes}
       chip={<ReportStatusChip status={status} />}
       onPress={() => navigation.navigate('ReportDetail', { id })}
-      actions={status === 'accepted' && <PdfButton report={report} />}
-    >
-      <Divider />
-      <Stack gap="hair">
-        {!isFiled && (
-          <Text variant="label" color={standingTones[standing] === 'danger' ? 'error' : 'ink'}>
-            {headline}
-          </Text>
-        )}
-        {error && (
-          <Text variant="caption" lines={3}>
-            {error}
-          </Text>
-        )}
-        {error && nextTryAt && (
-          <Text variant="caption">
-            {t('etds.nextTry', { time: formatMoment(nextTryAt, language) })}
-          </Text>
-        )}
-        {reference && (
+      actions={
+        hasReference(report) && (
           <>
-            <Text variant="small">{t('etds.reference')}</Text>
-            <Text variant="value">{reference}</Text>
+            <Divider />
+            <Row wrap justify="between">
+              <Reference report={report} />
+              <PdfButton brief report={report} />
+            </Row>
           </>
-        )}
-      </Stack>
+        )
+      }
+    >
+      {!isPlainlyAccepted(report) && (
+        <>
+          <Divider />
+          <Stack gap="hair">
+            <Text variant="label" color={standingTones[standing] === 'danger' ? 'error' : 'ink'}>
+              {headline}
+            </Text>
+            {error && (
+              <Text variant="caption" lines={3}>
+                {error}
+              </Text>
+            )}
+            {error && nextTryAt && (
+              <Text variant="caption">
+                {t('etds.nextTry', { time: formatMoment(nextTryAt, language) })}
+              </Text>
+            )}
+          </Stack>
+        </>
+      )}
     </ListCard>
   );
 }

@@ -23,12 +23,12 @@ import {
 } from '../../../ui';
 import { FilterSheet } from './FilterSheet';
 import { ReportCard } from './ReportCard';
-import { hiddenFilterCount, viewNames, viewOf, views, type View } from './views';
+import { hiddenFilterCount, statusesOf, viewNames, viewOf, type View } from './views';
 
-export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode {
+export function ReportsScreen({ navigation, route }: ScreenProps<'Reports'>): ReactNode {
   const { t } = useTranslation();
   const { typed, setTyped, sought } = useSearchText();
-  const [chosen, setChosen] = useState<ReportFilter>({});
+  const [chosen, setChosen] = useState<ReportFilter>({ status: statusesOf(route.params?.view) });
   const [isFiltering, setFiltering] = useState(false);
   const filter = { ...chosen, q: sought || undefined };
   const poll = useStatusPoll();
@@ -99,7 +99,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
               testID="report-view"
               options={viewNames.map((name) => ({ value: name, label: labelOf(name) }))}
               value={view}
-              onChange={(name) => setChosen({ ...chosen, status: [...views[name]] })}
+              onChange={(name) => setChosen({ ...chosen, status: statusesOf(name) })}
             />
           </Stack>
         }

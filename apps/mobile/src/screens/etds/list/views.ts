@@ -1,13 +1,18 @@
 import type { ReportFilter, ReportStatus } from '@freight-match/core';
 
 /** The quick choices above the list. They match the two counts of the account. */
-export const views = {
+const views = {
   all: [],
   waiting: ['queued', 'sending'],
   needingAttention: ['rejected', 'failed'],
 } as const satisfies Record<string, readonly ReportStatus[]>;
 export type View = keyof typeof views;
 export const viewNames = Object.keys(views) as View[];
+
+/** The name may come from an address, so any that is not a view's shows everything. */
+export const statusesOf = (name: string | undefined): ReportStatus[] => [
+  ...views[viewNames.find((each) => each === name) ?? 'all'],
+];
 
 /** None while the filter sheet has chosen some other set of statuses. */
 export const viewOf = ({ status = [] }: ReportFilter): View | undefined =>

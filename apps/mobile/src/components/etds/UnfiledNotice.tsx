@@ -1,0 +1,26 @@
+import { etdsAccountRoutes } from '@freight-match/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useQuery } from '../../store';
+import { Link, Notice } from '../../ui';
+
+/** Stays until no report needs the carrier, since a notification is easily swiped away. */
+export function UnfiledNotice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useQuery(etdsAccountRoutes.get, {}).data;
+  const view = account?.blockedBy && account.waiting > 0 ? 'waiting' : 'needingAttention';
+  const count = account?.[view];
+  if (!count) return null;
+  return (
+    <Notice tone="danger" title={t(`etds.unfiled.${view}`, { count })} testID="unfiled-reports">
+      <Link
+        color="error"
+        label={t('etds.list.show')}
+        testID="show-unfiled-reports"
+        onPress={() => navigation.navigate('Reports', { view })}
+      />
+    </Notice>
+  );
+}
