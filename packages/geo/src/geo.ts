@@ -1,5 +1,5 @@
 import type { FoundPlace, Place, Point, RoadRoute, VehicleType } from '@freight-match/core';
-import { districtsOf, findDistrict, provinceSeat } from './places/gazetteer';
+import { districtsOf, findDistrict, findProvince, provinceSeat } from './places/gazetteer';
 import { placeAt } from './places/place-at';
 import { searchPlaces } from './places/search';
 import { estimateRoute, roadKm } from './roads/estimate';
@@ -20,6 +20,8 @@ export interface Geo {
   districtsOf: (provinceCode: number) => Place[];
   /** Ignores case, accents and spaces, and knows former names. */
   findDistrict: (provinceCode: number, name: string) => Place | null;
+  /** The plate code of a province, by its name or a short form such as "Urfa". */
+  findProvince: (name: string) => number | null;
   provinceSeat: (provinceCode: number) => Place;
   /** Valhalla's route when there is one, else the estimate. Null where no road leads. */
   route: (from: Point, to: Point, vehicleType: VehicleType) => Promise<RoadRoute | null>;
@@ -44,6 +46,7 @@ export function createGeo({ valhallaUrl, valhallaTimeoutMs, onFallback }: GeoOpt
     placeAt,
     districtsOf,
     findDistrict,
+    findProvince,
     provinceSeat,
     route,
     estimateRoute,

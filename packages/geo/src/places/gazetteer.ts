@@ -53,6 +53,18 @@ const districtsByKey = lazy(
 export const findDistrict = (provinceCode: number, name: string): Place | null =>
   districtsByKey().get(`${provinceCode} ${keyOf(name)}`) ?? null;
 
+const provincesByKey = lazy(
+  () =>
+    new Map(
+      gazetteer().seats.flatMap(({ provinceCode }) =>
+        provinceSpellings(provinceCode).map((name) => [keyOf(name), provinceCode]),
+      ),
+    ),
+);
+
+export const findProvince = (name: string): number | null =>
+  provincesByKey().get(keyOf(name)) ?? null;
+
 export const districtsOf = (provinceCode: number): Place[] =>
   gazetteer().districts.filter((place) => place.provinceCode === provinceCode);
 
