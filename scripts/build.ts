@@ -34,6 +34,7 @@ async function buildServer(): Promise<void> {
     entryPoints: {
       cli: 'apps/server/src/cli.ts',
       'pglite-worker': 'apps/server/src/db/embedded/pglite-worker.js',
+      'sheet-worker': 'apps/server/src/modules/etds-sheets/sheet-worker.js',
     },
     outdir: 'dist',
     bundle: true,

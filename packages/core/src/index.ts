@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './api';
 export * from './availability';
 export * from './etds';
+export * from './etds-sheets';
 export * from './identifiers';
 export * from './loads';
 export * from './notifications';

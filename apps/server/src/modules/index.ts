@@ -2,6 +2,7 @@ import type { Module } from '../services';
 import { accountsModule } from './accounts';
 import { availabilityModule } from './availability';
 import { etdsModule } from './etds';
+import { etdsSheetsModule } from './etds-sheets';
 import { loadsModule } from './loads';
 import { notificationsModule } from './notifications';
 import { offersModule } from './offers';
@@ -26,6 +27,7 @@ export const modules: readonly Module[] = [
   trackingModule,
   availabilityModule,
   etdsModule,
+  etdsSheetsModule,
   routingModule,
   photosModule,
 ];

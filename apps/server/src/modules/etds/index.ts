@@ -13,11 +13,12 @@ import { createQueue } from './queue';
 import { serveReports } from './report-routes';
 import { reportAutomatically, withdrawShipment } from './shipment-reports';
 
-export { cachedCodeLists } from './code-lists';
-export { readDistricts } from './districts';
+export { cachedCodeLists, codeListsFor } from './code-lists';
+export { readDistricts, resolveEnd } from './districts';
 export { prepareReports, type Preparation } from './prepare';
-export { knownFingerprints, readReports } from './queries';
+export { knownFingerprints, listReports, type Reader } from './queries';
 export { saveReports, type NewReport } from './reports';
+export { showReport, type ReportRow } from './rows';
 
 export const etdsModule: Module = async (services, host) => {
   const leftOver = districtsOf(services)?.leftOver;

@@ -12,7 +12,6 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Config } from '../../config';
 import type { Database, Db } from '../../db';
 import { mapPage, newestFirst, notFound } from '../../http';
-import type { Services } from '../../services';
 import { findAccount, queueBlockOf } from './connection';
 import { showReport, type ReportRow } from './rows';
 
@@ -71,17 +70,6 @@ export async function listReports(
 ): Promise<Page<EtdsReport>> {
   const matching = filtered(reportsOf(reader.db, reader.carrierId), query);
   return mapPage(await newestFirst(matching, 'etdsReports.id', query), await viewerFor(reader));
-}
-
-/** The newest reports that match, as the carrier sees them on screen. */
-export async function readReports(
-  { db, config }: Services,
-  carrierId: string,
-  filter: ReportFilter,
-  language: Language,
-  limit: number,
-): Promise<EtdsReport[]> {
-  return (await listReports({ db, config, carrierId, language }, { ...filter, limit })).items;
 }
 
 export async function knownFingerprints(

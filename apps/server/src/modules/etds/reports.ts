@@ -62,12 +62,13 @@ export async function warnIfBlocked(
   if (block) await notify(tx, { userId: carrierId }, { ...queueIsBlocked(block), reportId });
 }
 
-/** Queues the reports, and gives the ids of those that were new. */
+/** Queues the reports and gives the new ones' ids. A blocked queue is notified, unless `warned`. */
 export async function saveReports(
   tx: Tx,
   { config }: Services,
   carrierId: string,
   reports: NewReport[],
+  { warned = false } = {},
 ): Promise<string[]> {
   const test = isTest(config);
   const ministry = JSON.stringify(blankRecord(test));
@@ -98,7 +99,7 @@ export async function saveReports(
   for (const [id, { prepared }] of trips) if (saved.has(id)) await linkShipments(tx, id, prepared);
 
   const [reportId] = saved;
-  if (reportId) await warnIfBlocked(tx, config, carrierId, reportId);
+  if (reportId && !warned) await warnIfBlocked(tx, config, carrierId, reportId);
   await announce(tx, carrierId);
   return [...saved];
 }

@@ -1,0 +1,111 @@
+// Decides what an import would do with each trip of a sheet. Nothing here writes.
+import {
+  epochMs,
+  MINUTE_MS,
+  type EtdsReport,
+  type Language,
+  type ReportInput,
+  type TripVerdict,
+} from '@freight-match/core';
+import type { Services } from '../../services';
+import { codeListsFor, knownFingerprints, prepareReports, type NewReport } from '../etds';
+import { pacedMap, slicesOf } from './pacing';
+import { fleetOf, reportsStartingIn, type Fleet } from './queries';
+import { rowReader } from './reading';
+import type { TripSheet } from './table';
+import { blame, checkTrip, gatherTrips, tripContent, tripKey, type SheetTrip } from './trips';
+
+export interface Importer {
+  services: Services;
+  carrierId: string;
+  language: Language;
+}
+
+export interface JudgedTrip extends SheetTrip {
+  verdict: TripVerdict;
+  /** The report that the trip has already. */
+  report?: EtdsReport;
+  toSave?: NewReport;
+}
+
+const isWithdrawn = ({ cancellation }: EtdsReport): boolean => cancellation?.filedByHand === false;
+
+async function reportsByKey(
+  { services }: Importer,
+  fleet: Fleet,
+  trips: SheetTrip[],
+): Promise<Map<string, EtdsReport[]>> {
+  const firstMinutes = trips.flatMap(({ fields: { plate = '', startsAt } }) => {
+    if (!startsAt) return [];
+    const endsAt = new Date(epochMs(startsAt) + MINUTE_MS).toISOString();
+    return fleet.get(plate)?.ids.map((vehicleId) => ({ vehicleId, startsAt, endsAt })) ?? [];
+  });
+  const byKey = new Map<string, EtdsReport[]>();
+  for (const report of await reportsStartingIn(services.db, firstMinutes)) {
+    const key = tripKey(report.payload);
+    byKey.set(key, [...(byKey.get(key) ?? []), report]);
+  }
+  return byKey;
+}
+
+/** A cancelled report stands in the way only of the very same trip, so a corrected one can follow. */
+function compare(trip: SheetTrip, reports: EtdsReport[]): JudgedTrip | null {
+  if (reports.length === 0) return null;
+  const loads = trip.rows.map(({ load }) => load);
+  const content = tripContent(trip.fields, loads);
+  const standing = reports.filter((report) => !isWithdrawn(report));
+  const same = (standing.length > 0 ? standing : reports).find(
+    ({ payload }) => tripContent(payload, payload.loads) === content,
+  );
+  const report = same ?? standing[0];
+  return report ? { ...trip, report, verdict: same ? 'saved' : 'changed' } : null;
+}
+
+async function judgeSlice(
+  importer: Importer,
+  fleet: Fleet,
+  trips: SheetTrip[],
+): Promise<JudgedTrip[]> {
+  const { services, carrierId, language } = importer;
+  const reports = await reportsByKey(importer, fleet, trips);
+  const reportsOf = ({ fields }: SheetTrip): EtdsReport[] => reports.get(tripKey(fields)) ?? [];
+  // Two imports at one moment work out the same fingerprint, and the database takes only one.
+  const fingerprintOf = (trip: SheetTrip): string =>
+    `${tripKey(trip.fields)} ${reportsOf(trip).length}`;
+  // It also finds a report whose vehicle or start has been edited since it was imported.
+  const known = await knownFingerprints(services.db, carrierId, trips.map(fingerprintOf));
+
+  const inputs = new Map<JudgedTrip, ReportInput>();
+  const judged = await pacedMap(trips, (trip): JudgedTrip => {
+    const compared = compare(trip, reportsOf(trip));
+    if (compared) return compared;
+    if (known.has(fingerprintOf(trip))) return { ...trip, verdict: 'changed' };
+    const unproven: JudgedTrip = { ...trip, verdict: 'invalid' };
+    const input = checkTrip(trip, fleet.get(trip.fields.plate ?? '')?.activeId, language);
+    if (input) inputs.set(unproven, input);
+    return unproven;
+  });
+
+  const preparations = await prepareReports(services, carrierId, [...inputs.values()]);
+  for (const [index, trip] of [...inputs.keys()].entries()) {
+    const preparation = preparations[index];
+    if (preparation?.ok) {
+      trip.verdict = 'new';
+      trip.toSave = { prepared: preparation.prepared, fingerprint: fingerprintOf(trip) };
+    } else
+      for (const [field, text] of Object.entries(preparation?.problems ?? {}))
+        blame(trip, field, text);
+  }
+  return judged;
+}
+
+export async function judgeTrips(importer: Importer, sheet: TripSheet): Promise<JudgedTrip[]> {
+  const { services, carrierId, language } = importer;
+  const lists = await codeListsFor(services, carrierId);
+  const rows = await pacedMap(sheet.rows, rowReader(services, sheet, lists, language));
+  const fleet = await fleetOf(services.db, carrierId);
+  const judged: JudgedTrip[] = [];
+  for (const trips of slicesOf(gatherTrips(rows)))
+    judged.push(...(await judgeSlice(importer, fleet, trips)));
+  return judged;
+}
