@@ -9,6 +9,7 @@ import type { LoadsParams } from './screens/loads';
 import type { NotificationsParams } from './screens/notifications';
 import type { OffersParams } from './screens/offers';
 import type { RoutingParams } from './screens/routing';
+import type { SheetsParams } from './screens/sheets';
 import type { ShipmentsParams } from './screens/shipments';
 import type { TrackingParams } from './screens/tracking';
 import type { VehiclesParams } from './screens/vehicles';
@@ -25,6 +26,7 @@ export type FeatureParams = AccountsParams &
   NotificationsParams &
   OffersParams &
   RoutingParams &
+  SheetsParams &
   ShipmentsParams &
   TrackingParams &
   VehiclesParams;

@@ -181,9 +181,6 @@ export const accounts: typeof tr = {
     kept: 'What stays',
     keptText:
       'The other party keeps the date, route, weight and price of past shipments, against “Deleted user”. If you have a team, loads and shipments stay with it.',
-    exportTitle: 'Note your U-ETDS references first',
-    exportText: 'Once the account is deleted, you cannot get your reports here.',
-    exportAction: 'Open my reports',
     finalTitle: 'This cannot be undone',
     finalText: 'An account cannot be deleted while goods are aboard.',
     word: 'DELETE',

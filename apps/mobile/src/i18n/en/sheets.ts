@@ -1,3 +1,82 @@
 import type { sheets as tr } from '../tr/sheets';
 
-export const sheets: typeof tr = { notSaved: 'The file could not be saved. Try again.' };
+export const sheets: typeof tr = {
+  title: 'Spreadsheets',
+  open: 'Import or export a spreadsheet',
+  modes: { import: 'Import', export: 'Export' },
+  notSaved: 'The file could not be saved. Try again.',
+  notPicked: 'The file could not be opened. Choose it again.',
+  guide: {
+    template: 'Download the template',
+    templateText: "Your own sheet works too, if it has the template's headings.",
+    fill: 'Write one row for each load',
+    fillText: 'Rows with the same plate and start time are reported as one trip.',
+    check: 'Choose the file and preview it',
+    checkText: 'Nothing is sent until you confirm. The same trip is never filed twice.',
+    download: { xlsx: 'Excel template', csv: 'CSV template' },
+    fileName: 'u-etds-template',
+    limits: '.xlsx or CSV, up to {{rows}} rows and {{megabytes}} MB.',
+  },
+  choose: 'Choose a file',
+  chooseAgain: 'Choose another file',
+  reading: 'Reading the file…',
+  unread: 'This file cannot be imported',
+  worksheet: 'Worksheet',
+  manySheets: 'Several worksheets hold trips. Only the chosen one is imported.',
+  verdicts: { new: 'New', saved: 'Already saved', changed: 'Changed', invalid: 'Faulty' },
+  sections: {
+    invalid: 'Cells to correct',
+    new: 'Trips to report',
+    changed: 'Changed trips',
+    saved: 'Trips already saved',
+  },
+  about: {
+    invalid: "These rows' trips will not be reported. Correct the file and choose it again.",
+    new: 'Check the dates and weights.',
+    changed:
+      'These trips have a report, but the file says something else. The change is not imported; open the report and edit it.',
+    saved: "They are not sent again. Each report's status is beside it.",
+  },
+  warnings: {
+    overlaps: 'This vehicle has another report for the same hours.',
+    started: 'The start time has passed.',
+  },
+  rows: 'Row {{rows}}',
+  emptyCell: 'Empty',
+  more: '{{number}} more are not shown.',
+  showAll: 'Show more',
+  ignoredColumns: 'Columns not read: {{names}}',
+  ignoredRows: 'Rows skipped as totals, notes or headings: {{rows}}',
+  send_one: 'Report 1 trip',
+  send_other: 'Report {{number}} trips',
+  partly: {
+    title: 'Report only the new trips?',
+    message_one: '1 faulty or changed trip will be left out.',
+    message_other: '{{number}} faulty or changed trips will be left out.',
+  },
+  queued_one: '1 trip is queued',
+  queued_other: '{{number}} trips are queued',
+  queuedText: "Follow the ministry's answers in the list of reports.",
+  export: {
+    from: 'First day',
+    to: 'Last day',
+    datesHint: "By the trip's start. Leave the dates empty for every report.",
+    filtered: "The list's search and filters apply too.",
+    unfilter: 'Remove the filters',
+    format: 'File type',
+    formats: { xlsx: 'Excel (.xlsx)', csv: 'CSV' },
+    formatCaptions: {
+      xlsx: "Keeps tax numbers' leading zeros.",
+      csv: 'For moving to other programs.',
+    },
+    contents:
+      'Each load is a row, with its status and U-ETDS reference. ID numbers that came from a cargo owner are masked.',
+    nothing: 'No report matches this choice.',
+    action: 'Download the file',
+  },
+  deletion: {
+    title: 'Download your U-ETDS reports first',
+    text: 'Once the account is deleted, you cannot get your reports and their references here.',
+    action: 'Export my reports',
+  },
+};

@@ -179,9 +179,6 @@ export const accounts = {
     kept: 'Kalanlar',
     keptText:
       'Karşı taraf eski sevkiyatların tarihini, güzergâhını, ağırlığını ve fiyatını “Silinmiş kullanıcı” adıyla görür. Ekibiniz varsa yükler ve sevkiyatlar ekipte kalır.',
-    exportTitle: 'Önce U-ETDS referanslarınızı not edin',
-    exportText: 'Hesap silinince bildirim kayıtlarınıza buradan ulaşamazsınız.',
-    exportAction: 'U-ETDS kayıtlarını aç',
     finalTitle: 'Bu işlem geri alınamaz',
     finalText: 'Araçta yük varken hesap silinemez.',
     word: 'SİL',

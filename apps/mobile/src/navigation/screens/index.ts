@@ -7,6 +7,7 @@ import { loadsScreens } from './loads';
 import { notificationsScreens } from './notifications';
 import { offersScreens } from './offers';
 import { routingScreens } from './routing';
+import { sheetsScreens } from './sheets';
 import { shipmentsScreens } from './shipments';
 import { trackingScreens } from './tracking';
 import { vehiclesScreens } from './vehicles';
@@ -20,6 +21,7 @@ export const screens: ScreenEntry[] = [
   ...notificationsScreens,
   ...offersScreens,
   ...routingScreens,
+  ...sheetsScreens,
   ...shipmentsScreens,
   ...trackingScreens,
   ...vehiclesScreens,

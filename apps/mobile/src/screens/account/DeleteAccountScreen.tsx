@@ -17,12 +17,12 @@ function ExportOffer(): ReactNode {
   const reports = useList(reportRoutes.list, useUser().role === 'carrier' ? {} : skipToken);
   if (reports.items.length === 0) return null;
   return (
-    <Notice title={t('accounts.deletion.exportTitle')} text={t('accounts.deletion.exportText')}>
+    <Notice title={t('sheets.deletion.title')} text={t('sheets.deletion.text')}>
       <Link
         color="ink"
-        label={t('accounts.deletion.exportAction')}
+        label={t('sheets.deletion.action')}
         testID="export-reports"
-        onPress={() => navigation.navigate('Reports')}
+        onPress={() => navigation.navigate('ReportSheets', { mode: 'export' })}
       />
     </Notice>
   );
