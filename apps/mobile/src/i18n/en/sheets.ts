@@ -46,7 +46,7 @@ export const sheets: typeof tr = {
   more: '{{number}} more are not shown.',
   showAll: 'Show more',
   ignoredColumns: 'Columns not read: {{names}}',
-  ignoredRows: 'Rows skipped as totals, notes or headings: {{rows}}',
+  ignoredRows: 'Skipped as a total, note or heading: row {{rows}}',
   send_one: 'Report 1 trip',
   send_other: 'Report {{number}} trips',
   partly: {
@@ -63,6 +63,7 @@ export const sheets: typeof tr = {
     datesHint: "By the trip's start. Leave the dates empty for every report.",
     filtered: "The list's search and filters apply too.",
     unfilter: 'Remove the filters',
+    undate: 'Clear the dates',
     format: 'File type',
     formats: { xlsx: 'Excel (.xlsx)', csv: 'CSV' },
     formatCaptions: {

@@ -44,7 +44,7 @@ export const sheets = {
   more: 'Gösterilmeyen {{number}} tane daha var.',
   showAll: 'Devamını göster',
   ignoredColumns: 'Okunmayan sütunlar: {{names}}',
-  ignoredRows: 'Toplam, not ya da başlık sayılıp atlanan satırlar: {{rows}}',
+  ignoredRows: 'Toplam, not ya da başlık sayılıp atlanan: satır {{rows}}',
   send_one: '1 seferi bildir',
   send_other: '{{number}} seferi bildir',
   partly: {
@@ -61,6 +61,7 @@ export const sheets = {
     datesHint: 'Sefer başlangıcına göre. Tümü için tarihleri boş bırakın.',
     filtered: 'Listedeki arama ve filtreler de uygulanır.',
     unfilter: 'Filtreleri kaldır',
+    undate: 'Tarihleri temizle',
     format: 'Dosya türü',
     formats: { xlsx: 'Excel (.xlsx)', csv: 'CSV' },
     formatCaptions: {

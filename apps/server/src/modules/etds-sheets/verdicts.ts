@@ -13,7 +13,15 @@ import { pacedMap, slicesOf } from './pacing';
 import { fleetOf, reportsStartingIn, type Fleet } from './queries';
 import { rowReader } from './reading';
 import type { TripSheet } from './table';
-import { blame, checkTrip, gatherTrips, tripContent, tripKey, type SheetTrip } from './trips';
+import {
+  blame,
+  checkTrip,
+  gatherTrips,
+  isSound,
+  tripContent,
+  tripKey,
+  type SheetTrip,
+} from './trips';
 
 export interface Importer {
   services: Services;
@@ -55,7 +63,7 @@ function compare(trip: SheetTrip, reports: EtdsReport[]): JudgedTrip | null {
   const content = tripContent(trip.fields, loads);
   const standing = reports.filter((report) => !isWithdrawn(report));
   const same = (standing.length > 0 ? standing : reports).find(
-    ({ payload }) => tripContent(payload, payload.loads) === content,
+    ({ payload }) => isSound(trip) && tripContent(payload, payload.loads) === content,
   );
   const report = same ?? standing[0];
   return report ? { ...trip, report, verdict: same ? 'saved' : 'changed' } : null;

@@ -21,6 +21,7 @@ import {
   Search,
   Stack,
 } from '../../../ui';
+import { SheetsButton } from '../sheets';
 import { FilterSheet } from './FilterSheet';
 import { ReportCard } from './ReportCard';
 import { hiddenFilterCount, statusesOf, viewNames, viewOf, type View } from './views';
@@ -53,12 +54,15 @@ export function ReportsScreen({ navigation, route }: ScreenProps<'Reports'>): Re
       testID="reports-screen"
       scroll={false}
       actions={
-        <IconButton
-          icon={Settings}
-          label={t('etds.settings')}
-          testID="open-etds-account"
-          onPress={() => navigation.navigate('EtdsAccount')}
-        />
+        <>
+          <SheetsButton filter={filter} />
+          <IconButton
+            icon={Settings}
+            label={t('etds.settings')}
+            testID="open-etds-account"
+            onPress={() => navigation.navigate('EtdsAccount')}
+          />
+        </>
       }
       pinned={
         <Row>

@@ -42,7 +42,7 @@ export function ExportForm({ choice, onChange }: ExportFormProps): ReactNode {
             color="ink"
             label={t('sheets.export.unfilter')}
             testID="export-unfilter"
-            onPress={() => onChange({ format })}
+            onPress={() => onChange({ format, from, to })}
           />
         </Notice>
       )}
@@ -62,6 +62,13 @@ export function ExportForm({ choice, onChange }: ExportFormProps): ReactNode {
           min={from}
           onChange={(day) => onChange({ ...choice, to: day })}
         />
+        {Boolean(from || to) && (
+          <Link
+            label={t('sheets.export.undate')}
+            testID="export-undate"
+            onPress={() => onChange({ format, ...fromList })}
+          />
+        )}
       </Stack>
       <ChoiceRows
         label={t('sheets.export.format')}

@@ -13,9 +13,20 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConnectionNotice } from '../../../components/etds/ConnectionNotice';
 import { useDownload } from '../../../platform/files';
-import { Button, Card, IconTile, Link, Notice, Row, Spinner, Stack, Text } from '../../../ui';
-import { ConnectionNotice } from '../ConnectionNotice';
+import {
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  Link,
+  Notice,
+  Row,
+  Spinner,
+  Stack,
+  Text,
+} from '../../../ui';
 import { Preview } from './Preview';
 import { counted, type Importing } from './use-import';
 
@@ -57,15 +68,16 @@ export function ImportPane({ importing }: { importing: Importing }): ReactNode {
             {!preview && !problem && <Text variant="caption">{t('sheets.reading')}</Text>}
           </Stack>
           {!preview && !problem && <Spinner inline />}
+          {preview && preview.counts.new > 0 && (
+            <IconButton
+              icon={Upload}
+              label={t('sheets.chooseAgain')}
+              testID="choose-sheet"
+              disabled={importing.isSending}
+              onPress={importing.choose}
+            />
+          )}
         </Row>
-        {preview && preview.counts.new > 0 && (
-          <Link
-            label={t('sheets.chooseAgain')}
-            testID="choose-sheet"
-            disabled={importing.isSending}
-            onPress={importing.choose}
-          />
-        )}
       </Card>
       {problem && (
         <>

@@ -14,6 +14,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportStatusChip } from '../../../components/etds/ReportStatusChip';
 import { useLanguage } from '../../../i18n';
 import {
   Card,
@@ -30,7 +31,6 @@ import {
   Tag,
   Text,
 } from '../../../ui';
-import { ReportStatusChip } from '../ReportStatusChip';
 
 const SHOWN_AT_FIRST = 5;
 const ROWS_NAMED = 12;
@@ -74,12 +74,12 @@ export function Preview({ preview, onWorksheet }: PreviewProps): ReactNode {
           />
         ))}
       </Grid>
-      {ignored.length > 0 && <Notice text={ignored.join('\n')} testID="sheet-ignored" />}
       <Group verdict="invalid" total={preview.faultCount}>
         {faults.map((fault) => (
           <FaultCard key={`${fault.row} ${fault.column}`} fault={fault} />
         ))}
       </Group>
+      {ignored.length > 0 && <Notice text={ignored.join('\n')} testID="sheet-ignored" />}
       {(['changed', 'new', 'saved'] as const).map((verdict) => (
         <Group key={verdict} verdict={verdict} total={counts[verdict]}>
           {preview.trips
