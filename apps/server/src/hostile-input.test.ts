@@ -1,71 +1,36 @@
-import { addDays, dayOf, fileUpload, HOUR_MS, type Route } from '@freight-match/core';
+import { fileUpload, HOUR_MS, type Route } from '@freight-match/core';
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
-import { PASSWORD, START, startServer, type TestServer } from '../test';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { START, visit } from '../test';
 import { contentsReader } from '../test/contents';
 import { contractRoutes } from '../test/contract';
-import { hostile, inputsFor, type Samples } from '../test/hostile-input';
-import { ANKARA, GEBZE, offered, underWay } from '../test/journey';
+import { hostile, samplesIn, spoilersFor, type Samples } from '../test/hostile-input';
+import { rehearse, type Example, type Rehearsal } from '../test/tour/rehearsal';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 2027);
-const RUNS = Number(process.env.FUZZ_RUNS ?? 40);
+const RUNS = Number(process.env.FUZZ_RUNS ?? 30);
 const PATIENCE_MS = 20_000;
-const endsAccount = /^\/(auth|me$|me\/(role|deletion|password))/;
 
-let server: TestServer;
+let rehearsal: Rehearsal;
 let readContents: Awaited<ReturnType<typeof contentsReader>>;
-let world: Awaited<ReturnType<typeof createWorld>> | undefined;
+let samples: Samples;
 
 beforeAll(async () => {
-  server = await startServer({ config: { rateLimitScale: 1000 } });
+  rehearsal = await rehearse({ logLevel: 'debug' });
+  const { server, examples } = rehearsal;
   readContents = await contentsReader(server.db);
-});
+  const used = samplesIn([...examples.values()].map(({ input }) => input));
+  samples = { ...used, uuid: used.id!, 'date-time': [START, server.clock.in(HOUR_MS)] };
+}, 120_000);
 
-/** Two users with real records, so that an id in a path or a body finds something. */
-async function createWorld() {
-  const [owner, carrier] = [await server.signUp('cargo'), await server.signUp('carrier')];
-  const parties = { owner, carrier, now: server.clock.now };
-  const [open, moving] = [await offered(parties), await underWay(parties)];
-  const ids = {
-    loads: [open.load.id, moving.load.id],
-    offers: [open.offer.id, moving.offer.id],
-    vehicles: [open.vehicle.id, moving.vehicle.id],
-    shipments: [moving.shipment.id],
-  };
-  const [soon, later] = [[server.clock.in(HOUR_MS)], [server.clock.in(9 * HOUR_MS)]];
-  const [from, to] = [[`${GEBZE.lat},${GEBZE.lng}`], [`${ANKARA.lat},${ANKARA.lng}`]];
-  const samples: Samples = {
-    uuid: Object.values(ids).flat(),
-    vehicleId: ids.vehicles,
-    shipmentId: ids.shipments,
-    date: [dayOf(START), addDays(dayOf(START), 1)],
-    'date-time': [START],
-    pickupFrom: soon,
-    pickupTo: later,
-    startsAt: soon,
-    endsAt: later,
-    origin: [GEBZE],
-    destination: [ANKARA],
-    lat: [GEBZE.lat, ANKARA.lat],
-    lng: [GEBZE.lng, ANKARA.lng],
-    point: from,
-    from,
-    to,
-    code: ['000000'],
-    plate: ['34 ABC 123', '06 A 0001'],
-    phone: ['0532 111 22 33'],
-    email: [owner.email, 'new@example.com'],
-    password: [PASSWORD],
-    taxOrIdNo: ['10000000146'],
-    driverIdNo: ['10000000146'],
-  };
-  return { owner, carrier, ids: ids as Samples, samples };
+afterAll(() => rehearsal.close());
+
+function inUrl(value: unknown): string {
+  const parts = [value]
+    .flat()
+    .map((part) => (part instanceof Object ? JSON.stringify(part) : String(part)));
+  return new URLSearchParams({ _: parts.join() }).toString().slice(2);
 }
-
-const inUrl = (value: unknown): string =>
-  new URLSearchParams({ _: typeof value === 'object' ? JSON.stringify(value) : String(value) })
-    .toString()
-    .slice(2);
 
 function addressOf({ path }: Route, params: unknown, query: unknown): string {
   const search = Object.entries(Object(query) as object)
@@ -74,62 +39,83 @@ function addressOf({ path }: Route, params: unknown, query: unknown): string {
   return `${path.replace(/:(\w+)/g, (_, name: string) => inUrl(Object(params)[name]))}?${search.join('&')}`;
 }
 
-const uploads = fc
-  .tuple(fc.constantFrom('', '\xff\xd8\xff', 'PK\x03\x04', 'a;b\n"'), fc.uint8Array(), hostile)
-  .map(([start, rest, name]) => {
+function send(route: Route, { token, input: { params, query, body } }: Example): Promise<Response> {
+  return visit(rehearsal.server.url, token).fetch(addressOf(route, params, query), {
+    method: route.method,
+    signal: AbortSignal.timeout(PATIENCE_MS),
+    ...(body instanceof FormData ? { body } : { json: body }),
+  });
+}
+
+/** A right file under a hostile name, with some of its bytes replaced, or cut short. */
+const fileSpoilers = fc
+  .tuple(fc.noBias(fc.nat()), fc.uint8Array(), fc.boolean(), hostile)
+  .map(([nth, noise, isCut, name]) => (right: unknown) => {
+    const file = (right as FormData).get('file') as Blob;
+    const from = nth % file.size;
+    const rest = isCut ? [] : [file.slice(from + noise.length)];
     const form = new FormData();
     form.set(
       'file',
-      new Blob([Buffer.from(start, 'latin1'), Buffer.from(rest)]),
+      new Blob([file.slice(0, from), Buffer.from(noise), ...rest]),
       JSON.stringify(name),
     );
     return form;
   });
 
+function spoilersOf(route: Route): fc.Arbitrary<(right: Example) => Example> {
+  const ways = (['params', 'query', 'body'] as const).flatMap((part) => {
+    const schema = route[part];
+    if (!schema) return [];
+    const spoilers = schema === fileUpload ? fileSpoilers : spoilersFor(schema, samples);
+    const arbitrary = spoilers.map((spoil) => ({ token, input }: Example) => ({
+      token,
+      input: { ...input, [part]: spoil(input[part]) },
+    }));
+    return [{ arbitrary, weight: part === 'params' ? 1 : 4 }];
+  });
+  const withoutToken = fc.constant(({ input }: Example) => ({ input }));
+  return fc.oneof({ arbitrary: withoutToken, weight: ways.length > 0 ? 0 : 1 }, ...ways);
+}
+
 /** A wrong code is the one refusal that must leave a mark: it uses up a try and alerts the owner. */
-const countsTries = ({ path }: Route): boolean => /\/(loading|delivery)-code$/.test(path);
+const countedTry = (reply: string): boolean => /"(triesLeft|lockedUntil)"/.test(reply);
 
-// Creating comes first, so that later routes find records, and what can end an account comes last.
-const turnOf = ({ path, creates, method }: Route): number =>
-  endsAccount.test(path) ? 3 : method === 'DELETE' ? 2 : creates ? 0 : 1;
-const routes = [...contractRoutes].toSorted(([, a], [, b]) => turnOf(a) - turnOf(b));
+test.each([...contractRoutes])(
+  '%s survives hostile input, changes nothing when it refuses, and takes the right input',
+  async (_, route) => {
+    const isRead = route.method === 'GET';
+    let right = await rehearsal.leadUpTo(route);
+    let before = isRead || (await readContents());
 
-test.each(routes)('%s survives hostile input, and a refusal changes nothing', async (_, route) => {
-  const { owner, carrier, ids, samples } = (world ??= await createWorld());
-  const callers = { cargo: [owner], carrier: [carrier] }[route.access as string] ?? [
-    owner,
-    carrier,
-  ];
-  const kind = route.path.split('/')[1]!;
-  const calls = fc.record({
-    caller: fc.nat(callers.length - 1),
-    params: inputsFor(route.params, {
-      ...samples,
-      id: ids[kind] ?? samples.uuid!,
-    }),
-    query: inputsFor(route.query, samples),
-    body: route.body === fileUpload ? uploads : inputsFor(route.body, samples),
-  });
-
-  let before = await readContents();
-  const property = fc.asyncProperty(calls, async ({ caller, params, query, body }) => {
-    const reply = await callers[caller]!.fetch(addressOf(route, params, query), {
-      method: route.method,
-      signal: AbortSignal.timeout(PATIENCE_MS),
-      ...(body instanceof FormData ? { body } : { json: body }),
+    const property = fc.asyncProperty(spoilersOf(route), async (spoil) => {
+      const call = spoil(right);
+      const reply = await send(route, call);
+      const text = await reply.text();
+      const shown = `${fc.stringify(call.input).slice(0, 3000)} got ${text.slice(0, 300)}`;
+      expect(reply.status, shown).toBeLessThan(500);
+      if (isRead) return;
+      if (!reply.ok && !countedTry(text))
+        return void expect(await readContents(), shown).toEqual(before);
+      right = await rehearsal.leadUpTo(route);
+      before = await readContents();
     });
-    const text = await reply.text();
-    if (reply.status === 401) world = undefined;
-    expect(reply.status, text).not.toBe(500);
-    if (route.method === 'GET') return;
-    const createdId = reply.status === 201 && route.path === `/${kind}` && JSON.parse(text).id;
-    if (createdId) (ids[kind] ??= []).push(createdId);
+    const numRuns = (route.body ?? route.query) ? RUNS : RUNS / 6;
+    await fc.assert(property, { seed: SEED, numRuns: Math.ceil(numRuns), endOnFailure: true });
 
-    const [earlier, after] = [before, await readContents()];
-    before = after;
-    if (reply.ok && endsAccount.test(route.path)) world = undefined;
-    if (!reply.ok && !(countsTries(route) && /"(triesLeft|lockedUntil)"/.test(text)))
-      expect(after).toEqual(earlier);
-  });
-  await fc.assert(property, { seed: SEED, numRuns: RUNS, endOnFailure: true });
+    const reply = await send(route, right);
+    expect(reply.ok, await reply.text()).toBe(true);
+  },
+);
+
+test('no password, token, code or ID number that any route was given is in the log', () => {
+  const log = rehearsal.server.logs.join('').replaceAll(/"(time|pid)":\d+|[\da-f-]{36}"/g, '');
+  const secrets = [
+    ...[...rehearsal.examples.values()].flatMap(({ token }) => token ?? []),
+    ...Object.entries(samples)
+      .filter(([name]) => /password|token|^code$|IdNo|email|phone/i.test(name))
+      .flatMap(([, values]) => values.map(String)),
+  ];
+  expect(log).toContain('"route":"/me/etds-account"');
+  expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
 });

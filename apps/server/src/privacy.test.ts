@@ -10,14 +10,14 @@ import {
 } from '@freight-match/core';
 import fc from 'fast-check';
 import type { Socket } from 'socket.io-client';
-import { expect, test, vi } from 'vitest';
-import type * as z from 'zod';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { START, type Visitor } from '../test';
 import { postCargo, postTruck, TOMORROW, towns } from '../test/availability';
 import { contractRoutes } from '../test/contract';
-import { inputsFor, type Samples } from '../test/hostile-input';
+import { inputsFor, withSamples, type Samples } from '../test/hostile-input';
 import { sendFix } from '../test/journey';
 import { at, bid, codeOf, startMarket } from '../test/market';
+import { rehearse, type Example, type Rehearsal } from '../test/tour/rehearsal';
 
 const cargo = {
   origin: { ...towns.gebze, lat: 40.803917, lng: 29.433861, address: 'Gizli Sokak 7' },
@@ -25,6 +25,14 @@ const cargo = {
   recipient: { name: 'Zeynep Alıcı', phone: '0535 777 88 99' },
 };
 const elsewhere = { phone: '0544 000 11 22' };
+
+let examples: Rehearsal['examples'];
+
+beforeAll(async () => {
+  const rehearsal = await rehearse();
+  examples = rehearsal.examples;
+  await rehearsal.close();
+}, 120_000);
 
 /** Between the same doors: a shipment in transit that a rival also bid for, and a load that the rival won and gave back. */
 async function createWorld() {
@@ -61,6 +69,8 @@ async function createWorld() {
     uuid: [shipment.id],
     loadId: [load.id, openLoad.id],
     vehicleId: [truck.id, rivalOffer.vehicleId],
+    shipmentId: [shipment.id],
+    availabilityIds: [[post.id]],
     date: [TOMORROW],
     'date-time': [START],
     lat: [towns.gebze.lat],
@@ -105,17 +115,15 @@ function secretsIn(replies: unknown[], secrets: Record<string, unknown>): string
     .map(([name]) => name);
 }
 
-/** A few inputs, valid ones first, so that calls get past the schema to the handler. */
-function inputsOf(schema: z.ZodType | undefined, samples: Samples): unknown[] {
-  if (!schema) return [undefined];
-  if (schema === fileUpload) {
-    const form = new FormData();
-    form.set('file', new Blob(['a;b']), 'a.csv');
-    return [form];
-  }
+/** The tour's own input aimed at the world's records, and others that get past the schema too. */
+function inputsOf(route: Route, part: keyof Example['input'], samples: Samples): unknown[] {
+  const [schema, right] = [route[part], examples.get(route)?.input[part]];
+  if (!schema || schema === fileUpload) return [right];
+  const aimed = [0, 1].map((rank) => withSamples(right ?? {}, samples, rank));
   const drawn = fc.sample(inputsFor(schema, samples), { seed: 2027, numRuns: 30 });
-  const valid = [{}, ...drawn].filter((input) => schema.safeParse(input).success);
-  return valid.length > 0 ? valid.slice(0, 2) : [{}];
+  const valid = [...aimed, right, ...drawn].filter((input) => schema.safeParse(input).success);
+  expect(valid, `the ${part} of ${route.method} ${route.path}`).not.toEqual([]);
+  return [...new Map(valid.map((input) => [JSON.stringify(input), input])).values()].slice(0, 3);
 }
 
 async function replyTo(visitor: Visitor, route: Route, input: object): Promise<unknown> {
@@ -135,9 +143,9 @@ async function sweep(world: World, visitor: Visitor, routes: Route[]): Promise<u
   for (const route of routes) {
     const paths = route.path.includes(':id')
       ? (world.records[route.path.split('/')[1]!] ?? [world.shipment]).map(({ id }) => ({ id }))
-      : inputsOf(route.params, world.samples);
-    const queries = inputsOf(route.query, world.samples);
-    for (const body of inputsOf(route.body, world.samples))
+      : inputsOf(route, 'params', world.samples);
+    const queries = inputsOf(route, 'query', world.samples);
+    for (const body of inputsOf(route, 'body', world.samples))
       for (const query of queries)
         for (const params of paths)
           replies.push(await replyTo(visitor, route, { params, query, body }));

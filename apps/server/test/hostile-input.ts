@@ -96,3 +96,48 @@ export function inputsFor(schema: z.ZodType | undefined, samples: Samples): fc.A
   if (!schema) return fc.constant(undefined);
   return mostlyRight(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), '', samples);
 }
+
+type Path = string[];
+
+const partsOf = (value: unknown, path: Path = []): [Path, unknown][] => [
+  [path, value],
+  ...(value instanceof Object ? Object.entries(value) : []).flatMap(([key, part]) =>
+    partsOf(part, [...path, key]),
+  ),
+];
+
+function replaced(value: unknown, [key, ...rest]: Path, part: unknown): unknown {
+  if (key === undefined) return part;
+  const copy = Array.isArray(value) ? [...value] : { ...(value as object) };
+  return Object.assign(copy, { [key]: replaced(Object(value)[key], rest, part) });
+}
+
+/** The values that these inputs give to each field. */
+export function samplesIn(inputs: unknown[]): Samples {
+  const samples: Samples = {};
+  for (const [path, value] of partsOf(inputs)) {
+    const name = path.findLast((key) => Number.isNaN(Number(key)));
+    if (name && !(value instanceof Object)) (samples[name] ??= []).push(value);
+  }
+  return samples;
+}
+
+/** The same input, with every value that has a sample of this rank replaced by it. */
+export const withSamples = (input: unknown, samples: Samples, rank: number): unknown =>
+  partsOf(input).reduce((changed, [path]) => {
+    const choices = samples[path.at(-1) ?? ''];
+    return choices ? replaced(changed, path, choices[rank % choices.length]) : changed;
+  }, input);
+
+/** Changes to a right input: one field, perhaps an optional one that it lacked, made extreme or hostile. */
+export function spoilersFor(
+  schema: z.ZodType,
+  samples: Samples,
+): fc.Arbitrary<(right: unknown) => unknown> {
+  const choices = fc.tuple(inputsFor(schema, samples), hostile, fc.boolean(), fc.noBias(fc.nat()));
+  return choices.map(([drawn, wrong, isHostile, nth]) => (right) => {
+    const parts = partsOf(isHostile ? right : drawn);
+    const [path, value] = parts[nth % parts.length]!;
+    return replaced(right, path, isHostile ? wrong : value);
+  });
+}
