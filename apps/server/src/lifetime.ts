@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@freight-match/core';
 import type { App } from './app';
 import { OperatorError, readSettings, type Config } from './config';
-import { migrate, openStore, type Store } from './db/open';
+import { openForService, type Store } from './db/open';
 import { loadSecret } from './secret';
 
 const DRAIN_LIMIT_MS = 20 * SECOND_MS;
@@ -9,9 +9,8 @@ const DRAIN_LIMIT_MS = 20 * SECOND_MS;
 /** Opens the configured database, up to date, for as long as `work` takes. */
 export async function withStore<T>(work: (store: Store, config: Config) => Promise<T>): Promise<T> {
   const settings = readSettings();
-  const store = await openStore(settings);
+  const store = await openForService(settings);
   try {
-    await migrate(store.db);
     return await work(store, { ...settings, secret: await loadSecret(settings) });
   } finally {
     await store.close();

@@ -10,6 +10,11 @@ export interface Service {
   start: () => Promise<void>;
 }
 
+export interface Relay extends Service {
+  /** The connections of this moment stay open and carry nothing more. New ones work. */
+  silence: () => void;
+}
+
 const HERE = '127.0.0.1';
 
 async function freePort(): Promise<number> {
@@ -44,7 +49,7 @@ export async function startRedis(): Promise<Service> {
 }
 
 /** Passes connections on to the database at this address. Stopping it cuts them all. */
-export async function startRelay(databaseUrl: string): Promise<Service> {
+export async function startRelay(databaseUrl: string): Promise<Relay> {
   const target = new URL(databaseUrl);
   const port = await freePort();
   const open = new Set<Socket>();
@@ -65,7 +70,8 @@ export async function startRelay(databaseUrl: string): Promise<Service> {
         .pipe(to);
     }
   });
-  const relay: Service = {
+  const relay: Relay = {
+    silence: () => open.forEach((socket) => socket.unpipe()),
     url: Object.assign(new URL(databaseUrl), { host: `${HERE}:${port}` }).href,
     start: async () => {
       if (!server.listening) await once(server.listen(port, HERE), 'listening');

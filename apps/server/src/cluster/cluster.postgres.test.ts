@@ -1,9 +1,17 @@
 // Two real processes on one PostgreSQL and one Redis.
-import { notificationRoutes, sessionRoutes, trackingRoutes } from '@freight-match/core';
+import {
+  addDays,
+  availabilityRoutes,
+  dayOf,
+  notificationRoutes,
+  sessionRoutes,
+  trackingRoutes,
+} from '@freight-match/core';
 import { afterAll, afterEach, beforeAll, expect, inject, test, vi } from 'vitest';
 import { nextEvent, PASSWORD, signUpAt, visit } from '../../test';
+import { findVehicles, postTruck } from '../../test/availability';
 import { offered, sendFix, underWay } from '../../test/journey';
-import { startRedis, startRelay, type Service } from '../../test/outages';
+import { startRedis, startRelay, type Relay, type Service } from '../../test/outages';
 import { createDatabase } from '../../test/postgres';
 import { spawnServer, type ServerProcess } from '../../test/process';
 import { CALLS_PER_USER } from '../http/limits';
@@ -12,7 +20,7 @@ import { newSecret } from '../secret';
 const { me, signIn, signOut } = sessionRoutes;
 const patiently = { timeout: 20_000 };
 
-let redis: Service, database: Service, one: ServerProcess, other: ServerProcess;
+let redis: Service, database: Relay, one: ServerProcess, other: ServerProcess;
 let env: Record<string, string>;
 
 const readiness = async ({ url }: ServerProcess) => (await visit(url).fetch('/ready')).json();
@@ -46,6 +54,17 @@ async function partiesAt(ownerUrl: string, carrierUrl: string) {
     await signUpAt(carrierUrl, 'carrier'),
   ];
   return { owner, carrier, now: () => new Date() };
+}
+
+/** Starts a trip on one process, and expects a watcher on the other to hear its fix. */
+async function expectFixToCross(): Promise<void> {
+  const parties = await partiesAt(other.url, one.url);
+  const { shipment } = await underWay(parties);
+  const watcher = await parties.owner.socket();
+  await watcher.emitWithAck('join', { shipmentId: shipment.id });
+  const heard = nextEvent(watcher, 'position');
+  const fix = await sendFix(parties, shipment.id);
+  expect(await heard).toMatchObject(fix);
 }
 
 test('a fix sent to one process reaches a watcher on another, and outlives the first', async () => {
@@ -84,6 +103,18 @@ test('a load that expires is dealt with once, though every process runs the job'
   // A process runs every job as it starts, and finishes them before it stops.
   await (await spawnServer({ env })).stop();
   expect(await notices()).toHaveLength(1);
+});
+
+test('a vehicle posted or withdrawn on one process is at once found or gone on the other', async () => {
+  const { owner, carrier } = await partiesAt(other.url, one.url);
+  const date = addDays(dayOf(Date.now()), 1);
+  const found = async () => (await findVehicles(owner, { date })).items.map(({ id }) => id);
+  expect(await found()).toEqual([]);
+
+  const { id } = await postTruck(carrier, { date });
+  expect(await found()).toEqual([id]);
+  await carrier.call(availabilityRoutes.withdraw, { params: { id } });
+  expect(await found()).toEqual([]);
 });
 
 test('a token revoked on one process dies on the other, with its socket', async () => {
@@ -129,11 +160,13 @@ test('without Redis, sockets are dropped so that apps poll, and all else goes on
   await vi.waitFor(() => visit(other.url, leaver.token).refused(me), patiently);
 
   await recover();
-  expect((await ayse.socket()).connected).toBe(true);
+  await expectFixToCross();
 });
 
 test('without PostgreSQL, calls get 503, and service returns with no restart', async () => {
-  const ayse = await signUpAt(one.url, 'cargo');
+  const parties = await partiesAt(one.url, one.url);
+  const { shipment } = await underWay(parties);
+  const ayse = parties.owner;
   const there = visit(other.url, ayse.token);
   await there.call(me);
   const inFlight = Array.from({ length: 50 }, async () => (await ayse.fetch('/me')).status);
@@ -144,10 +177,34 @@ test('without PostgreSQL, calls get 503, and service returns with no restart', a
     (await Promise.all(inFlight)).filter((status) => status !== 200 && status !== 503),
   ).toEqual([]);
   expect(await ayse.refused(signOut)).toMatchObject({ status: 503, code: 'unavailable' });
+  await expect(sendFix(parties, shipment.id)).rejects.toMatchObject({ status: 503 });
   expect((await ayse.fetch('/ready')).status).toBe(503);
 
   await recover();
   expect(await ayse.call(me)).toEqual(ayse.user);
+  await sendFix(parties, shipment.id);
   await ayse.call(signOut);
   await vi.waitFor(() => there.refused(me), patiently);
+});
+
+test('when PostgreSQL goes silent, as in a failover, a call gets 503 and the next ones work', async () => {
+  const parties = await partiesAt(one.url, one.url);
+  const { shipment } = await underWay(parties);
+
+  // Fills the pool, so that the fix is given one of the old connections.
+  await Promise.all(Array.from({ length: 50 }, () => parties.owner.call(me)));
+
+  database.silence();
+  await expect(sendFix(parties, shipment.id)).rejects.toMatchObject({ status: 503 });
+
+  await vi.waitFor(() => sendFix(parties, shipment.id), { timeout: 40_000 });
+  // The silent connections that are left would otherwise delay the exit.
+  await database.stop();
+});
+
+test('a message that is too large closes its socket', async () => {
+  const socket = await (await signUpAt(one.url, 'cargo')).socket();
+  const closed = nextEvent(socket, 'disconnect');
+  socket.emit('join', { shipmentId: 'x'.repeat(4096) }, () => undefined);
+  expect(await closed).toBe('transport close');
 });

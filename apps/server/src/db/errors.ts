@@ -27,6 +27,10 @@ export function isStaleStatement(error: unknown): boolean {
   );
 }
 
+/** The driver's `query_timeout` has run out. It gives that error no code, and keeps the connection. */
+export const isUnanswered = (error: unknown): boolean =>
+  error instanceof Error && error.message === 'Query read timeout';
+
 /** Whether the transaction failed through no fault of its own, and may simply run again. */
 export function isWorthRetrying(error: unknown): boolean {
   return (

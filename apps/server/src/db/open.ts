@@ -10,6 +10,8 @@ import type { Database, Db } from './tables';
 
 const POSTGRES_CONNECTIONS = 10;
 const POSTGRES_WAIT_MS = 5 * SECOND_MS;
+// TCP would wait a quarter of an hour for a server that has gone silent, as after a failover.
+const QUERY_LIMIT_MS = 10 * SECOND_MS;
 // Also ends the wait of a query that is made on the outer handle from inside a transaction.
 const EMBEDDED_WAIT_MS = 12 * SECOND_MS;
 
@@ -44,7 +46,7 @@ function embedded(engine: Engine): Store {
   );
 }
 
-export function openPostgres(connectionString: string): Store {
+export function openPostgres(connectionString: string, queryLimitMs?: number): Store {
   return storeOver(
     {
       connectionString,
@@ -53,6 +55,7 @@ export function openPostgres(connectionString: string): Store {
       options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
       max: POSTGRES_CONNECTIONS,
       connectionTimeoutMillis: POSTGRES_WAIT_MS,
+      query_timeout: queryLimitMs,
       keepAlive: true,
       keepAliveInitialDelayMillis: POSTGRES_WAIT_MS,
     },
@@ -68,6 +71,22 @@ export async function openStore({
   dataDir,
 }: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Store> {
   return databaseUrl ? openPostgres(databaseUrl) : embedded(await startEngineIn(dataDir));
+}
+
+/** Opens it up to date. On a server, migrations may take any time, and later queries may not. */
+export async function openForService(
+  settings: Pick<Settings, 'databaseUrl' | 'dataDir'>,
+): Promise<Store> {
+  const store = await openStore(settings);
+  try {
+    await migrate(store.db);
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+  if (!settings.databaseUrl) return store;
+  await store.close();
+  return openPostgres(settings.databaseUrl, QUERY_LIMIT_MS);
 }
 
 /** Applies the migrations that are missing, up to the named one or else all. */

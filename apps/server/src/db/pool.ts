@@ -1,6 +1,6 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { DatabaseUnavailableError, isStaleStatement } from './errors';
+import { DatabaseUnavailableError, isStaleStatement, isUnanswered } from './errors';
 import { keepStatements } from './statements';
 
 const { builtins } = pg.types;
@@ -34,6 +34,10 @@ export function createPool(config: pg.PoolConfig): PostgresPool {
     try {
       return await client.query({ text, values, name: statements.nameOf(text, values) });
     } catch (error) {
+      if (isUnanswered(error)) {
+        broken.add(client);
+        void client.end();
+      }
       if (broken.has(client)) unavailable(error);
       if (!isStaleStatement(error)) throw error;
       statements.forgetAll();
