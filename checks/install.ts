@@ -9,6 +9,7 @@ import { pathToFileURL } from 'node:url';
 import { postLoad } from '../apps/server/test/journey';
 import { signUpAt } from '../apps/server/test/person';
 import { spawnServer } from '../apps/server/test/process';
+import { pageOf, withBrowser } from '../bench/harness/browser';
 import { version } from '../package.json';
 
 const run = (command: string, args: string[], cwd = '.'): string =>
@@ -23,19 +24,29 @@ const ways: Record<string, (folder: string) => string> = {
   git: () => `git+${pathToFileURL(process.cwd()).href}`,
 };
 
-async function fetchText(url: string): Promise<string> {
-  const reply = await fetch(url);
-  assert.equal(reply.status, 200, url);
-  return reply.text();
+/** Find Loads on a wide window needs every kind of file: scripts, fonts, the map and its worker. */
+async function openApp(url: string, token: string): Promise<void> {
+  await withBrowser(async (browser) => {
+    const page = await pageOf(browser, token, 1280);
+    const faults: string[] = [];
+    page.on('pageerror', ({ message }) => faults.push(message));
+    page.context().on('response', (reply) => reply.status() >= 400 && faults.push(reply.url()));
+    await page.goto(`${url}/app/find-loads`);
+    await page.getByTestId('load-list').getByText('Gebze').first().waitFor();
+    await page.locator('[aria-busy=false] canvas').waitFor();
+    assert.deepEqual(faults, []);
+  });
 }
 
 async function tryOut(url: string): Promise<void> {
-  const bundle = /src="([^"]+\.js)"/.exec(await fetchText(url))?.[1];
-  assert(bundle, 'the page names no script');
-  await fetchText(new URL(bundle, url).href);
-  await fetchText(`${url}/docs/static/swagger-ui-bundle.js`);
+  assert(
+    (await fetch(`${url}/docs/static/swagger-ui-bundle.js`)).ok,
+    'the API reference is missing',
+  );
   const load = await postLoad({ owner: await signUpAt(url, 'cargo'), now: () => new Date() });
   assert.equal(load.status, 'open');
+  const carrier = await signUpAt(url, 'carrier');
+  await openApp(url, carrier.token);
 }
 
 const asked = process.argv.slice(2);
