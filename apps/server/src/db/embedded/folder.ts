@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { OperatorError } from '../../config';
 import { publish } from '../../disk';
 import { startEngine, type Engine } from './engine';
 import { lockFolder } from './lock';
@@ -15,13 +16,21 @@ async function createDatabase(folder: string): Promise<void> {
   await publish(draft, folder);
 }
 
+const wontOpen = (folder: string, { message }: Error): OperatorError =>
+  new OperatorError(
+    `The database in ${folder} does not open (${message}). If another version of Freight Match ` +
+      'made it, run "freight backup" with that version, and restore into a new DATA_DIR.',
+  );
+
 export async function startEngineIn(dataDir: string): Promise<Engine> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const unlock = await lockFolder(dataDir);
   try {
     const folder = databaseFolder(dataDir);
     if (!existsSync(folder)) await createDatabase(folder);
-    const engine = await startEngine({ folder });
+    const engine = await startEngine({ folder }).catch((error: Error) => {
+      throw wontOpen(folder, error);
+    });
     return { ...engine, stop: () => engine.stop().finally(unlock) };
   } catch (error) {
     await unlock();
