@@ -1,6 +1,7 @@
 import { SECOND_MS, sessionRoutes } from '@freight-match/core';
 import { client } from '../api/client';
 import { failureOf } from '../api/failure';
+import { drafts } from '../platform/drafts';
 import { tokenStore } from '../platform/token-store';
 import { deviceCopy } from './device-copy';
 import { saved } from './saved';
@@ -14,7 +15,7 @@ export const endSession = (): Task => async (dispatch) => {
   // First, because location sharing stops when it finds the screens gone and no token.
   await tokenStore.clear().catch(() => undefined);
   dispatch(session.actions.ended());
-  await deviceCopy.clear();
+  await Promise.all([deviceCopy.clear(), drafts.clear()]);
 };
 
 /** Works offline too: the token is then erased here and left to expire on the server. */

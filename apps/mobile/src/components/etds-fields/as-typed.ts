@@ -9,7 +9,10 @@ const identifiers = {
     mayGrow: (text: string) => hasRoomForDigits(text) && !text.startsWith('0'),
   },
   party: { schema: reportedParty.shape.taxOrIdNo, mayGrow: hasRoomForDigits },
-  plate: { schema: plate, mayGrow: (text: string) => /^\d{1,2}([^\d]{1,3}\d?)?$/.test(text) },
+  plate: {
+    schema: plate,
+    mayGrow: (text: string) => /^\d{1,2}[.-]?(\D{1,3}[.-]?\d?)?$/.test(text),
+  },
 };
 export type Identifier = keyof typeof identifiers;
 

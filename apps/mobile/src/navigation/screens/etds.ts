@@ -1,6 +1,6 @@
 import { EtdsAccountScreen } from '../../screens/etds/EtdsAccountScreen';
 import { ReportDetailScreen } from '../../screens/etds/detail/ReportDetailScreen';
-import { ReportLoadScreen } from '../../screens/etds/ReportLoadScreen';
+import { ReportLoadScreen } from '../../screens/etds/report-load/ReportLoadScreen';
 import { ReportsScreen } from '../../screens/etds/list/ReportsScreen';
 import { UsualCrewScreen } from '../../screens/etds/UsualCrewScreen';
 import type { ScreenEntry } from '../types';
