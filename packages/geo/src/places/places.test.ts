@@ -31,9 +31,10 @@ test.each([
   expect(labels(query, 1)).toEqual([label]);
 });
 
-test('districts that share a name are told apart by their provinces', () => {
+test('districts that share a name are told apart by their provinces, the larger one first', () => {
+  expect(labels('Kemalpaşa', 2)).toEqual(['Kemalpaşa, İzmir', 'Kemalpaşa, Artvin']);
   expect(labels('ereğli', 2)).toEqual(['Ereğli, Konya', 'Ereğli, Zonguldak']);
-  expect(labels('golbasi', 2)).toEqual(['Gölbaşı, Adıyaman', 'Gölbaşı, Ankara']);
+  expect(labels('golbasi', 2)).toEqual(['Gölbaşı, Ankara', 'Gölbaşı, Adıyaman']);
 });
 
 test('every province and district is the first result for its own label', () => {

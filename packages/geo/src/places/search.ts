@@ -3,6 +3,7 @@ import MiniSearch from 'minisearch';
 import { itemAt } from '../files';
 import { lazy } from '../lazy';
 import { allEntries, byKind, type Entry, regionEntries, toFoundPlace } from './entries';
+import { districtsOf } from './gazetteer';
 import { wordsOf } from './names';
 
 /** People add these to a name, and the data leaves them out. */
@@ -61,6 +62,10 @@ const misspeltRegions = (words: string[]): Entry[] =>
 const isRegion = ({ kind }: Entry): boolean => kind === 'province' || kind === 'district';
 const isNeighbourhood = ({ kind }: Entry): boolean => kind === 'neighbourhood';
 
+/** The data has no populations, and a province with more districts is mostly the busier one. */
+const largerProvinceFirst = (a: Entry, b: Entry): number =>
+  districtsOf(b.place.provinceCode).length - districtsOf(a.place.provinceCode).length;
+
 function ranked(words: string[]): Entry[] {
   const matchOf = matcher(words);
   const main: Record<Match, Entry[]> = { exact: [], start: [], inside: [] };
@@ -72,7 +77,10 @@ function ranked(words: string[]): Entry[] {
   const key = words.join('');
   const leads = (entry: Entry): number => Number(entry.key.startsWith(key));
   const bestFirst = (a: Entry, b: Entry): number => byKind(a, b) || leads(b) - leads(a);
-  const named = [...main.exact.sort(bestFirst), ...main.start.sort(bestFirst)];
+  const named = [
+    ...main.exact.sort((a, b) => bestFirst(a, b) || largerProvinceFirst(a, b)),
+    ...main.start.sort(bestFirst),
+  ];
   return [
     ...named,
     ...main.inside.sort(byKind),
