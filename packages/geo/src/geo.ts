@@ -2,7 +2,7 @@ import type { FoundPlace, Place, Point, RoadRoute, VehicleType } from '@freight-
 import { districtsOf, findDistrict, findProvince, provinceSeat } from './places/gazetteer';
 import { placeAt } from './places/place-at';
 import { searchPlaces } from './places/search';
-import { estimateRoute, roadKm } from './roads/estimate';
+import { estimateRoute, roadKm, roadKmAround } from './roads/estimate';
 import { valhallaRoute } from './roads/valhalla';
 
 export interface GeoOptions {
@@ -28,6 +28,8 @@ export interface Geo {
   estimateRoute: (from: Point, to: Point, vehicleType: VehicleType) => RoadRoute | null;
   /** The distance of `estimateRoute`, at a fraction of its cost. Never under the great circle. */
   roadKm: (from: Point, to: Point, vehicleType: VehicleType) => number | null;
+  /** `roadKm` between one point and many others, in either direction, and faster still. */
+  roadKmAround: (hub: Point, vehicleType: VehicleType) => (other: Point) => number | null;
 }
 
 /** Costs nothing: the indexes are built on first use, and shared by the whole process. */
@@ -51,5 +53,6 @@ export function createGeo({ valhallaUrl, valhallaTimeoutMs, onFallback }: GeoOpt
     route,
     estimateRoute,
     roadKm,
+    roadKmAround,
   };
 }

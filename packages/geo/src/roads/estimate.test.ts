@@ -60,6 +60,7 @@ test('a distance is that of the route, the same both ways, and not under the gre
       const distance = geo.roadKm(from, to, type);
       expect(geo.estimateRoute(from, to, type)?.distanceKm ?? null).toBe(distance);
       expect(geo.roadKm(to, from, type)).toBe(distance);
+      expect(geo.roadKmAround(from, type)(to)).toBe(distance);
       expect(distance ?? Infinity).toBeGreaterThanOrEqual(greatCircleKm(from, to));
     }),
     { seed: 1, numRuns: 300 },

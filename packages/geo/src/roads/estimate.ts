@@ -30,6 +30,9 @@ const profileOf = (type: VehicleType): Profile => (isHeavy(type) ? heavy : light
 export const roadKm = (from: Point, to: Point, type: VehicleType): number | null =>
   profileOf(type).router().km(from, to);
 
+export const roadKmAround = (hub: Point, type: VehicleType): ((other: Point) => number | null) =>
+  profileOf(type).router().kmAround(hub);
+
 export function estimateRoute(from: Point, to: Point, type: VehicleType): RoadRoute | null {
   const { router, trunkKmh, minorKmh } = profileOf(type);
   const trace = router().trace(from, to);

@@ -39,6 +39,16 @@ export function stepsAround(reach: number): number[] {
   return side.flatMap((row) => side.map((column) => row * COLUMNS + column)).filter(Boolean);
 }
 
+/** The same steps, nearest first, each with the least distance to its centre from any point of the cell. */
+export function stepsOutward(reach: number): { step: number; atLeastKm: number }[] {
+  // Cells are narrowest in the north, so a distance measured there holds everywhere.
+  const cell = (ROWS - 1) * COLUMNS + reach;
+  const kmTo = (step: number): number => greatCircleKm(centreOf(cell), centreOf(cell + step));
+  return stepsAround(reach)
+    .map((step) => ({ step, atLeastKm: kmTo(step) - CELL_HEIGHT_KM }))
+    .sort((a, b) => a.atLeastKm - b.atLeastKm);
+}
+
 export function lineKm(line: readonly Cell[]): number {
   const points = line.map(centreOf);
   return points.reduce((km, point, at) => km + greatCircleKm(points[at - 1] ?? point, point), 0);

@@ -11,7 +11,8 @@ const MAX_DIRECT_KM = 15;
 const JUNCTIONS_TRIED = 8;
 const LEGS_KEPT = 4;
 const MAX_LEG_STRETCH = 3;
-const MAX_CACHED_CELLS = 50_000;
+/** About 30 MB. */
+const MAX_CACHED_CELLS = 100_000;
 
 /** From a cell to a junction nearby. */
 interface Leg {
@@ -56,6 +57,26 @@ export class Router {
     return this.plan(from, to)?.km ?? null;
   }
 
+  /** Gives `km` between one point and any other, in either direction, doing its share only once. */
+  kmAround(hub: Point): (other: Point) => number | null {
+    const start = this.terrain.landAt(hub);
+    if (start === null) return () => null;
+    const firsts = this.legsFrom(start).map(({ km, junction }) => ({
+      km,
+      reach: this.reachOf(junction),
+    }));
+    return (other) => {
+      const end = this.terrain.landAt(other);
+      if (end === null) return null;
+      const crowKm = greatCircleKm(hub, other);
+      let km = this.directKm(start, end, crowKm);
+      for (const last of this.legsFrom(end))
+        for (const first of firsts)
+          km = Math.min(km, first.km + last.km + first.reach.unitsTo(last.junction) / UNITS_PER_KM);
+      return km === Infinity ? null : reportedKm(km, crowKm);
+    };
+  }
+
   trace(from: Point, to: Point): Trace | null {
     const plan = this.plan(from, to);
     if (!plan?.legs) return plan && { km: plan.km, trunkKm: 0, line: [from, to] };
@@ -88,8 +109,7 @@ export class Router {
     if (start === null || end === null) return null;
 
     const crowKm = greatCircleKm(from, to);
-    const isDirect = crowKm < MAX_DIRECT_KM && this.terrain.isOpen(start, end);
-    const plan: Plan = { km: isDirect ? crowKm * LOCAL_FACTOR : Infinity };
+    const plan: Plan = { km: this.directKm(start, end, crowKm) };
     const lasts = this.legsFrom(end);
     for (const first of this.legsFrom(start)) {
       for (const last of lasts) {
@@ -102,6 +122,12 @@ export class Router {
     if (plan.km === Infinity) return null;
     plan.km = reportedKm(plan.km, crowKm);
     return plan;
+  }
+
+  /** Infinite unless the two are close enough to be joined without a junction. */
+  private directKm(start: Cell, end: Cell, crowKm: number): number {
+    const isDirect = crowKm < MAX_DIRECT_KM && this.terrain.isOpen(start, end);
+    return isDirect ? crowKm * LOCAL_FACTOR : Infinity;
   }
 
   private legsFrom(cell: Cell): Leg[] {

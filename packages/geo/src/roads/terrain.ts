@@ -11,6 +11,7 @@ import {
   rowOf,
   ROWS,
   stepsAround,
+  stepsOutward,
 } from './grid';
 
 /** The two continents are told apart so that no line crosses a strait, however narrow it is. */
@@ -21,8 +22,8 @@ const MAX_WATER_KM = 1.2;
 const WATER_COST = 3;
 
 /** Quays reach past the drawn coast, and border gates stand on the border itself. */
-const shoreSteps = stepsAround(7);
-const borderSteps = stepsAround(2);
+const shoreSteps = stepsOutward(7);
+const borderSteps = stepsOutward(2);
 const neighbourSteps = stepsAround(1);
 
 interface Step {
@@ -50,12 +51,15 @@ export class Terrain {
     const cell = cellOf(point);
     if (cell === null || this.isLand(cell)) return cell;
     const steps = this.grounds[cell] === Ground.water ? shoreSteps : borderSteps;
-    const [nearest] = steps
-      .map((step) => cell + step)
-      .filter((other) => this.isLand(other))
-      .map((land) => ({ land, km: greatCircleKm(point, centreOf(land)) }))
-      .sort((a, b) => a.km - b.km);
-    return nearest?.land ?? null;
+    let nearest: Cell | null = null;
+    let nearestKm = Infinity;
+    for (const { step, atLeastKm } of steps) {
+      if (atLeastKm > nearestKm) break;
+      if (!this.isLand(cell + step)) continue;
+      const km = greatCircleKm(point, centreOf(cell + step));
+      if (km < nearestKm) [nearest, nearestKm] = [cell + step, km];
+    }
+    return nearest;
   }
 
   /** Whether the straight line between two land cells is passable. Both directions agree. */

@@ -36,24 +36,29 @@ export class LoadSet {
     this.geometry.length -= STRIDE;
   }
 
-  /** Gives each load with its length, and its straight km from `from` and on to `to` together. */
-  forEach(
-    from: Point,
-    to: Point,
-    visit: (load: OpenLoad, straightKm: number, routeKm: number) => void,
+  /**
+   * Visits each load whose straight km from `from` and on to `to`, with `routeShare` of its own
+   * length, are within a limit. Each visit gives the limit for the loads after it.
+   */
+  scan(
+    { from, to, routeShare }: { from: Point; to: Point; routeShare: number },
+    visit: (load: OpenLoad, straightOnKm: number) => number,
   ): void {
-    const { geometry } = this;
     const [start, end] = [inSpace(from), inSpace(to)];
-    const at = (index: number): number => geometry[index] ?? NaN;
-    const chord = (point: [number, number, number], index: number): number =>
-      Math.sqrt(
-        (point[0] - at(index)) ** 2 +
-          (point[1] - at(index + 1)) ** 2 +
-          (point[2] - at(index + 2)) ** 2,
-      );
-    this.loads.forEach((load, place) => {
-      const index = place * STRIDE;
-      visit(load, chord(start, index) + chord(end, index + 3), at(index + 6));
-    });
+    let limitKm = Infinity;
+    for (let place = 0; place < this.loads.length; place++) {
+      const at = place * STRIDE;
+      const onKm = this.chord(end, at + 3);
+      const km = this.chord(start, at) + routeShare * (this.geometry[at + 6] ?? NaN) + onKm;
+      const load = km <= limitKm && this.loads[place];
+      if (load) limitKm = visit(load, onKm);
+    }
+  }
+
+  private chord(point: [number, number, number], at: number): number {
+    const x = point[0] - (this.geometry[at] ?? NaN);
+    const y = point[1] - (this.geometry[at + 1] ?? NaN);
+    const z = point[2] - (this.geometry[at + 2] ?? NaN);
+    return Math.sqrt(x * x + y * y + z * z);
   }
 }

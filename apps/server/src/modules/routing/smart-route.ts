@@ -48,9 +48,7 @@ export async function planSmartRoute(
   if (directKm === null) throw noRoad();
 
   const journey = { vehicle, from, home, order, now: reading.now.getTime() };
-  const best = rankLoads(geo, journey, openLoads.needing(vehicle.type)).map(
-    ({ load, ...legs }) => ({ ...legs, loadId: load.id }),
-  );
+  const best = rankLoads(geo, journey, openLoads.needing(vehicle.type));
   const items = (await withLoads(reading, best, 'stranger', language)).map(
     ({ load, toPickupKm, toHomeKm }) => {
       const legs = { toPickupKm, loadedKm: load.routeKm, toHomeKm, directKm };
