@@ -1,12 +1,12 @@
 // One load from posting to delivery, over HTTP alone, so that it can run against any server.
 import {
   HOUR_MS,
-  loadRoutes,
   offerRoutes,
   shipmentRoutes,
   trackingRoutes,
-  vehicleRoutes,
+  type Shipment,
 } from '@freight-match/core';
+import { addTruck, postCargo } from './availability';
 import type { Visitor } from './person';
 
 export const GEBZE = {
@@ -34,17 +34,13 @@ export interface Parties {
 let vehicleCount = 0;
 
 export function postLoad({ owner, now }: Pick<Parties, 'owner' | 'now'>, closesInMs = 8 * HOUR_MS) {
-  return owner.call(loadRoutes.post, {
-    body: {
-      origin: GEBZE,
-      destination: ANKARA,
-      pickupFrom: now().toISOString(),
-      pickupTo: new Date(now().getTime() + closesInMs).toISOString(),
-      loadType: 'full',
-      weightKg: 12_000,
-      description: 'Paletli seramik',
-      vehicleType: 'truck',
-    },
+  return postCargo(owner, {
+    origin: GEBZE,
+    destination: ANKARA,
+    pickupFrom: now().toISOString(),
+    pickupTo: new Date(now().getTime() + closesInMs).toISOString(),
+    loadType: 'full',
+    weightKg: 12_000,
   });
 }
 
@@ -53,9 +49,7 @@ export async function offered(parties: Parties, closesInMs?: number) {
   const { carrier } = parties;
   const count = vehicleCount++;
   const plate = `${10 + (Math.floor(count / 9000) % 70)} FM ${1000 + (count % 9000)}`;
-  const vehicle = await carrier.call(vehicleRoutes.add, {
-    body: { plate, type: 'truck', capacityKg: 24_000 },
-  });
+  const vehicle = await addTruck(carrier, { plate });
   const load = await postLoad(parties, closesInMs);
   const offer = await carrier.call(offerRoutes.make, {
     params: { id: load.id },
@@ -64,16 +58,17 @@ export async function offered(parties: Parties, closesInMs?: number) {
   return { vehicle, load, offer };
 }
 
-export async function underWay(parties: Parties) {
-  const { owner, carrier } = parties;
-  const made = await offered(parties);
-  const shipment = await owner.call(offerRoutes.accept, { params: { id: made.offer.id } });
-  const params = { id: shipment.id };
-  await carrier.call(shipmentRoutes.enterLoadingCode, {
-    params,
-    body: { code: shipment.loadingCode! },
-  });
+/** Loads an assigned shipment and starts its trip. */
+export async function setOff(carrier: Parties['carrier'], { id, loadingCode }: Shipment) {
+  const params = { id };
+  await carrier.call(shipmentRoutes.enterLoadingCode, { params, body: { code: loadingCode! } });
   await carrier.call(shipmentRoutes.start, { params });
+}
+
+export async function underWay(parties: Parties) {
+  const made = await offered(parties);
+  const shipment = await parties.owner.call(offerRoutes.accept, { params: { id: made.offer.id } });
+  await setOff(parties.carrier, shipment);
   return { ...made, shipment };
 }
 

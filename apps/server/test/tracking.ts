@@ -1,13 +1,8 @@
 // Shipments on the road, and the fixes that their phones send.
 import {
-  companyRoutes,
   HOUR_MS,
-  loadRoutes,
-  offerRoutes,
   SECOND_MS,
-  shipmentRoutes,
   trackingRoutes,
-  vehicleRoutes,
   type LivePosition,
   type NewLoad,
   type Point,
@@ -15,7 +10,8 @@ import {
   type SentPosition,
   type Vehicle,
 } from '@freight-match/core';
-import { randomInt } from 'node:crypto';
+import { addTruck, book } from './availability';
+import { setOff } from './journey';
 import { collect, type Person } from './person';
 import type { TestServer } from './server';
 
@@ -38,33 +34,16 @@ export type Trip = Awaited<ReturnType<typeof assignedTrip>>;
 export async function assignedTrip(server: TestServer, parts: Parts = {}) {
   const owner = parts.owner ?? (await server.signUp('cargo'));
   const driver = parts.driver ?? (await server.signUp('carrier'));
-  const vehicle =
-    parts.vehicle ??
-    (await driver.call(vehicleRoutes.add, {
-      body: {
-        plate: `${randomInt(10, 81)} AB ${randomInt(1000, 9999)}`,
-        type: 'truck',
-        capacityKg: 24000,
-      },
-    }));
-  const load = await owner.call(loadRoutes.post, {
-    body: {
-      origin: { ...P, label: 'Gebze', provinceCode: 41 },
-      destination: { ...CANKAYA, label: 'Çankaya', provinceCode: 6 },
-      pickupFrom: server.clock.in(HOUR_MS),
-      pickupTo: server.clock.in(2 * HOUR_MS),
-      loadType: 'full',
-      weightKg: 12000,
-      description: 'x',
-      vehicleType: 'truck',
-      ...parts.load,
-    },
+  const vehicle = parts.vehicle ?? (await addTruck(driver));
+  const shipment = await book({ owner, carrier: driver }, vehicle.id, {
+    origin: { ...P, label: 'Gebze', provinceCode: 41 },
+    destination: { ...CANKAYA, label: 'Çankaya', provinceCode: 6 },
+    pickupFrom: server.clock.in(HOUR_MS),
+    pickupTo: server.clock.in(2 * HOUR_MS),
+    loadType: 'full',
+    weightKg: 12_000,
+    ...parts.load,
   });
-  const offer = await driver.call(offerRoutes.make, {
-    params: { id: load.id },
-    body: { vehicleId: vehicle.id, priceTry: 25000 },
-  });
-  const shipment = await owner.call(offerRoutes.accept, { params: { id: offer.id } });
 
   const params = { params: { id: shipment.id } };
   const began = server.clock.now().getTime();
@@ -100,9 +79,7 @@ export async function assignedTrip(server: TestServer, parts: Parts = {}) {
 
 export async function tripUnderWay(server: TestServer, parts?: Parts): Promise<Trip> {
   const trip = await assignedTrip(server, parts);
-  const body = { code: trip.shipment.loadingCode! };
-  await trip.driver.call(shipmentRoutes.enterLoadingCode, { ...trip.params, body });
-  await trip.driver.call(shipmentRoutes.start, trip.params);
+  await setOff(trip.driver, trip.shipment);
   return trip;
 }
 
@@ -126,11 +103,4 @@ export async function watch(trip: Trip, person = trip.owner) {
   /** All that was sent to the socket so far, since an acknowledgement cannot overtake it. */
   const heard = () => socket.emitWithAck('join', {}).then(() => positions);
   return { socket, ok, positions, heard };
-}
-
-export async function colleagueOf(server: TestServer, founder: Person): Promise<Person> {
-  const colleague = await server.signUp('cargo');
-  const { invitation } = await founder.call(companyRoutes.invite);
-  await colleague.call(companyRoutes.join, { body: { code: invitation!.code } });
-  return colleague;
 }

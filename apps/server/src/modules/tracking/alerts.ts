@@ -1,7 +1,7 @@
 import { MINUTE_MS, SILENT_AFTER_MS, type NotificationType, type Text } from '@freight-match/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../services';
-import { aboutLoad, selectLoads } from '../loads';
+import { aboutLoad, loadOf } from '../loads';
 import { notify } from '../notifications';
 
 export const ALERT_BATCH = 50;
@@ -12,8 +12,12 @@ export async function tellOwner(
   type: NotificationType,
   text: Text,
 ): Promise<void> {
-  const loadId = tx.db.selectFrom('shipments').select('loadId').where('id', '=', shipmentId);
-  const load = await selectLoads(tx.db).where('id', '=', loadId).executeTakeFirstOrThrow();
+  const shipment = await tx.db
+    .selectFrom('shipments')
+    .select('loadId')
+    .where('id', '=', shipmentId)
+    .executeTakeFirstOrThrow();
+  const load = await loadOf(tx.db, shipment);
   const message = { type, shipmentId, loadId: load.id, text: aboutLoad(load, text) };
   await notify(tx, { companyId: load.companyId }, message);
 }

@@ -11,7 +11,8 @@ import {
 } from '@freight-match/core';
 import { describe, expect, it } from 'vitest';
 import { collect, nextEvent, startServer } from '../../../test';
-import { assignedTrip, colleagueOf, P, tripUnderWay, watch } from '../../../test/tracking';
+import { admit } from '../../../test/accounts';
+import { assignedTrip, P, tripUnderWay, watch } from '../../../test/tracking';
 
 describe('positions', () => {
   it('are null before the first fix, and then reach both parties', async () => {
@@ -64,7 +65,7 @@ describe('positions', () => {
   it('stop at once for a colleague who is removed, and so do the links that they saw', async () => {
     const server = await startServer();
     const trip = await tripUnderWay(server);
-    const colleague = await colleagueOf(server, trip.owner);
+    const colleague = await admit(trip.owner, await server.signUp('cargo'));
     const watcher = await watch(trip, colleague);
     const { token } = await colleague.call(shareLinkRoutes.create, {
       ...trip.params,
