@@ -23,7 +23,6 @@ export function DeliveredScreen({ route, navigation }: ScreenProps<'Delivered'>)
           <>
             {shipment.status === 'delivered' && (
               <>
-                {' '}
                 <Stack align="center" style={styles.news}>
                   <Stack aria-hidden align="center" justify="center" style={styles.disc}>
                     <Check size={space.huge} strokeWidth={stroke.active} color={colors.onDark} />
