@@ -1,16 +1,20 @@
 // These need a server that is connected to the ministry's stand-in.
 import {
+  addDays,
   codeListRoutes,
+  dayOf,
   etdsAccountRoutes,
   HOUR_MS,
   isReportUnderWay,
   reportAssistanceRoutes,
   reportRoutes,
+  reportSheetRoutes,
   shipmentReportRoutes,
 } from '@freight-match/core';
 import { addTruck } from '../availability';
 import { underWay } from '../journey';
 import { at } from '../market';
+import { csvOf, gridOf, uploadOf, xlsxOf } from '../sheets';
 import type { Cast, Chapter } from './cast';
 
 const crew = { driverIdNo: '12345678950', driverName: 'Hasan Öz' };
@@ -94,4 +98,16 @@ export const reportingAShipment: Chapter = async (cast) => {
       rememberCrew: true,
     },
   });
+};
+
+export const usingSheets: Chapter = async (cast) => {
+  const { carrier } = cast;
+  await connect(cast);
+  const { plate } = await addTruck(carrier);
+  const day = addDays(dayOf(cast.now()), 1);
+  const grid = gridOf({ Plaka: plate, 'Başlangıç tarihi': day, 'Bitiş tarihi': day });
+  await carrier.call(reportSheetRoutes.template);
+  await carrier.call(reportSheetRoutes.preview, { body: uploadOf(await xlsxOf(grid)) });
+  await carrier.call(reportSheetRoutes.import, { body: uploadOf(csvOf(grid)) });
+  await carrier.call(reportSheetRoutes.export);
 };
