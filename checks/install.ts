@@ -1,5 +1,6 @@
 // Installs the product outside the checkout, and runs `freight serve` and `freight demo` there.
 // npx tsx checks/install.ts [pack] [git]. The git way installs the last commit, and builds it anew.
+import { reportSheetRoutes } from '@freight-match/core';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -46,6 +47,8 @@ async function tryOut(url: string): Promise<void> {
   const load = await postLoad({ owner: await signUpAt(url, 'cargo'), now: () => new Date() });
   assert.equal(load.status, 'open');
   const carrier = await signUpAt(url, 'carrier');
+  // Sheets are written by a worker, which is a file of its own.
+  assert((await carrier.call(reportSheetRoutes.template)).size > 0);
   await openApp(url, carrier.token);
 }
 
