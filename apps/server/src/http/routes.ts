@@ -11,7 +11,7 @@ import type { Idempotency } from './idempotency';
 import { languageOf } from './language';
 import type { Limiter } from './limits';
 import type { SessionStore } from './sessions';
-import { parsePart } from './validation';
+import { compiled, parsePart } from './validation';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -47,7 +47,8 @@ export function routeServer(
     const name = `${route.method} ${route.path}`;
     const takesFile = route.body === fileUpload;
     // Parsing drops every field that the schema does not list, so nothing leaks by accident.
-    const serialize = (result: unknown): string => JSON.stringify(route.response.parse(result));
+    const serialize = (result: unknown): string =>
+      JSON.stringify(compiled(route.response).parse(result));
 
     let sendConstant: ConstantSender | undefined;
 

@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MINUTE_MS, SECOND_MS } from '@freight-match/core';
 import { fastify, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Services } from '../services';
 import { serveDocs } from './docs';
 import { errorSender } from './errors';
@@ -78,13 +78,17 @@ export async function createHttpServer({
   acceptEmptyJson(http);
   closeConnectionsAsTheyFallIdle(http);
 
-  await http.register(helmet, {
+  // Fastify's own plugin for helmet would build these headers anew for every request.
+  const setSafetyHeaders = helmet({
     contentSecurityPolicy,
     strictTransportSecurity: config.publicUrl?.startsWith('https:')
       ? { includeSubDomains: false }
       : false,
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  http.addHook('onRequest', (request, reply, done) =>
+    setSafetyHeaders(request.raw, reply.raw, () => done()),
+  );
   await http.register(cors, {
     origin: DEVELOPMENT_ORIGIN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

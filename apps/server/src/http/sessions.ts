@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS, TOKEN_LIFE_MS } from '@freight-match/core';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { sql } from 'kysely';
 import { newId } from '../db';
+import { inGroups } from '../db/grouping';
 import { deriveKey } from '../keys';
 import type { AccountCaller, Services, Sessions, Tx } from '../services';
 
@@ -52,22 +54,32 @@ export function createSessions(
     }
   }
 
-  async function load(sessionId: string, now: number): Promise<AccountCaller | null> {
-    const row = await db
+  // After a start a whole fleet is unknown at once.
+  const load = inGroups(async (sessionIds: string[]): Promise<(AccountCaller | null)[]> => {
+    const now = clock();
+    const rows = await db
       .selectFrom('sessions')
       .leftJoin('users', 'users.id', 'sessions.accountId')
-      .select(['accountId', 'expiresAt', 'role', 'companyId'])
-      .where('sessions.id', '=', sessionId)
-      .where('expiresAt', '>', new Date(now))
+      .select(['sessions.id as sessionId', 'accountId as id', 'role', 'companyId', 'expiresAt'])
+      .where(sql<boolean>`sessions.id = any(${sessionIds})`)
+      .where('expiresAt', '>', now)
       .where('deletionRequestedAt', 'is', null)
-      .executeTakeFirst();
-    if (!row) return null;
+      .execute();
 
-    const expiresAt = new Date(now + TOKEN_LIFE_MS);
-    if (expiresAt.getTime() - row.expiresAt.getTime() > RENEW_AFTER_MS)
-      await db.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId).execute();
-    return { id: row.accountId, role: row.role, companyId: row.companyId, sessionId };
-  }
+    const renewed = new Date(now.getTime() + TOKEN_LIFE_MS);
+    const ageing = rows
+      .filter(({ expiresAt }) => renewed.getTime() - expiresAt.getTime() > RENEW_AFTER_MS)
+      .map(({ sessionId }) => sessionId);
+    // Skipping a row that is being renewed or ended elsewhere rules out a deadlock.
+    if (ageing.length > 0)
+      await sql`
+        update sessions set expires_at = ${renewed} where id = any(array(
+          select id from sessions where id = any(${ageing}) for no key update skip locked
+        ))`.execute(db);
+
+    const callers = new Map(rows.map(({ expiresAt, ...caller }) => [caller.sessionId, caller]));
+    return sessionIds.map((sessionId) => callers.get(sessionId) ?? null);
+  });
 
   function recall(token: string): AccountCaller | undefined {
     const entry = cache.get(token);
@@ -83,7 +95,7 @@ export function createSessions(
     const now = clock().getTime();
     const meanwhile: SessionChange[] = [];
     lookups.add(meanwhile);
-    const caller = await load(sessionId, now).finally(() => lookups.delete(meanwhile));
+    const caller = await load(sessionId).finally(() => lookups.delete(meanwhile));
     if (!caller) return null;
     if (meanwhile.some((change) => concerns(change, caller))) return authenticate(token);
     // The spread keeps a fleet that connected together from coming back to the database together.

@@ -1,5 +1,5 @@
 import { inLanguage, type Language, type Text } from '@freight-match/core';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { notFound, Refusal } from './refusal';
 
 const MAX_FIELDS_NAMED = 50;
@@ -9,6 +9,15 @@ const invalid: Text = {
   en: 'Some details are missing or wrong.',
 };
 
+const compilations = new WeakMap<z.ZodType, z.ZodType>();
+
+/** The same schema, several times faster on valid data. It is compiled at first use, not at start. */
+export function compiled(schema: z.ZodType): z.ZodType {
+  const fast = compilations.get(schema) ?? z.compile(schema);
+  compilations.set(schema, fast);
+  return fast;
+}
+
 /** Parses one part of a request, or refuses it and names the fields at fault. */
 export function parsePart(
   part: 'params' | 'query' | 'body',
@@ -17,7 +26,7 @@ export function parsePart(
   language: Language,
 ): unknown {
   if (!schema) return undefined;
-  const result = schema.safeParse(value, inLanguage(language));
+  const result = compiled(schema).safeParse(value, inLanguage(language));
   if (result.success) return result.data;
 
   const faults = new Map<string, string>();

@@ -2,9 +2,9 @@
 // or a delivery has changed fails to save, and its reports are judged again on a fresh copy.
 import type { FixRefusal } from '@freight-match/core';
 import { LRUCache } from 'lru-cache';
+import { AGAIN, inGroups } from '../../db/grouping';
 import type { Services } from '../../services';
 import { draftOf, takeReport, type Draft, type Report } from './draft';
-import { AGAIN, groupCommit } from './group-commit';
 import { announce } from './rooms';
 import { saveDrafts } from './saving';
 import { readTracks, type Track } from './track';
@@ -41,7 +41,7 @@ export function createIntake({ db, realtime }: Services): Intake {
     return saved;
   }
 
-  return groupCommit(async (reports: Report[]) => {
+  return inGroups(async (reports: Report[]) => {
     const drafts = await openDrafts(reports);
     const judged = reports.map((report) => {
       const draft = drafts.get(report.shipmentId);

@@ -10,18 +10,18 @@ interface Waiting<Item, Result> {
 }
 
 /**
- * Keeps one commit in flight. Whatever arrives meanwhile is the next group, so groups grow with
- * the load and nothing waits for a timer.
+ * Lets many callers share one query or commit. One group is in flight, and whatever arrives
+ * meanwhile is the next, so groups grow with the load and nothing waits for a timer.
  */
-export function groupCommit<Item, Result>(
-  commit: (group: Item[]) => Promise<(Result | typeof AGAIN)[]>,
+export function inGroups<Item, Result>(
+  run: (group: Item[]) => Promise<(Result | typeof AGAIN)[]>,
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let isDraining = false;
 
-  async function commitGroup(group: Waiting<Item, Result>[]): Promise<void> {
+  async function runGroup(group: Waiting<Item, Result>[]): Promise<void> {
     try {
-      const results = await commit(group.map(({ item }) => item));
+      const results = await run(group.map(({ item }) => item));
       results.forEach((result, index) => result !== AGAIN && group[index]?.resolve(result));
       queue.unshift(...group.filter((_, index) => results[index] === AGAIN));
     } catch (error) {
@@ -30,7 +30,7 @@ export function groupCommit<Item, Result>(
   }
 
   async function drain(): Promise<void> {
-    while (queue.length > 0) await commitGroup(queue.splice(0, MAX_GROUP));
+    while (queue.length > 0) await runGroup(queue.splice(0, MAX_GROUP));
     isDraining = false;
   }
 
