@@ -8,10 +8,15 @@ async function administer<T>(serverUrl: string, work: (client: pg.Client) => Pro
   return work(client).finally(() => client.end());
 }
 
-/** Makes an empty database whose name starts with the prefix, and gives its address. */
-export async function createDatabase(serverUrl: string, prefix: string): Promise<string> {
+/** Makes a database whose name starts with the prefix, empty or a copy, and gives its address. */
+export async function createDatabase(
+  serverUrl: string,
+  prefix: string,
+  originalUrl?: string,
+): Promise<string> {
   const name = `${prefix}_${randomBytes(4).toString('hex')}`;
-  await administer(serverUrl, (client) => client.query(`create database ${name}`));
+  const template = originalUrl ? `template ${new URL(originalUrl).pathname.slice(1)}` : '';
+  await administer(serverUrl, (client) => client.query(`create database ${name} ${template}`));
   return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 
