@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../time';
 export const MAX_SHEET_ROWS = 5000;
 export const MAX_SHEET_MEGABYTES = 5;
 export const MAX_SHEET_BYTES = MAX_SHEET_MEGABYTES * 2 ** 20;
-/** An .xlsx is a zip archive. A full export unpacks to about 7 MB. */
+/** An .xlsx is a zip archive. A full export unpacks to about 5 MB. */
 export const MAX_UNPACKED_SHEET_MEGABYTES = 50;
 export const PREVIEWED_TRIPS_PER_VERDICT = 50;
 export const PREVIEWED_FAULTS = 200;
