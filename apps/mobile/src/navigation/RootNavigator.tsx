@@ -17,6 +17,7 @@ import type { SessionState } from '../store/session';
 import { colors } from '../theme';
 import { useLayout } from '../ui';
 import { CrashBoundary } from './CrashBoundary';
+import { FocusKeeper } from './FocusKeeper';
 import { linking } from './linking';
 import { Rail } from './Rail';
 import { stackScreens, tabScreens } from './registry';
@@ -88,7 +89,7 @@ export function RootNavigator({ session }: { session: SessionState }): ReactNode
             key={(route.params as { id?: string } | undefined)?.id}
             onLeave={() => user && navigation.navigate('Tabs', { screen: 'Home' })}
           >
-            {children}
+            <FocusKeeper>{children}</FocusKeeper>
           </CrashBoundary>
         )}
       >

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../theme';
 
 interface LayerProps {
@@ -8,8 +8,17 @@ interface LayerProps {
   children: ReactNode;
 }
 
+// react-native-web notes the opener too late when a field inside the modal focuses itself.
+function useFocusReturn(): void {
+  const [opener] = useState(() =>
+    Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null,
+  );
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+}
+
 /** Covers the app and holds the focus. Escape, Android's back and a tap on the scrim close it. */
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -20,9 +29,8 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
       onRequestClose={onClose}
     >
       {/* It takes the focus first: a held Enter must not confirm, nor a rising sheet scroll the page. */}
-      <View tabIndex={-1} style={styles.layer}>
-        {children}
-      </View>
+      <View tabIndex={-1} style={styles.start} />
+      <View style={styles.layer}>{children}</View>
     </Modal>
   );
 }
@@ -48,7 +56,8 @@ export function Dialog({ maxWidth, onClose, children }: DialogProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  start: { outlineStyle: 'solid', outlineWidth: 0 },
+  layer: { flex: 1 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
   panel: {

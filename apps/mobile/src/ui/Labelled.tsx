@@ -42,6 +42,11 @@ export function Labelled({
   );
 }
 
+export const focusedBox = (outline: string): ViewStyle => ({
+  borderColor: outline,
+  boxShadow: `0 0 0 ${stroke.thin}px ${outline}`,
+});
+
 /** The outlined box that every field shares. */
 export function fieldBox(error: string | undefined, focused = false): ViewStyle {
   const outline = error ? colors.error : focused ? colors.ink : colors.control;
@@ -55,7 +60,7 @@ export function fieldBox(error: string | undefined, focused = false): ViewStyle 
     borderWidth: stroke.thin,
     borderColor: outline,
     backgroundColor: colors.page,
-    ...(focused && { boxShadow: `0 0 0 ${stroke.thin}px ${outline}` }),
+    ...(focused && focusedBox(outline)),
   };
 }
 

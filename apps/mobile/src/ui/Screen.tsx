@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../store/connection';
 import { Header } from './Header';
@@ -24,6 +24,10 @@ export function Screen({ title, caption, actions, onBack, ...page }: ScreenProps
   const online = useOnline();
   const navigation = useContext(NavigationContext);
   const isTab = navigation?.getState().type === 'tab';
+  // Names the browser's tab and history entry. A tab screen goes by its label.
+  useEffect(() => {
+    if (!isTab) navigation?.setOptions({ title });
+  }, [navigation, isTab, title]);
   const goBack = onBack ?? (!isTab && navigation?.canGoBack() && (() => navigation.goBack()));
   const back = goBack && (
     <IconButton icon={ArrowLeft} label={t('ui.back')} testID="back" onPress={goBack} />

@@ -6,7 +6,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, size, space, stroke } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { typedText } from './Labelled';
+import { focusedBox, typedText } from './Labelled';
 import { Row } from './Stack';
 import type { Named } from './Touchable';
 
@@ -22,7 +22,7 @@ export function Search({ label, placeholder = label, ...input }: SearchProps): R
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   return (
-    <Row style={[styles.box, focused && { borderColor: colors.ink }]}>
+    <Row style={[styles.box, focused && focusedBox(colors.ink)]}>
       <Icon icon={Magnifier} size="small" color="secondary" />
       <TextInput
         {...input}
