@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { Card } from './Card';
 import { Divider } from './Divider';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useLayout } from './use-layout';
+
+/** In letters. On a phone a longer value, such as an address, reads better under its label. */
+const LONGEST_BESIDE_LABEL = 48;
 
 export interface Fact {
   label: string;
@@ -35,7 +39,12 @@ export function FactCard({ title, facts, total, testID, children }: FactCardProp
       {total?.value ? (
         <>
           <Divider />
-          <FactRow {...total} variant="section" />
+          <Row justify="between" align="baseline" wrap>
+            <Text variant="caption">{total.label}</Text>
+            <Text variant="section" align="right" testID={total.testID} selectable>
+              {total.value}
+            </Text>
+          </Row>
         </>
       ) : null}
       {children}
@@ -43,18 +52,23 @@ export function FactCard({ title, facts, total, testID, children }: FactCardProp
   );
 }
 
-export function FactRow({
-  label,
-  value,
-  testID,
-  variant = 'value',
-}: Fact & { variant?: 'value' | 'section' }): ReactNode {
+export function FactRow({ label, value, testID }: Fact): ReactNode {
+  const { roomy } = useLayout();
+  if (!roomy && value && value.length > LONGEST_BESIDE_LABEL)
+    return (
+      <Stack gap="hair">
+        <Text variant="caption">{label}</Text>
+        <Text variant="value" testID={testID} selectable>
+          {value}
+        </Text>
+      </Stack>
+    );
   return (
     <Row gap="lg" align="baseline">
-      <Text variant="caption" style={{ maxWidth: '50%' }}>
+      <Text variant="caption" style={{ maxWidth: '50%', flexShrink: 0 }}>
         {label}
       </Text>
-      <Text variant={variant} align="right" testID={testID} selectable grow>
+      <Text variant="value" align="right" testID={testID} selectable grow>
         {value}
       </Text>
     </Row>

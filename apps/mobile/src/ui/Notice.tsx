@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { noticeTones, radius, stroke, type NoticeTone } from '../theme';
+import { noticeTones, radius, space, stroke, type NoticeTone } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -59,7 +59,11 @@ export function Notice({
             {text}
           </Text>
         )}
-        {children}
+        {children ? (
+          <Stack gap="xs" style={{ paddingTop: space.xs }}>
+            {children}
+          </Stack>
+        ) : null}
       </Stack>
     </Row>
   );

@@ -43,6 +43,8 @@ export function Page(props: PageProps & { header: ReactNode; aboveTabs?: boolean
   const refresh = usePullToRefresh(props.onRefresh);
   const homeBar = props.aboveTabs ? 0 : insets.bottom;
   const bottom = footer ? 0 : homeBar;
+  // A browser has no status bar to keep the title off the top edge.
+  const headroom = roomy ? insets.top + space.lg : Math.max(insets.top, space.md);
   const maxWidth = widths[width];
   const column: ViewStyle = {
     width: '100%',
@@ -57,7 +59,7 @@ export function Page(props: PageProps & { header: ReactNode; aboveTabs?: boolean
       testID={testID}
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={[column, { paddingTop: insets.top + (roomy && header ? space.lg : 0) }]}>
+      <View style={[column, { paddingTop: header ? headroom : insets.top }]}>
         {header}
         {pinned ? <Stack style={styles.pinned}>{pinned}</Stack> : null}
       </View>

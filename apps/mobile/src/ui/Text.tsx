@@ -35,7 +35,8 @@ export function Text({
       numberOfLines={lines}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        // Without a minimum, a browser lets a long word push its row wider than the screen.
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         grow && { flex: 1 },
         style,
       ]}

@@ -13,8 +13,8 @@ export function OfferTerms({ offer, children }: { offer: Offer; children?: React
   const { id, status, note, vehicle } = offer;
   return (
     <>
-      <Row>
-        <Row gap="tight" align="baseline" wrap grow>
+      <Row justify="between" wrap>
+        <Row gap="tight" align="baseline" wrap style={{ flexShrink: 1 }}>
           <Text variant="offerPrice" testID={`offer-price-${id}`}>
             {formatTry(offer.priceTry)}
           </Text>

@@ -14,7 +14,19 @@ import { useTranslation } from 'react-i18next';
 import { chooseLanguage, useLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useAction, useUser } from '../../store';
-import { Avatar, Card, confirm, Menu, MenuItem, Row, Screen, Stack, Text, toast } from '../../ui';
+import {
+  Avatar,
+  Card,
+  confirm,
+  Menu,
+  MenuItem,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  toast,
+  useLayout,
+} from '../../ui';
 import { languageNames } from './language-names';
 import { useSignOut } from './use-sign-out';
 
@@ -39,6 +51,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const { t } = useTranslation();
   const user = useUser();
   const language = useLanguage();
+  const { narrow } = useLayout();
   const signOut = useSignOut();
   const roleChange = useRoleChange();
   const roleName = t(`common.roles.${user.role}`);
@@ -46,10 +59,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   return (
     <Screen testID="profile-screen" title={t('accounts.profile.title')}>
       <Card>
-        <Row gap="lg">
-          <Avatar name={user.name} large />
+        <Row gap={narrow ? 'md' : 'lg'}>
+          <Avatar name={user.name} large={!narrow} />
           <Stack gap="hair" grow>
-            <Text variant="section" testID="profile-name">
+            <Text variant={narrow ? 'cardTitle' : 'section'} testID="profile-name">
               {user.name}
             </Text>
             <Text variant="value" testID="profile-role">
