@@ -35,14 +35,18 @@ interface Server {
 
 export const expect = base.expect.configure({ timeout: 15_000 });
 
-export async function expectAccessible(page: Page) {
+export async function accessibilityFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+    // The app has no frames, and this spares axe a blank page of its own for each run.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag21a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
     .analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
-    [],
-  );
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
+
+export const expectAccessible = async (page: Page) =>
+  expect(await accessibilityFaults(page)).toEqual([]);
 
 const usual: PersonDetails = {
   name: 'Ayşe Demir',

@@ -1,0 +1,58 @@
+// What axe does not look for. These functions run inside the page, so each stands alone.
+
+/** Text and controls that leave the window, are cut off by a box, or spill out of their own. */
+export function layoutFaults(): string[] {
+  const SLACK_PX = 1;
+  const LONGEST_WHOLE_WORD = 14;
+  const CONTROL =
+    'button, a, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
+  const faults = new Set<string>();
+
+  function checkPlace(rect: DOMRect, start: Element | null, what: string) {
+    for (let box = start; box; box = box.parentElement) {
+      const { overflowX, overflowY, textOverflow, borderLeftWidth } = getComputedStyle(box);
+      const isStrip = overflowX === 'auto' && overflowY === 'hidden';
+      if (isStrip || textOverflow === 'ellipsis') return;
+      const hasEdge = overflowX !== 'visible' || borderLeftWidth !== '0px' || box.matches(CONTROL);
+      const { left, right } = box.getBoundingClientRect();
+      if (hasEdge && (rect.left < left - SLACK_PX || rect.right > right + SLACK_PX))
+        return void faults.add(`Outside its box: ${what}`);
+    }
+  }
+
+  const isShown = (element: Element) =>
+    element.checkVisibility({ opacityProperty: true }) && !element.closest('noscript, svg');
+
+  for (const control of [...document.querySelectorAll(CONTROL)].filter(isShown))
+    checkPlace(control.getBoundingClientRect(), control.parentElement, `${control.ariaLabel}`);
+
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+    const [text, parent] = [node.textContent!, node.parentElement!];
+    if (!text.trim() || !isShown(parent)) continue;
+    if (parent.clientWidth === 0 && getComputedStyle(parent).display !== 'inline')
+      faults.add(`Squeezed out: ${text}`);
+    for (const { 0: word, index } of text.matchAll(/[\p{L}\d]+/gu)) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1 && word.length <= LONGEST_WHOLE_WORD && !text.startsWith('http'))
+        faults.add(`Broken word: ${word} in ${text}`);
+      checkPlace(range.getBoundingClientRect(), parent, text);
+    }
+  }
+  return [...faults];
+}
+
+/** Keys shown in place of their text, blanks left unfilled, and values that were never there. */
+export function textFaults(namespaces: string[]): string[] {
+  const labels = [...document.querySelectorAll('[aria-label], [placeholder]')].flatMap((element) =>
+    ['aria-label', 'placeholder'].map((name) => element.getAttribute(name) ?? 'none'),
+  );
+  const missing = new RegExp(
+    String.raw`^\s*$|\b(${namespaces.join('|')})\.\w|{{|\b(undefined|null|NaN|Invalid Date)\b|\[object`,
+  );
+  const lines = document.body.innerText.split('\n').filter((line) => line.trim());
+  return [document.title, ...labels, ...lines].filter((text) => missing.test(text));
+}
