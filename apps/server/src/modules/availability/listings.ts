@@ -110,6 +110,9 @@ export interface Sieve {
   /** No post farther than this straight line passes. */
   farthest: number;
   passesKind: (kind: Kind, maxKg: number) => boolean;
+  /** The tests that need only the listing's own numbers. */
+  passesQuickly: (listing: Listing, leastKm: number) => boolean;
+  /** The rest of them. */
   passes: (listing: Listing, type: VehicleType) => boolean;
 }
 
@@ -130,10 +133,12 @@ export function sieveOf(demand: Demand, slackKm = 0): Sieve {
       maxKg >= weightKg &&
       type === (vehicleType ?? type) &&
       (bodies.length === 0 || (body !== null && bodies.includes(body))),
-    passes: (listing, type) =>
+    passesQuickly: (listing, leastKm) =>
       listing.firstDay <= lastDay &&
       listing.lastDay >= firstDay &&
       listing.maxKg >= weightKg &&
+      listing.radiusKm + slack >= leastKm,
+    passes: (listing, type) =>
       (listing.maxM3 ?? Infinity) >= volumeM3 &&
       chordBetween(listing, pickup) <= Math.min(listing.radiusKm + slack, farthest) &&
       loadTypes.some(

@@ -7,8 +7,12 @@ export type Position = readonly [key: number, id: string];
 export const comesBefore = (key: number, id: string, other: Position): boolean =>
   key > other[0] || (key === other[0] && id > other[1]);
 
+/** Everything comes after nothing. */
+export const comesAfter = (key: number, id: string, other?: Position): boolean =>
+  !other || key < other[0] || (key === other[0] && id < other[1]);
+
 export const comparePositions = (a: Position, b: Position): number =>
-  Number(comesBefore(...b, a)) - Number(comesBefore(...a, b));
+  Number(comesAfter(...a, b)) - Number(comesBefore(...a, b));
 
 export interface Order {
   /** The key at which a post is read. */
