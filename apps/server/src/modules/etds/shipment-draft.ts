@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   minutesWithRests,
   missingDetail,
+  type LoadType,
   type MissingDetail,
   type ReportedLoad,
   type ReportInput,
@@ -21,6 +22,11 @@ import type { ReportRow } from './rows';
 
 const SHORTEST_TRIP_MINUTES = 30;
 
+interface Reading {
+  db: Db;
+  now: Date;
+}
+
 export interface Draft {
   known: ShipmentReport['draft'];
   missing: MissingDetail[];
@@ -30,14 +36,33 @@ export interface Draft {
   input: ReportInput | null;
 }
 
-function reportOfRun(db: Db, { runId, vehicleId }: ShipmentRow): Promise<ReportRow | undefined> {
+/**
+ * Runs are planned when offers are accepted. Partial loads that were planned apart, and turn out
+ * to be aboard together while the first one's trip lasts, are one run all the same.
+ */
+function reportOfRun(
+  { db, now }: Reading,
+  { runId, vehicleId, loadedAt }: ShipmentRow,
+  loadType: LoadType,
+): Promise<ReportRow | undefined> {
+  const mayShare = loadedAt !== null && loadType === 'partial';
   return db
     .selectFrom('shipments')
+    .innerJoin('loads', 'loads.id', 'shipments.loadId')
     .innerJoin('etdsShipments', 'etdsShipments.shipmentId', 'shipments.id')
     .innerJoin('etdsReports', 'etdsReports.id', 'etdsShipments.reportId')
     .selectAll('etdsReports')
     .where('shipments.vehicleId', '=', vehicleId)
-    .where('shipments.runId', '=', runId)
+    .where((eb) =>
+      eb('shipments.runId', '=', runId).or(
+        eb.and([
+          eb.lit(mayShare),
+          eb('loads.loadType', '=', 'partial'),
+          eb('shipments.loadedAt', 'is not', null),
+          eb('etdsReports.endsAt', '>', now),
+        ]),
+      ),
+    )
     .where('shipments.status', 'in', activeStatuses)
     .where('etdsReports.vehicleId', '=', vehicleId)
     .where('etdsReports.cancellation', 'is', null)
@@ -55,7 +80,7 @@ function departureOf(shipment: ShipmentRow, pickupFrom: Date, now: Date): Date {
 }
 
 export async function draftOf(
-  { db, now }: { db: Db; now: Date },
+  { db, now }: Reading,
   shipment: ShipmentRow,
   given: ShipmentDetails = {},
 ): Promise<Draft> {
@@ -70,7 +95,7 @@ export async function draftOf(
     .select(['name', 'companyName', 'taxOrIdNo'])
     .where('id', '=', shipment.cargoOwnerId)
     .executeTakeFirstOrThrow();
-  const run = await reportOfRun(db, shipment);
+  const run = await reportOfRun({ db, now }, shipment, load.loadType);
   const { goodsKinds } = await cachedCodeLists(db);
 
   const usual = run?.payload ?? (await findCrew(db, vehicleId));

@@ -137,6 +137,19 @@ describe('automatic reporting', () => {
     ]);
   });
 
+  it.each([
+    ['joins the trip that is under way', 1, [2]],
+    ['starts a trip of its own once the first has run its time', 12, [1, 1]],
+  ])('a partial load that was planned for later %s', async (_, hours, loadsByTrip) => {
+    const { server, assign, enterCode, send, filed } = await startMarketplace();
+    await enterCode(await assign());
+    const later = await assign({ pickupTo: server.clock.in(24 * HOUR_MS) });
+    server.clock.advance(hours * HOUR_MS);
+    await enterCode(later);
+    await send();
+    expect(filed().map(({ loads }) => loads.length)).toEqual(loadsByTrip);
+  });
+
   it('starts one trip for two loads whose codes are entered at once', async () => {
     const { assign, enterCode, send, filed } = await startMarketplace();
     await Promise.all([await assign(), await assign()].map(enterCode));
