@@ -4,7 +4,6 @@ import {
   formatMoment,
   formatPlate,
   referenceLabel,
-  townLabel,
   type CodeEntry,
   type EtdsReport,
   type ShownLoad,
@@ -16,6 +15,7 @@ import { partyLabel } from '../../../components/etds/wording';
 import { useLanguage } from '../../../i18n';
 import { skipToken, useQuery } from '../../../store';
 import { FactCard, Link, Notice } from '../../../ui';
+import { endLabel } from '../report-load/summaries';
 
 const driverLabel = (name: string | null, idNo: string | null): string | null =>
   name && idNo ? partyLabel({ name, taxOrIdNo: idNo }) : idNo;
@@ -70,9 +70,9 @@ export function LoadFacts({ report, load }: { report: EtdsReport; load: ShownLoa
           : t('reportForm.onlyLoad')
       }
       facts={[
-        { label: t('reportForm.origin'), value: townLabel(load.origin) },
+        { label: t('reportForm.origin'), value: endLabel(load.origin) },
         { label: t('reportForm.loadsAt'), value: moment(load.loadsAt) },
-        { label: t('reportForm.destination'), value: townLabel(load.destination) },
+        { label: t('reportForm.destination'), value: endLabel(load.destination) },
         { label: t('reportForm.unloadsAt'), value: moment(load.unloadsAt) },
         { label: t('reportForm.sender.name'), value: partyLabel(load.sender) },
         { label: t('reportForm.receiver.name'), value: partyLabel(load.receiver) },
