@@ -157,6 +157,21 @@ test('a load typed from remembered customers joins the accepted trip that it wou
     ]);
 });
 
+test('an edit cannot undo what a colleague changed meanwhile', async ({ person }) => {
+  const carrier = await person('carrier');
+  const { byId, call } = carrier;
+  await connect(carrier);
+  const { id, payload } = await saveReport(carrier, (await addVehicle(carrier)).id);
+  await carrier.open(`report-load?id=${id}&addLoad=true`);
+  await expect(byId('load-1-sender-name')).toBeInViewport();
+
+  await call(reportRoutes.edit, { params: { id }, body: { ...payload, trailerPlate: '34AA111' } });
+  await expect(byId('report-outdated')).toBeInViewport();
+  await expect(byId('send-report')).toHaveCount(0);
+  await byId('load-latest').click();
+  await expect(byId('report-trailer')).toHaveValue('34 AA 111');
+});
+
 unconnected(
   'a half-filled form outlives the app and a lost connection, but not saving or signing out',
   async ({ person }) => {

@@ -13,7 +13,7 @@ export const reportForm: typeof tr = {
   searchForMore: 'Search to see the others.',
   rejected: 'The ministry rejected the report',
   loadRefused: 'The ministry refused this load',
-  correcting: 'This trip is filed. Your changes go to the same trip; no new one is made.',
+  correcting: 'Your changes go to the same trip’s record; no new trip is made.',
   outdated: 'This report changed while you were editing it.',
   loadLatest: 'Open the latest version',
   draft: {

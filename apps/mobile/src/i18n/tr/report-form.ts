@@ -11,7 +11,7 @@ export const reportForm = {
   searchForMore: 'Diğerlerini görmek için arayın.',
   rejected: 'Bakanlık bildirimi reddetti',
   loadRefused: 'Bakanlık bu yükü reddetti',
-  correcting: 'Bu sefer bildirildi. Değişiklikleriniz aynı sefere işlenir; yeni sefer açılmaz.',
+  correcting: 'Değişiklikleriniz aynı sefer kaydına işlenir; yeni sefer açılmaz.',
   outdated: 'Bu bildirim siz düzenlerken değişti.',
   loadLatest: 'Güncel hâlini aç',
   draft: {

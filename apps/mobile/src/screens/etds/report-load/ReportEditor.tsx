@@ -6,7 +6,7 @@ import {
   type Vehicle,
 } from '@freight-match/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { ConnectionNotice } from '../../../components/etds/ConnectionNotice';
@@ -26,6 +26,7 @@ import {
   draftName,
   draftOpening,
   editOpening,
+  opensOnLoads,
   type KeptReport,
   type Opening,
 } from './opening';
@@ -65,6 +66,8 @@ export function ReportEditor(props: ReportEditorProps): ReactNode {
       navigation.dispatch(StackActions[edited ? 'popTo' : 'replace']('ReportDetail', { id })),
     ),
   );
+  // Settled once, since the form must not be rearranged while it is filled.
+  const [isAboutLoads] = useState(() => opensOnLoads(opening, edited));
   const isOutdated = edited !== undefined && basisOf(edited) !== opening.basis;
 
   const scroll = useRef<ScrollView>(null);
@@ -104,9 +107,8 @@ export function ReportEditor(props: ReportEditorProps): ReactNode {
     return t(edited ? 'reportForm.resend' : 'reportForm.send');
   }
 
-  // On a phone, what differs from the copied trip (weights and times) comes on the first screen.
-  const isBrief = opening.from === 'copy' && !wide;
-  const loads = <LoadList form={form} edited={edited} folded={isBrief} />;
+  const areLoadsFirst = isAboutLoads && !wide;
+  const loads = <LoadList form={form} edited={edited} folded={areLoadsFirst} />;
   const restart = (): Promise<void> => insteadOfTyping(onRestart);
 
   return (
@@ -116,20 +118,22 @@ export function ReportEditor(props: ReportEditorProps): ReactNode {
       width="wide"
       scrollRef={scroll}
       footer={
-        <Button
-          needsConnection
-          label={sendLabel()}
-          testID="send-report"
-          reason={isOutdated ? t('reportForm.outdated') : undefined}
-          busy={isBusy}
-          onPress={send}
-        />
+        isOutdated && !isBusy ? (
+          <OutdatedNotice onReload={restart} />
+        ) : (
+          <Button
+            needsConnection
+            label={sendLabel()}
+            testID="send-report"
+            busy={isBusy}
+            onPress={send}
+          />
+        )
       }
     >
       <ScrollTo value={scrollTo}>
         <View ref={top} collapsable={false} style={{ gap: space.md }}>
           <ConnectionNotice />
-          {isOutdated && <OutdatedNotice onReload={restart} />}
           {edited && <StatusNotice report={edited} />}
           <OpeningNotice opening={opening} onDiscard={restart} />
           {otherDraft && !draft.hasTyping && (
@@ -145,7 +149,7 @@ export function ReportEditor(props: ReportEditorProps): ReactNode {
                     }
                   />
                 )}
-                {isBrief && loads}
+                {areLoadsFirst && loads}
                 <Section title={t('reportForm.trip')}>
                   <VehicleField form={form} vehicles={vehicles} edited={edited} crews={crews} />
                   <TimeFields form={form} isFiled={Boolean(edited?.reference)} />
@@ -158,7 +162,7 @@ export function ReportEditor(props: ReportEditorProps): ReactNode {
                 <CrewFields form={form} />
               </>
             }
-            second={!isBrief && loads}
+            second={!areLoadsFirst && loads}
           />
         </View>
       </ScrollTo>

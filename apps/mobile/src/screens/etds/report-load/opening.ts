@@ -75,3 +75,9 @@ export const withinFleet = (opening: Opening, { vehicleIds }: Fleet): Opening =>
   vehicleIds.includes(opening.values.vehicleId)
     ? opening
     : { ...opening, values: { ...opening.values, vehicleId: '' } };
+
+/** Whether the user came for the loads: a copy's weights, a load to add or a refused one. */
+export function opensOnLoads({ from, values }: Opening, edited: EtdsReport | undefined): boolean {
+  if (!edited) return from === 'copy';
+  return values.loads.some(({ id }) => !id) || edited.payload.loads.some(({ error }) => error);
+}
