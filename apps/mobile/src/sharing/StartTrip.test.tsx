@@ -101,6 +101,12 @@ it("gives this system's steps and opens Settings, and lets go once location is a
   await waitFor(() => expect(screen.queryByTestId('location-guidance')).toBeNull());
 });
 
+it('shares although the reply to Start trip is lost', async () => {
+  jest.mocked(fetch).mockRejectedValueOnce(new TypeError('Network request failed'));
+  await startWithPermission();
+  expect(phone.updates).not.toBeNull();
+});
+
 it('starts the updates again on each return to the app', async () => {
   await startWithPermission();
   phone.updates = null;

@@ -2,6 +2,7 @@ import { shipmentRoutes, type Shipment } from '@freight-match/core';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isFinal } from '../api/failure';
 import { useAction, useUser } from '../store';
 import { beginTrip } from '../tracking/sharing';
 import { Button, Stack } from '../ui';
@@ -19,8 +20,10 @@ export function StartTrip({ shipment }: { shipment: Pick<Shipment, 'id'> }): Rea
     setAsking(true);
     const mayShare = await gate.ask();
     setAsking(false);
-    if (mayShare && (await start.run({ params: { id: shipment.id } })).ok)
-      await beginTrip(user.id, shipment.id);
+    if (!mayShare) return;
+    const outcome = await start.run({ params: { id: shipment.id } });
+    // With no answer the trip may have started. If it has not, the first upload ends the sharing.
+    if (outcome.ok || !isFinal(outcome.error)) await beginTrip(user.id, shipment.id);
   }
 
   return (
