@@ -2,6 +2,7 @@ import {
   HISTORY_SLOT_MS,
   historySlot,
   KEEP_FIX_AFTER_MS,
+  POSITION_POLL_MS,
   shipmentRoutes,
   trackingRoutes,
   type Upload,
@@ -86,6 +87,32 @@ test('five minutes driven offline go up in order, and the history has no hole', 
     );
   };
   await expect.poll(async () => (await slots()).join()).toMatch(/^0,1(,2)?$/);
+});
+
+test('a silence is a gap in the trail, until the phone sends what it kept', async ({
+  person,
+  clockedServer,
+}) => {
+  const [owner, driver] = [await person('cargo'), await person('carrier')];
+  const shipment = await deal(owner, driver, 'in_transit');
+  const { startedAt } = await owner.call(shipmentRoutes.get, { params: { id: shipment.id } });
+  const road = roadOf(shipment, 30);
+  const send = async (slot: number) => {
+    const at = new Date(Date.parse(startedAt!) + slot * HISTORY_SLOT_MS).toISOString();
+    const positions = [{ ...road[slot * 8]!, shipmentId: shipment.id, at }];
+    return (await driver.call(trackingRoutes.upload, { body: { positions } })).results[0]?.status;
+  };
+  const sendOnceDue = (slot: number) =>
+    expect.poll(() => (clockedServer.jump(), send(slot))).toBe('accepted');
+
+  for (const slot of [0, 1, 3]) await sendOnceDue(slot);
+  await owner.page.clock.install();
+  await owner.open(`shipments/${shipment.id}`);
+  await expect(owner.byId('live-panel')).toContainText('Sinyal yok');
+
+  await send(2);
+  await owner.page.clock.fastForward(POSITION_POLL_MS);
+  await expect(owner.byId('live-panel')).not.toContainText('Sinyal yok');
 });
 
 test('with location denied, neither loading nor the trip can start, and the app says how to allow it', async ({

@@ -3,17 +3,16 @@ import {
   decodePolyline,
   greatCircleKm,
   HOUR_MS,
-  loadRoutes,
   offerRoutes,
   shipmentRoutes,
   SPIKE_DISTANCE_KM,
   trackingRoutes,
-  vehicleRoutes,
   type Point,
   type Shipment,
 } from '@freight-match/core';
 import { randomInt } from 'node:crypto';
 import { expect, type Person } from '../harness';
+import { offerFor, openLoad } from '../loads/steps';
 
 export const gebze = {
   lat: 40.8,
@@ -32,28 +31,16 @@ export const izmit = {
 
 export const newPlate = () => `41 TRP ${randomInt(1000, 100_000)}`;
 
-export async function postLoad(owner: Person, description = '18 palet seramik') {
-  return owner.call(loadRoutes.post, {
-    body: {
-      origin: gebze,
-      destination: izmit,
-      pickupFrom: new Date().toISOString(),
-      pickupTo: new Date(Date.now() + 8 * HOUR_MS).toISOString(),
-      loadType: 'full',
-      weightKg: 12_000,
-      vehicleType: 'truck',
-      description,
-    },
+export const postLoad = (owner: Person, description = '18 palet seramik') =>
+  openLoad(owner, {
+    origin: gebze,
+    destination: izmit,
+    pickupFrom: new Date().toISOString(),
+    pickupTo: new Date(Date.now() + 8 * HOUR_MS).toISOString(),
+    description,
   });
-}
 
-export async function makeOffer(driver: Person, loadId: string) {
-  const vehicle = await driver.call(vehicleRoutes.add, {
-    body: { plate: newPlate(), type: 'truck', capacityKg: 24_000 },
-  });
-  const body = { vehicleId: vehicle.id, priceTry: 25_000 };
-  return driver.call(offerRoutes.make, { params: { id: loadId }, body });
-}
+export const makeOffer = (driver: Person, loadId: string) => offerFor(driver, loadId, 25_000);
 
 /** A shipment as its owner sees it, codes included. */
 export async function deal(

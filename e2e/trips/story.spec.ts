@@ -1,6 +1,7 @@
 // The core job from end to end, with nothing done through the API but reading.
 import { shipmentRoutes } from '@freight-match/core';
 import { expect, test, type Person } from '../harness';
+import { choosePlace } from '../loads/steps';
 import { showToCamera } from './camera';
 import { drive, enterCode, gebze, newPlate, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';
@@ -8,21 +9,14 @@ import { findMarker, markerColours } from './marker';
 // Other tests leave loads on the same lane, so this one is known by its cargo.
 const cargo = '20 palet cam şişe';
 
-async function pickPlace({ byId }: Person, field: string, name: string) {
-  await byId(field).click();
-  await byId('place-search').fill(name);
-  await expect(byId('place-result-0')).toContainText(name);
-  await byId('place-result-0').click();
-}
-
 async function postLoad(owner: Person) {
   const { byId } = owner;
   await owner.open('home');
   await byId('post-load').click();
   await byId('load-description').fill(cargo);
   await byId('next-step').click();
-  await pickPlace(owner, 'load-origin', 'Gebze');
-  await pickPlace(owner, 'load-destination', 'Ankara');
+  await choosePlace(owner, 'load-origin', 'Gebze');
+  await choosePlace(owner, 'load-destination', 'Ankara');
   await expect(byId('route-estimate')).toBeVisible();
   await byId('next-step').click();
   await byId('load-weight').fill('12.000');

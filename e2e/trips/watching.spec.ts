@@ -1,4 +1,5 @@
 import { MINUTE_MS, placeRoutes, POSITION_POLL_MS, shipmentRoutes } from '@freight-match/core';
+import { admit } from '../../apps/server/test/accounts';
 import { expect, expectAccessible, test } from '../harness';
 import { deal, gebze, izmit, makeOffer, postLoad, report, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';
@@ -112,6 +113,37 @@ test('a recipient follows a link with no account, and sees the code only if the 
   });
   await page.reload();
   await expect(page.getByTestId('link-ended')).toBeVisible();
+});
+
+test("the link goes to the device's share sheet, and the carrier's number to its dialler", async ({
+  person,
+}) => {
+  const [owner, driver] = [await person('cargo'), await person('carrier')];
+  const { id } = await deal(owner, driver);
+  const handed: string[] = [];
+  await owner.page.exposeFunction('share', ({ text }: ShareData) => void handed.push(text!));
+  await owner.page.addInitScript('navigator.share = (data) => window.share(data)');
+  owner.page.on('request', (call) => call.url().startsWith('tel:') && handed.push(call.url()));
+  await owner.open(`shipments/${id}`);
+
+  await owner.byId('share-create').click();
+  const link = await owner.byId('share-link').innerText();
+  await owner.byId('share-send').click();
+  await owner.byId('other-party-call').click();
+  await expect.poll(() => handed).toEqual([expect.stringContaining(link), 'tel:+905320000000']);
+});
+
+test("a colleague's shipments are in the company's list, and not in mine", async ({ person }) => {
+  const [founder, driver] = [await person('cargo'), await person('carrier')];
+  const colleague = await admit(founder, await person('cargo'));
+  const [mine, theirs] = [await deal(founder, driver), await deal(colleague, driver)];
+  await founder.open('shipments');
+  await expect(founder.byId(`shipment-card-${theirs.id}`)).toBeVisible();
+
+  await founder.byId('shipments-scope-mine').click();
+  await expect(founder.byId('shipments-phase-current')).toHaveText('Güncel (1)');
+  await expect(founder.byId(`shipment-card-${mine.id}`)).toBeVisible();
+  await expect(founder.byId(`shipment-card-${theirs.id}`)).toBeHidden();
 });
 
 test('the list holds loads, offers and shipments together, and loses none between its halves', async ({
