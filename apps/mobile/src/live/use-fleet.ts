@@ -6,7 +6,7 @@ import {
   type TrackedVehicle,
 } from '@freight-match/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useQuery, useSocketEvent, type Query } from '../store';
 import { hear, movedOn, type Heard } from './fleet';
 import { useRoom } from './use-room';
@@ -36,6 +36,11 @@ export function useFleet(): Query<TrackedVehicle[]> {
   }, []);
 
   const fetched = fleet.data?.vehicles;
-  const data = useMemo(() => fetched?.map((vehicle) => movedOn(vehicle, heard)), [fetched, heard]);
-  return { ...fleet, data };
+  const [shown, setShown] = useState({ fetched, heard, vehicles: fetched });
+  if (shown.fetched !== fetched || shown.heard !== heard) {
+    // Moving on from what is shown keeps an unmoved vehicle the same object, so its card is not redrawn.
+    const before = shown.fetched === fetched ? shown.vehicles : fetched;
+    setShown({ fetched, heard, vehicles: before?.map((vehicle) => movedOn(vehicle, heard)) });
+  }
+  return { ...fleet, data: shown.vehicles };
 }
