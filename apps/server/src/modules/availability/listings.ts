@@ -20,6 +20,8 @@ import { isOpenPost } from './supply';
 export interface Kind {
   type: VehicleType;
   body: VehicleBody | null;
+  /** The most that any of them could have free. */
+  maxKg: number;
 }
 
 export interface ListedRow extends Point, Kind {
@@ -109,7 +111,7 @@ export interface Sieve {
   pickup: Spot;
   /** No post farther than this straight line passes. */
   farthest: number;
-  passesKind: (kind: Kind, maxKg: number) => boolean;
+  passesKind: (kind: Kind) => boolean;
   /** The tests that need only the listing's own numbers. */
   passesQuickly: (listing: Listing, leastKm: number) => boolean;
   /** The rest of them. */
@@ -129,7 +131,7 @@ export function sieveOf(demand: Demand, slackKm = 0): Sieve {
   return {
     pickup,
     farthest,
-    passesKind: ({ type, body }, maxKg) =>
+    passesKind: ({ type, body, maxKg }) =>
       maxKg >= weightKg &&
       type === (vehicleType ?? type) &&
       (bodies.length === 0 || (body !== null && bodies.includes(body))),

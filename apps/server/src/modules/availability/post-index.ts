@@ -2,7 +2,7 @@
 // which nothing could beat the worst of what it has already found.
 import type { Demand, VehicleOrder, VehicleType } from '@freight-match/core';
 import type { Copy } from '../../mirror';
-import { listingOf, sieveOf, type ListedRow, type Listing } from './listings';
+import { listingOf, sieveOf, type Kind, type ListedRow, type Listing } from './listings';
 import { comesAfter, comesBefore, orders, type Position } from './orders';
 import { firstWhere, Shelves, takeOff, type Shelf } from './shelves';
 
@@ -18,15 +18,27 @@ export interface Lookup {
   size: number;
 }
 
+interface NumberedKind extends Kind {
+  number: number;
+}
+
 export class PostIndex implements Copy<ListedRow> {
   /** Nearest first can stop after a few cells, so they are small. The other orders visit all. */
   private readonly fine = new Shelves(1 / 8);
   private readonly coarse = new Shelves(1);
   private readonly shelvesOf = new Map<string, [Shelf, Shelf]>();
+  private readonly kinds: NumberedKind[] = [];
 
   add(row: ListedRow): void {
     const listing = listingOf(row);
-    this.shelvesOf.set(row.id, [this.fine.put(listing, row), this.coarse.put(listing, row)]);
+    const { type, body } = row;
+    let kind = this.kinds.find((each) => each.type === type && each.body === body);
+    if (!kind) this.kinds.push((kind = { type, body, maxKg: 0, number: this.kinds.length }));
+    kind.maxKg = Math.max(kind.maxKg, row.maxKg);
+    this.shelvesOf.set(row.id, [
+      this.fine.put(listing, row, kind.number),
+      this.coarse.put(listing, row, kind.number),
+    ]);
   }
 
   remove(id: string): void {
@@ -56,22 +68,27 @@ export class PostIndex implements Copy<ListedRow> {
       worst = best[size - 1] ?? worst;
     }
 
-    function search(shelf: Shelf, leastKm: number): void {
+    function search(shelf: Shelf, type: VehicleType, leastKm: number): void {
       const bound = bestKey(leastKm, shelf.maxKg);
-      if (bound < worst[0] || !sieve.passesKind(shelf, shelf.maxKg)) return;
+      if (bound < worst[0] || shelf.maxKg < (demand.weightKg ?? 0)) return;
       for (let at = shelf.listings.length - 1; at >= 0; at--) {
         const listing = shelf.listings[at];
         if (!listing || !comesBefore(bound, listing.id, worst)) return;
-        if (sieve.passesQuickly(listing, leastKm)) consider(listing, shelf.type);
+        if (sieve.passesQuickly(listing, leastKm)) consider(listing, type);
       }
     }
 
+    const kinds = this.kinds.filter(sieve.passesKind).sort((a, b) => b.maxKg - a.maxKg);
+    if (kinds.length === 0) return [];
     const shelves = order === 'nearest' ? this.fine : this.coarse;
     const cells = shelves.around(demand.pickup, sieve.farthest);
     for (;;) {
       const [leastKm, cell] = [cells.peekValue() ?? Infinity, cells.pop()];
       if (!cell || bestKey(leastKm, Infinity) < worst[0]) return best;
-      for (const shelf of cell) search(shelf, leastKm);
+      for (const { number, type, maxKg } of kinds) {
+        const shelf = bestKey(leastKm, maxKg) >= worst[0] && cell[number];
+        if (shelf) search(shelf, type, leastKm);
+      }
     }
   }
 }

@@ -1,20 +1,23 @@
 // Listings sorted by map cell and by kind of vehicle, so that a search can skip most of them.
 import type { Point } from '@freight-match/core';
 import FlatQueue from 'flatqueue';
-import type { Kind, ListedRow, Listing } from './listings';
+import type { Listing } from './listings';
 
 /** Fewer than anywhere in or near Türkiye, so that no distance is overstated. */
 const KM_A_DEGREE = { lat: 110, lng: 75 };
 
-export interface Shelf extends Kind {
+export interface Shelf {
   /** Never lowered, so it is only a bound. */
   maxKg: number;
   /** In order of id, which is that of age. */
   listings: Listing[];
 }
 
+/** By the number of their kind of vehicle. */
+export type CellShelves = (Shelf | undefined)[];
+
 interface Cell extends Point {
-  shelves: Shelf[];
+  shelves: CellShelves;
 }
 
 /** The first index at which a test holds, given that it then holds to the end. */
@@ -40,19 +43,18 @@ export class Shelves {
 
   constructor(private readonly cellDegrees: number) {}
 
-  put(listing: Listing, { lat, lng, type, body }: ListedRow): Shelf {
+  put(listing: Listing, { lat, lng }: Point, kindNumber: number): Shelf {
     const { shelves } = this.cellAt(this.snap(lat), this.snap(lng));
-    let shelf = shelves.find((each) => each.type === type && each.body === body);
-    if (!shelf) shelves.push((shelf = { type, body, maxKg: 0, listings: [] }));
+    const shelf = (shelves[kindNumber] ??= { maxKg: 0, listings: [] });
     shelf.maxKg = Math.max(shelf.maxKg, listing.maxKg);
     shelf.listings.splice(placeOn(shelf, listing.id), 0, listing);
     return shelf;
   }
 
   /** Each cell's shelves, by the least km that a post on them can be from the point. */
-  around(point: Point, km: number): FlatQueue<Shelf[]> {
+  around(point: Point, km: number): FlatQueue<CellShelves> {
     const gap = (degrees: number): number => Math.max(0, Math.abs(degrees) - this.cellDegrees / 2);
-    const queue = new FlatQueue<Shelf[]>();
+    const queue = new FlatQueue<CellShelves>();
     for (const { lat, lng, shelves } of this.cells.values()) {
       const north = gap(lat - point.lat) * KM_A_DEGREE.lat;
       const east = gap(lng - point.lng) * KM_A_DEGREE.lng;
