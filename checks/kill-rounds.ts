@@ -41,6 +41,10 @@ const as = (token?: string): Caller => ({
         ledger.answered(route, result, input);
         return result;
       } catch (error) {
+        if (error instanceof RefusedError && error.detail.code === 'already_done' && isRepeat) {
+          ledger.unseen++;
+          throw new Interrupted();
+        }
         // The first try may have been carried out, and only creating calls have their reply kept.
         if (error instanceof RefusedError && error.status < 500 && isRepeat && !route.creates)
           throw new Interrupted();

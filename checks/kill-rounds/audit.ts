@@ -16,6 +16,8 @@ interface Input {
 
 export class Ledger {
   writes = 0;
+  /** Creations whose reply a kill lost for good. Their repeat was told that they are done. */
+  unseen = 0;
   readonly routes = new Set<Route>();
   /** Each record that a reply showed, with its last status. */
   readonly records = new Map<string, string>();
@@ -91,7 +93,8 @@ async function auditRecords(db: Db, ledger: Ledger): Promise<void> {
   }
   for (const id of ledger.erased) assert(!stored.has(id), `${id} came back`);
   // These are made by calls that are repeated with their key until they are answered.
-  for (const { id, keyed } of rows) assert(!keyed || ledger.mentioned.has(id), `${id} is a double`);
+  const unknown = rows.filter(({ id, keyed }) => keyed && !ledger.mentioned.has(id));
+  assert(unknown.length <= ledger.unseen, `doubles among ${JSON.stringify(unknown)}`);
 }
 
 async function auditFilings(db: Db, standIn: StandIn): Promise<void> {
