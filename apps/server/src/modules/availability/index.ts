@@ -50,8 +50,8 @@ function servePosts(services: Services, host: Host, alerts: Job): void {
   host.handle(availabilityRoutes.post, ({ caller, body }) =>
     alerting((tx) => postVehicle(tx, geo, caller.id, body)),
   );
-  host.handle(availabilityRoutes.postFleet, async ({ caller, body }) =>
-    whole(await alerting((tx) => postFleet(tx, geo, caller.id, body))),
+  host.handle(availabilityRoutes.postFleet, ({ caller, body }) =>
+    alerting((tx) => postFleet(tx, geo, caller.id, body).then(whole)),
   );
   host.handle(availabilityRoutes.edit, ({ caller, params, body }) =>
     alerting((tx) => editPost(tx, geo, { ownerId: caller.id, id: params.id }, body)),
