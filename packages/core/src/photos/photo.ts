@@ -13,7 +13,6 @@ export const photo = z.object({
   /** Goes into a load's `photoUrls` or a vehicle's `photoUrl`. Reading it needs the bearer token. */
   url: z.string(),
 });
-export type Photo = z.output<typeof photo>;
 
 export const photoUrlOf = (photoId: string): string => `/photos/${photoId}`;
 

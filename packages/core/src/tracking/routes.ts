@@ -3,7 +3,7 @@ import { done, id, idParams, pageOf, pageQuery, route, timestamp } from '../api'
 import { place } from '../places';
 import { SECOND_MS } from '../time';
 import { vehicleType } from '../vehicles';
-import { fixResult, livePosition, position, upload, type LivePosition } from './position';
+import { fixResult, livePosition, position, upload } from './position';
 import { trailPoint } from './trail';
 
 /** How often a watcher asks for positions while its socket is down. */
@@ -137,8 +137,4 @@ export interface WatcherEvents {
   /** Every shipment of the caller's company in one room, those that start later included. */
   joinFleet: (acknowledge: Acknowledge) => void;
   leaveFleet: () => void;
-}
-
-export interface PositionEvents {
-  position: (position: LivePosition) => void;
 }
