@@ -1,14 +1,12 @@
-import { etdsAccountRoutes, notificationRoutes, reportRoutes } from '@freight-match/core';
+import { notificationRoutes, reportRoutes } from '@freight-match/core';
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, type Person } from '../harness';
+import { addVehicle } from '../loads/steps';
 import { test } from './fixture';
-import { saveReport } from './saved-report';
+import { connect, saveReport } from './form-steps';
 
-const signIn = (carrier: Person, username: string) =>
-  carrier.call(etdsAccountRoutes.save, { body: { username, password: 'şifre' } });
-
-async function afterFirstTry(carrier: Person, sender?: string) {
-  const { id } = await saveReport(carrier, sender);
+async function afterFirstTry(carrier: Person) {
+  const { id } = await saveReport(carrier, (await addVehicle(carrier)).id);
   const read = () => carrier.call(reportRoutes.get, { params: { id } });
   await expect.poll(async () => (await read()).timeline).toHaveLength(1);
   return read();
@@ -20,8 +18,8 @@ test('the list shows how each report stands, finds it, and gives its PDF', async
 }) => {
   const carrier = await person('carrier');
   const { byId, page } = carrier;
-  await signIn(carrier, '999201');
-  const accepted = await afterFirstTry(carrier, 'Çağlar Mobilya');
+  await connect(carrier);
+  const accepted = await afterFirstTry(carrier);
   standIn.setSwitches({ fault: 'reject', message: 'Plaka yetki belgenizde yok' });
   const rejected = await afterFirstTry(carrier);
   standIn.setSwitches({ fault: 'unavailable' });
@@ -43,7 +41,7 @@ test('the list shows how each report stands, finds it, and gives its PDF', async
 
   await byId('report-view-waiting').click();
   await expect(cards).toHaveText([/Sırada/]);
-  await byId('report-search').fill('caglar');
+  await byId('report-search').fill(`isik ${accepted.payload.plate}`);
   await byId('show-all-reports').click();
   await expect(cards).toHaveCount(3);
   await byId('open-filters').click();
@@ -51,7 +49,7 @@ test('the list shows how each report stands, finds it, and gives its PDF', async
   await expect(cards).toHaveText([/Sırada/]);
   await byId('reset-filters').click();
   await byId('show-reports').click();
-  await byId('report-search').fill('caglar');
+  await byId('report-search').fill(`isik ${accepted.payload.plate}`);
   await expect(cards).toHaveText([/Kabul edildi/]);
 
   const [pdf] = await Promise.all([
@@ -68,7 +66,7 @@ test('the notice of a first failure opens the report, and filing by hand cancels
 }) => {
   const carrier = await person('carrier');
   const { byId } = carrier;
-  await signIn(carrier, '999202');
+  await connect(carrier);
   standIn.setSwitches({ fault: 'drop_reply', operation: 'yeniSeferEkleV3', times: 1 });
   const { id } = await afterFirstTry(carrier);
   const [notice] = (await carrier.call(notificationRoutes.list, { query: {} })).items;
@@ -93,8 +91,8 @@ test('a refused account holds its report until it works again, in English too', 
   const carrier = await person('carrier', { language: 'en' });
   const { byId } = carrier;
   await carrier.page.addInitScript(() => localStorage.setItem('language', 'en'));
-  await signIn(carrier, '999203');
-  standIn.setSwitches({ fault: 'forbidden', account: '999203' });
+  const account = await connect(carrier);
+  standIn.setSwitches({ fault: 'forbidden', account });
   const { id } = await afterFirstTry(carrier);
 
   await carrier.open(`reports/${id}`);

@@ -11,6 +11,7 @@ import { expect, expectAccessible, type Person } from '../harness';
 import { addVehicle, openLoad, shownLoad } from '../loads/steps';
 import { enterCode, gebze, standAt } from '../trips/deal';
 import { test } from './fixture';
+import { connect, pick } from './form-steps';
 
 const DRIVER = '10000000146';
 const OWNER_NUMBER = '10000000214';
@@ -25,8 +26,8 @@ const partialLoad = (owner: Person, details: Partial<RouteInput<typeof loadRoute
     ...details,
   });
 
-async function startCarrier(carrier: Person, username: string) {
-  await carrier.call(etdsAccountRoutes.save, { body: { username, password: 'şifre' } });
+async function startCarrier(carrier: Person) {
+  await connect(carrier);
   await standAt(carrier, gebze);
   const { id: vehicleId, plate } = await addVehicle(carrier);
 
@@ -43,12 +44,6 @@ async function startCarrier(carrier: Person, username: string) {
   return { vehicleId, win, trips };
 }
 
-async function chooseKind(person: Person, field: string, name: string) {
-  await person.byId(field).click();
-  await person.byId('list-search').fill(name);
-  await person.byId('list-entry-0').click();
-}
-
 test('the loading code files the report, and a second partial load joins the same trip', async ({
   person,
   standIn,
@@ -56,7 +51,7 @@ test('the loading code files the report, and a second partial load joins the sam
   const owner = await person('cargo', { companyName: 'Yılmaz Gıda', taxOrIdNo: OWNER_NUMBER });
   const carrier = await person('carrier');
   const { byId } = carrier;
-  const { vehicleId, win, trips } = await startCarrier(carrier, '999101');
+  const { vehicleId, win, trips } = await startCarrier(carrier);
 
   await carrier.open('etds-account');
   await byId('automatic-reporting').click();
@@ -71,7 +66,7 @@ test('the loading code files the report, and a second partial load joins the sam
 
   await owner.open(`post-load?copyOf=${(await partialLoad(owner, {})).id}`);
   await owner.byId('review-cargo').click();
-  await chooseKind(owner, 'load-goods-kind', 'tekstil');
+  await pick(owner, 'load-goods-kind', 'tekstil');
   await owner.byId('next-step').click();
   await owner.byId('review-stops').click();
   await owner.byId('add-addresses').click();
@@ -120,7 +115,7 @@ test('a shipment asks for just what its report lacks, above Start trip', async (
   const owner = await person('cargo');
   const carrier = await person('carrier');
   const { byId, call } = carrier;
-  const { win, trips } = await startCarrier(carrier, '999102');
+  const { win, trips } = await startCarrier(carrier);
   await call(etdsAccountRoutes.setAutomatic, { body: { automatic: true } });
   const posted = await partialLoad(owner, { recipient: { name: 'Başkent Depo Ltd.' } });
   const load = await win(owner, posted.id);
@@ -137,7 +132,7 @@ test('a shipment asks for just what its report lacks, above Start trip', async (
 
   await byId('missing-driver').fill(DRIVER);
   await byId('missing-receiver-number').fill(RECEIVER_NUMBER);
-  await chooseKind(carrier, 'missing-goods-kind', 'tekstil');
+  await pick(carrier, 'missing-goods-kind', 'tekstil');
   await byId('report-shipment').click();
   await expect(byId('report-status')).toHaveText('Kabul edildi');
 
