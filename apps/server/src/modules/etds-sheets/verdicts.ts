@@ -82,10 +82,12 @@ async function judgeSlice(
     `${tripKey(trip.fields)} ${reportsOf(trip).length}`;
   // It also finds a report whose vehicle or start has been edited since it was imported.
   const known = await knownFingerprints(services.db, carrierId, trips.map(fingerprintOf));
+  // Another import may have saved the very same trips between those two reads.
+  const latest = known.size > 0 ? await reportsByKey(importer, fleet, trips) : reports;
 
   const inputs = new Map<JudgedTrip, ReportInput>();
   const judged = await pacedMap(trips, (trip): JudgedTrip => {
-    const compared = compare(trip, reportsOf(trip));
+    const compared = compare(trip, latest.get(tripKey(trip.fields)) ?? []);
     if (compared) return compared;
     if (known.has(fingerprintOf(trip))) return { ...trip, verdict: 'changed' };
     const unproven: JudgedTrip = { ...trip, verdict: 'invalid' };
