@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../db';
+import { unseen, type Db } from '../../db';
 import type { Draft } from './draft';
 import type { Track } from './track';
 
@@ -14,6 +14,8 @@ function historyRows(drafts: Draft[]): object[] {
 /** Rows are locked in the order of their ids, so that two processes cannot deadlock. */
 function updateTracks(drafts: Draft[]): RawBuilder<Saved> {
   const sorted = drafts.toSorted((a, b) => (a.track.shipmentId < b.track.shipmentId ? -1 : 1));
+  const column = (type: string, valueOf: (draft: Draft) => unknown): RawBuilder<unknown> =>
+    unseen(sorted.map(valueOf), `${type}[]`);
   // One text with a line for each draft needs no escaping, and costs least to take apart.
   const progress = sorted.map((draft) => JSON.stringify(draft.progress)).join('\n');
   return sql`
@@ -23,11 +25,11 @@ function updateTracks(drafts: Draft[]): RawBuilder<Saved> {
         version = tracks.version + 1,
         review_due = tracks.review_due or draft.review_due
     from unnest(
-        ${sorted.map(({ track }) => track.shipmentId)}::uuid[],
-        ${sorted.map(({ track }) => track.version)}::integer[],
-        ${sorted.map(({ reviewDue }) => reviewDue)}::boolean[],
-        ${sorted.map((draft) => draft.progress.latest?.at ?? null)}::float8[],
-        string_to_array(${progress}, chr(10))
+        ${column('uuid', ({ track }) => track.shipmentId)},
+        ${column('integer', ({ track }) => track.version)},
+        ${column('boolean', ({ reviewDue }) => reviewDue)},
+        ${column('float8', (draft) => draft.progress.latest?.at ?? null)},
+        string_to_array(${unseen(progress, 'text')}, chr(10))
       ) as draft (id, version, review_due, latest_ms, progress),
       lateral (select shipment_id from tracks where shipment_id = draft.id for no key update) as locked
     where tracks.shipment_id = locked.shipment_id and tracks.version = draft.version
