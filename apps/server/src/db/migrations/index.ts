@@ -13,6 +13,7 @@ import * as routing from './010-routing';
 import * as photos from './011-photos';
 import * as mirrors from './012-mirrors';
 import * as etdsSweepsLast from './013-etds-sweeps-last';
+import * as longHistories from './014-long-histories';
 
 /** Listed by hand, since the bundle has no folder to scan. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '011-photos': photos,
   '012-mirrors': mirrors,
   '013-etds-sweeps-last': etdsSweepsLast,
+  '014-long-histories': longHistories,
 };

@@ -26,8 +26,8 @@ import { openPosts, type OpenPost } from './supply';
 
 /** A load is indexed by its rounded point, which is less than this from the exact one. */
 const ROUNDING_KM = 1;
-/** Few enough that a request never waits long behind one transaction. */
-const ALERTS_AT_ONCE = 100;
+/** Few enough that a request never waits long behind one query or transaction. */
+const ALERTS_AT_ONCE = 50;
 
 /** It is news only to those who were already watching at that moment. */
 type DuePost = OpenPost & { alertsDueAt: Date };
@@ -68,7 +68,9 @@ async function watchingSearches({ db, now }: Reading, geo: Geo, post: DuePost): 
 }
 
 async function watchingLoads({ db, now }: Reading, geo: Geo, post: DuePost): Promise<Watcher[]> {
-  const loads = await selectLoads(db)
+  const inReach = await db
+    .selectFrom('loads')
+    .select('id')
     .where(isOpenLoad)
     .where('vehicleType', '=', post.vehicle.type)
     .where(inCircle('originPos', post))
@@ -76,13 +78,23 @@ async function watchingLoads({ db, now }: Reading, geo: Geo, post: DuePost): Pro
     .where('pickupTo', '>', new Date(Math.max(daySpan(post.date).from, now.getTime())))
     .where('pickupFrom', '<', new Date(daySpan(post.dateTo).until))
     .execute();
-  return loads.map((load) => ({
-    id: load.id,
-    userId: load.ownerId,
-    subject: { loadId: load.id },
-    name: laneLabel(load.origin, load.destination),
-    demand: demandOfLoad(geo, load, now),
-  }));
+
+  // There may be thousands, and the embedded database answers nobody else during a query.
+  const watchers: Watcher[] = [];
+  for (let from = 0; from < inReach.length; from += ALERTS_AT_ONCE) {
+    const ids = inReach.slice(from, from + ALERTS_AT_ONCE).map(({ id }) => id);
+    for (const load of await selectLoads(db)
+      .where(sql<boolean>`id = any(${ids})`)
+      .execute())
+      watchers.push({
+        id: load.id,
+        userId: load.ownerId,
+        subject: { loadId: load.id },
+        name: laneLabel(load.origin, load.destination),
+        demand: demandOfLoad(geo, load, now),
+      });
+  }
+  return watchers;
 }
 
 function alertText({ name, demand }: Watcher, post: OpenPost, match: Match): Text {

@@ -21,9 +21,13 @@ export function hasWords(text: Expression<unknown>, search: string): RawBuilder<
 export const loadWords = (loadIdColumn: string): RawBuilder<string> =>
   sql`(select search_text from loads where loads.id = ${sql.ref(loadIdColumn)})`;
 
+/** A first page that is also the last has counted itself, which spares a search its second scan. */
 export async function countOf<Tables, From extends keyof Tables>(
   query: SelectQueryBuilder<Tables, From, object>,
+  { cursor }: OwnListQuery,
+  page: Page<unknown>,
 ): Promise<number> {
+  if (!cursor && !page.nextCursor) return page.items.length;
   const { total } = await query
     .select(sql<number>`count(*)`.as('total'))
     .$castTo<{ total: number }>()
@@ -55,6 +59,6 @@ export async function listOwnLoads(
       ...toLoad(row, 'owner', language, now),
       pendingOffers: row.pendingOffers,
     })),
-    total: await countOf(own),
+    total: await countOf(own, query, page),
   };
 }

@@ -126,6 +126,6 @@ export async function listOwnOffers(
   return {
     items: await withLoads(reading, offers, 'stranger', language),
     nextCursor: page.nextCursor,
-    total: await countOf(own),
+    total: await countOf(own, query, page),
   };
 }

@@ -175,6 +175,6 @@ export async function listShipments(
   return {
     items: await toShipments(reading, reader, page.items),
     nextCursor: page.nextCursor,
-    total: await countOf(own),
+    total: await countOf(own, query, page),
   };
 }
