@@ -7,7 +7,6 @@ import type { AvailabilityParams } from './screens/availability';
 import type { EtdsParams } from './screens/etds';
 import type { LoadsParams } from './screens/loads';
 import type { NotificationsParams } from './screens/notifications';
-import type { OffersParams } from './screens/offers';
 import type { RoutingParams } from './screens/routing';
 import type { SheetsParams } from './screens/sheets';
 import type { ShipmentsParams } from './screens/shipments';
@@ -24,7 +23,6 @@ export type FeatureParams = AccountsParams &
   EtdsParams &
   LoadsParams &
   NotificationsParams &
-  OffersParams &
   RoutingParams &
   SheetsParams &
   ShipmentsParams &

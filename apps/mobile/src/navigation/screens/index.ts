@@ -5,7 +5,6 @@ import { etdsScreens } from './etds';
 import { homeScreens } from './home';
 import { loadsScreens } from './loads';
 import { notificationsScreens } from './notifications';
-import { offersScreens } from './offers';
 import { routingScreens } from './routing';
 import { sheetsScreens } from './sheets';
 import { shipmentsScreens } from './shipments';
@@ -19,7 +18,6 @@ export const screens: ScreenEntry[] = [
   ...homeScreens,
   ...loadsScreens,
   ...notificationsScreens,
-  ...offersScreens,
   ...routingScreens,
   ...sheetsScreens,
   ...shipmentsScreens,

@@ -1,5 +1,0 @@
-import type { ScreenEntry } from '../types';
-
-export type OffersParams = object;
-
-export const offersScreens: ScreenEntry[] = [];
