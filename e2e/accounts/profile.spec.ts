@@ -1,7 +1,7 @@
-import { DAY_MS, dayOf, sessionRoutes } from '@freight-match/core';
+import { DAY_MS, dayOf, offerRoutes, sessionRoutes } from '@freight-match/core';
 import { signUpAt } from '../../apps/server/test/person';
 import { postTruck, towns } from '../../apps/server/test/availability';
-import { postLoad } from '../../apps/server/test/journey';
+import { offered } from '../../apps/server/test/journey';
 import { expect, expectAccessible } from '../harness';
 import { signIn, test } from './visitor';
 
@@ -51,11 +51,14 @@ test('whoever changes the password stays signed in', async ({ member }) => {
   expect(await account.refused(sessionRoutes.me)).toMatchObject({ status: 401 });
 });
 
-test("a colleague joins by a code, sees the team's load, and loses it when removed", async ({
+test('a colleague joins by a code, and when removed loses the open shipment and its codes', async ({
   member,
+  server,
 }) => {
   const [founder, colleague] = [await member('cargo'), await member('cargo', 'Can Öztürk')];
-  const load = await postLoad({ owner: founder.account, now: () => new Date() });
+  const carrier = await signUpAt(server.url, 'carrier');
+  const { offer } = await offered({ owner: founder, carrier, now: () => new Date() });
+  const shipment = await founder.call(offerRoutes.accept, { params: { id: offer.id } });
   for (const { open } of [founder, colleague]) await open('profile/team');
   await founder.byId('invite-colleague').click();
   const code = await founder.byId('invitation-code').innerText();
@@ -66,10 +69,16 @@ test("a colleague joins by a code, sees the team's load, and loses it when remov
   await colleague.byId('confirm-yes').click();
   await expect(colleague.byId('leave-company')).toBeVisible();
   await colleague.byId('back').click();
-  await expect(colleague.byId(`load-${load.id}`)).toBeVisible();
+  await colleague.byId(`shipment-card-${shipment.id}`).click();
+  await expect(colleague.byId('loading-code')).toHaveText(shipment.loadingCode!);
+  const stored = () => colleague.page.evaluate('JSON.stringify(localStorage)');
+  await expect.poll(stored).toContain(carrier.user.phone);
 
   await founder.byId(`remove-member-${colleague.account.id}`).click();
   await founder.byId('confirm-yes').click();
+  await expect(colleague.byId('codes')).toBeHidden();
+  await expect.poll(stored).not.toContain(carrier.user.phone);
+  await colleague.byId('back').click();
   await expect(colleague.byId('home-empty')).toBeVisible();
 });
 
