@@ -37,7 +37,8 @@ async function faultsOf({ page }: Browser, language: Language, shotName: string)
     ...(await page.evaluate(layoutFaults)),
     ...(await page.evaluate(textFaults, namespaces)),
   ];
-  await page.screenshot({ path: `test-results/shots/${language}/${shotName}.png` });
+  if (process.env.SHOTS)
+    await page.screenshot({ path: `${process.env.SHOTS}/${language}/${shotName}.png` });
   if (language === 'en') await page.setViewportSize(WIDE);
   faults.push(...(await accessibilityFaults(page)));
   await page.setViewportSize(NARROW);
