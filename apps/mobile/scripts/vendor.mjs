@@ -10,9 +10,9 @@ const folder = new URL('../public/vendor/', import.meta.url);
 const files = ['maplibre-gl/dist/maplibre-gl-worker.mjs', 'zxing-wasm/reader/zxing_reader.wasm'];
 const weights = ['400Regular', '500Medium', '600SemiBold', '700Bold', '800ExtraBold'];
 
-// Latin with every Turkish letter, and the signs the app prints. Other scripts use a system font.
-const latin = Array.from({ length: 0x160 }, (_, at) => String.fromCodePoint(0x20 + at)).join('');
-const characters = `${latin}₺€₂–—‘’“”•…←→↔−≈≤≥✓`;
+// Latin-1, the other Turkish letters, and the signs the app prints. The rest use a system font.
+const latin = Array.from({ length: 0xe0 }, (_, at) => String.fromCodePoint(0x20 + at)).join('');
+const characters = `${latin}ĞğİıŞş₺€₂–—‘’“”•…←→↔−≈≤≥✓`;
 
 await mkdir(folder, { recursive: true });
 for (const file of files) await copyFile(resolve(file), new URL(basename(file), folder));
