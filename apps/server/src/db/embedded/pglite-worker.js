@@ -49,7 +49,8 @@ const durable = ['fsync=on', 'wal_sync_method=fsync'];
 const tuning = [
   'random_page_cost=1.1',
   'max_wal_size=128MB',
-  'min_wal_size=32MB',
+  // Making a new file for the log holds up one commit, and so everybody, for 100 ms.
+  'min_wal_size=128MB',
   // All of it is resident from the start, and the system caches the files anyway.
   'shared_buffers=48MB',
 ];

@@ -44,7 +44,9 @@ interface Watcher {
 function inCircle(column: string, { lat, lng, radiusKm }: OpenPost): RawBuilder<boolean> {
   const [position, centre] = [sql.ref(column), sql`in_space(${lat}, ${lng})`];
   const km = radiusKm + ROUNDING_KM;
-  return sql`${position} <@ cube_enlarge(${centre}, ${km}, 3) and ${position} <-> ${centre} <= ${km}`;
+  // As subqueries they are worked out once. A kept plan would do so for every row.
+  return sql`${position} <@ (select cube_enlarge(${centre}, ${km}, 3))
+    and ${position} <-> (select ${centre}) <= ${km}`;
 }
 
 async function watchingSearches({ db, now }: Reading, geo: Geo, post: DuePost): Promise<Watcher[]> {
