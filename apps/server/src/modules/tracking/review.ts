@@ -7,7 +7,8 @@ import type { Tx } from '../../services';
 import { tellOwner } from './alerts';
 import { livePositionOf, windingOf, type Track } from './track';
 
-export const REVIEW_BATCH = 50;
+/** Few, because uploads wait behind each batch on the embedded database. */
+export const REVIEW_BATCH = 20;
 
 interface Review {
   id: string;
