@@ -5,7 +5,7 @@ const MAX_STATEMENTS = 400;
 // Beyond this it is a bulk insert, whose text differs with each number of rows.
 const MAX_VALUES = 100;
 
-/** Where the driver notes what each connection has prepared. */
+/** Where pg 8 privately notes what each connection has prepared. */
 interface Preparing extends pg.Connection {
   parsedStatements: Record<string, string>;
 }

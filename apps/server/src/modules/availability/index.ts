@@ -164,11 +164,10 @@ function followEvents(host: Host, alerts: Job): void {
 }
 
 export const availabilityModule: Module = (services, host) => {
-  const { transact } = services;
   const alerts = host.every('vehicle-alerts', MINUTE_MS, async () => {
     while (await sendNextAlerts(services));
   });
-  host.every('expire-availability', HOUR_MS, () => transact(expirePast));
+  host.every('expire-availability', HOUR_MS, () => expirePast(services));
 
   servePosts(services, host, alerts);
   serveSearches(services, host);

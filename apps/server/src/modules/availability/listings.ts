@@ -6,6 +6,7 @@ import {
   inSpace,
   loadTypesOf,
   MAX_AREA_KM,
+  remainder,
   type Demand,
   type LoadChoice,
   type Point,
@@ -20,8 +21,6 @@ import { isOpenPost } from './supply';
 export interface Kind {
   type: VehicleType;
   body: VehicleBody | null;
-  /** The most that any of them could have free. */
-  maxKg: number;
 }
 
 export interface ListedRow extends Point, Kind {
@@ -33,6 +32,7 @@ export interface ListedRow extends Point, Kind {
   destinationProvinceCodes: number[];
   /** The most that the post could have free, which is what it has unless it is `booked`. */
   maxKg: number;
+  capacityKg: number;
   maxM3: number | null;
   booked: boolean;
 }
@@ -43,7 +43,7 @@ export const listedRows = (db: Db): SelectQueryBuilder<Database, 'availability',
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
     .where(isOpenPost)
     .select(['availability.id', 'lat', 'lng', 'radiusKm', 'date', 'dateTo', 'loadType'])
-    .select(['destinationProvinceCodes', 'type', 'body'])
+    .select(['destinationProvinceCodes', 'vehicles.type', 'vehicles.body', 'vehicles.capacityKg'])
     .select([
       sql<number>`least(capacity_kg, free_capacity_kg)`.as('maxKg'),
       sql<number | null>`least(volume_m3, free_volume_m3)`.as('maxM3'),
@@ -70,7 +70,8 @@ export const chordBetween = (a: Spot, b: Spot): number =>
   Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2);
 
 /** Flat and numeric where it can be, since there may be a million of them. */
-export interface Listing extends Spot, Pick<ListedRow, 'id' | 'radiusKm' | 'maxKg' | 'booked'> {
+export interface Listing
+  extends Spot, Pick<ListedRow, 'id' | 'radiusKm' | 'maxKg' | 'capacityKg' | 'booked'> {
   firstDay: number;
   lastDay: number;
   maxM3: number | null;
@@ -89,7 +90,7 @@ const dayNumber = (day: string): number => Math.round(Date.parse(day) / DAY_MS);
 
 export function listingOf(row: ListedRow): Listing {
   const { x, y, z } = spotOf(row);
-  const { id, radiusKm, maxKg, maxM3, booked, destinationProvinceCodes: codes } = row;
+  const { id, radiusKm, capacityKg, maxM3, booked, destinationProvinceCodes: codes } = row;
   return {
     id,
     x,
@@ -98,7 +99,9 @@ export function listingOf(row: ListedRow): Listing {
     radiusKm,
     firstDay: dayNumber(row.date),
     lastDay: dayNumber(row.dateTo),
-    maxKg,
+    // Rounded as a match's free kg is, since a page's end is stated in those.
+    maxKg: remainder(row.maxKg, 0),
+    capacityKg,
     maxM3,
     booked,
     takes: TAKES[row.loadType],
@@ -131,8 +134,7 @@ export function sieveOf(demand: Demand, slackKm = 0): Sieve {
   return {
     pickup,
     farthest,
-    passesKind: ({ type, body, maxKg }) =>
-      maxKg >= weightKg &&
+    passesKind: ({ type, body }) =>
       type === (vehicleType ?? type) &&
       (bodies.length === 0 || (body !== null && bodies.includes(body))),
     passesQuickly: (listing, leastKm) =>
@@ -146,6 +148,7 @@ export function sieveOf(demand: Demand, slackKm = 0): Sieve {
       loadTypes.some(
         (loadType) =>
           listing.takes[loadType] &&
+          (loadType === 'full' || weightKg < listing.capacityKg) &&
           goesThatWay(listing.destinations, demand.direction, loadType, type),
       ),
   };

@@ -31,6 +31,7 @@ const row = fc
     dateTo: addDays(rest.date, 1),
     loadType: 'both',
     destinationProvinceCodes: [],
+    capacityKg: 24_000,
     maxM3: null,
     booked: false,
   }));

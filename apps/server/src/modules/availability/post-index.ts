@@ -20,6 +20,8 @@ export interface Lookup {
 
 interface NumberedKind extends Kind {
   number: number;
+  /** The most that any post of the kind has had free. */
+  maxKg: number;
 }
 
 export class PostIndex implements Copy<ListedRow> {
@@ -34,7 +36,7 @@ export class PostIndex implements Copy<ListedRow> {
     const { type, body } = row;
     let kind = this.kinds.find((each) => each.type === type && each.body === body);
     if (!kind) this.kinds.push((kind = { type, body, maxKg: 0, number: this.kinds.length }));
-    kind.maxKg = Math.max(kind.maxKg, row.maxKg);
+    kind.maxKg = Math.max(kind.maxKg, listing.maxKg);
     this.shelvesOf.set(row.id, [
       this.fine.put(listing, row, kind.number),
       this.coarse.put(listing, row, kind.number),
@@ -50,6 +52,7 @@ export class PostIndex implements Copy<ListedRow> {
   next({ demand, slackKm, order, pageEnd, after, size }: Lookup): Position[] {
     const sieve = sieveOf(demand, slackKm);
     const { keyOf, bestKey, keyOfMatch } = orders[order];
+    const { weightKg = 0 } = demand;
     const best: Position[] = [];
     let worst: Position = [-Infinity, ''];
 
@@ -70,7 +73,7 @@ export class PostIndex implements Copy<ListedRow> {
 
     function search(shelf: Shelf, type: VehicleType, leastKm: number): void {
       const bound = bestKey(leastKm, shelf.maxKg);
-      if (bound < worst[0] || shelf.maxKg < (demand.weightKg ?? 0)) return;
+      if (bound < worst[0] || shelf.maxKg < weightKg) return;
       for (let at = shelf.listings.length - 1; at >= 0; at--) {
         const listing = shelf.listings[at];
         if (!listing || !comesBefore(bound, listing.id, worst)) return;
@@ -78,12 +81,15 @@ export class PostIndex implements Copy<ListedRow> {
       }
     }
 
-    const kinds = this.kinds.filter(sieve.passesKind).sort((a, b) => b.maxKg - a.maxKg);
+    const kinds = this.kinds
+      .filter((kind) => kind.maxKg >= weightKg && sieve.passesKind(kind))
+      .sort((a, b) => b.maxKg - a.maxKg);
     if (kinds.length === 0) return [];
     const shelves = order === 'nearest' ? this.fine : this.coarse;
     const cells = shelves.around(demand.pickup, sieve.farthest);
     for (;;) {
-      const [leastKm, cell] = [cells.peekValue() ?? Infinity, cells.pop()];
+      const leastKm = cells.peekValue() ?? Infinity;
+      const cell = cells.pop();
       if (!cell || bestKey(leastKm, Infinity) < worst[0]) return best;
       for (const { number, type, maxKg } of kinds) {
         const shelf = bestKey(leastKm, maxKg) >= worst[0] && cell[number];

@@ -159,6 +159,13 @@ test('200 vehicles at one point are paged with no gap or repeat in every order',
   });
 });
 
+test('paging by capacity keeps posts whose free kg is not a round float', async () => {
+  for (let count = 0; count < 4; count++) await postTruck(carrier, { freeCapacityKg: 16.1 * 1000 });
+  const first = await findVehicles(owner, { order: 'capacity', limit: 2 });
+  const second = await findVehicles(owner, { order: 'capacity', cursor: first.nextCursor! });
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(4);
+});
+
 test('bad searches name their field, and a place far away finds nothing', async () => {
   for (const fault of [
     { date: '2027-02-28' },

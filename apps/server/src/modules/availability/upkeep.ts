@@ -3,15 +3,18 @@ import { dayOf, greatCircleKm } from '@freight-match/core';
 import { sql, type Expression, type SqlBool, type Updateable } from 'kysely';
 import type { Database } from '../../db';
 import { noteChanges } from '../../mirror';
-import type { Tx } from '../../services';
+import type { Services, Tx } from '../../services';
 import type { ShipmentChange } from '../shipments';
 import { isOpenPost, openPostsOf } from './supply';
 
+const EXPIRY_BATCH = 2000;
+
+/** Gives how many it changed. */
 async function changeOpenPosts(
   tx: Tx,
   which: Expression<SqlBool>,
   change: Updateable<Database['availability']>,
-): Promise<void> {
+): Promise<number> {
   const changed = await tx.db
     .updateTable('availability')
     .set(change)
@@ -20,21 +23,28 @@ async function changeOpenPosts(
     .returning('id')
     .execute();
   await noteChanges(tx, 'availability', changed);
+  return changed.length;
 }
 
 const ofVehicle = (id: string): Expression<SqlBool> => sql`vehicle_id = ${id}`;
 
-export async function expirePast(tx: Tx): Promise<void> {
-  const today = dayOf(tx.now);
-  await changeOpenPosts(tx, sql`date_to < ${today}`, { status: 'expired' });
-  await tx.db.deleteFrom('savedSearches').where('date', '<', today).execute();
+export async function expirePast({ db, clock, transact }: Services): Promise<void> {
+  const today = dayOf(clock());
+  const batch = sql<SqlBool>`id = any(array(
+    select id from availability where ${isOpenPost} and date_to < ${today}
+    limit ${EXPIRY_BATCH} for no key update skip locked
+  ))`;
+  const expireBatch = (tx: Tx): Promise<number> =>
+    changeOpenPosts(tx, batch, { status: 'expired' });
+  while ((await transact(expireBatch)) === EXPIRY_BATCH);
+  await db.deleteFrom('savedSearches').where('date', '<', today).execute();
 }
 
 /** An edited vehicle may suit searches that it did not. */
-export const followVehicle = (tx: Tx, vehicleId: string): Promise<void> =>
+export const followVehicle = (tx: Tx, vehicleId: string): Promise<number> =>
   changeOpenPosts(tx, ofVehicle(vehicleId), { alertsDueAt: tx.now });
 
-export const withdrawPostsOf = (tx: Tx, vehicleId: string): Promise<void> =>
+export const withdrawPostsOf = (tx: Tx, vehicleId: string): Promise<number> =>
   changeOpenPosts(tx, ofVehicle(vehicleId), { status: 'withdrawn' });
 
 /** The index knows which vehicles are booked. */
