@@ -70,6 +70,7 @@ export async function createApp({
   const idempotency = createIdempotency(base);
   const transactions = createTransactions({ ...base, realtime: sockets });
   const jobs = createJobs(log);
+  const readiness: Parameters<Host['beforeReady']>[0][] = [];
   const closers: Parameters<Host['onClose']>[0][] = [];
 
   const services: Services = {
@@ -85,11 +86,12 @@ export async function createApp({
     handle: routeServer(http, { sessions, limits, idempotency }),
     on: transactions.on,
     every: jobs.every,
+    beforeReady: (wait) => readiness.push(wait),
     onSocket: sockets.onSocket,
     onClose: (action) => closers.unshift(action),
   };
 
-  serveMonitoring(http, { ...base, jobs, sockets, redis });
+  serveMonitoring(http, { ...base, jobs, sockets, redis, readiness });
   await serveBrowserApp(http, browserAppFolder);
   for (const module of [...modules, ...extraModules]) await module(services, host);
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { startServer } from '../test';
 import { postTruck } from '../test/availability';
 import { mirror, noteChanges } from './mirror';
-import type { Host, Tx } from './services';
+import type { Tx } from './services';
 
 /** A copy of two posts' radii, which logs each row that it is given. */
 async function mirrorTwoPosts() {
@@ -10,14 +10,18 @@ async function mirrorTwoPosts() {
   const carrier = await server.signUp('carrier');
   const posts = [await postTruck(carrier), await postTruck(carrier)] as const;
   const given: number[] = [];
-  const read = mirror(server.services, { every: () => ({}) } as unknown as Host, {
-    table: 'availability',
-    rows: server.db.selectFrom('availability').select(['id', 'radiusKm']),
-    createCopy: () => ({
-      add: ({ radiusKm }: { radiusKm: number }) => void given.push(radiusKm),
-      remove: () => undefined,
-    }),
-  });
+  const read = mirror(
+    server.services,
+    { ...server.app.host, every: () => ({ wake: () => undefined }) },
+    {
+      table: 'availability',
+      rows: server.db.selectFrom('availability').select(['id', 'radiusKm']),
+      createCopy: () => ({
+        add: ({ radiusKm }: { radiusKm: number }) => void given.push(radiusKm),
+        remove: () => undefined,
+      }),
+    },
+  );
   const newlyGiven = () => read().then(() => given.splice(0));
   expect(await newlyGiven()).toHaveLength(2);
   return { server, posts, newlyGiven };

@@ -126,5 +126,7 @@ export function mirror<Name extends Table, Row extends { id: string }, Rows exte
   // Only this process writes to the embedded database, which runs one transaction at a time. So a
   // catch-up that began after the last note has seen how that note's transaction ended.
   const isCurrent = (): boolean => !config.databaseUrl && last.notes === notesMade;
-  return async () => (isCurrent() ? copy : catchUp(null));
+  const read = async (): Promise<Rows> => (isCurrent() ? copy : catchUp(null));
+  host.beforeReady(read);
+  return read;
 }

@@ -106,6 +106,8 @@ export interface Host {
   ) => void;
   /** A job never overlaps itself in one process, but every process runs it. */
   every: (name: string, intervalMs: number, run: () => Promise<unknown>) => Job;
+  /** `/ready` waits for this too. It is asked each time. */
+  beforeReady: (wait: () => Promise<unknown>) => void;
   onSocket: (listener: (socket: Socket, caller: Caller) => void) => void;
   /** Runs after the last request and job, while the database is still open. */
   onClose: (action: () => Promise<unknown> | undefined) => void;

@@ -17,6 +17,7 @@ interface Watched extends Pick<Services, 'config' | 'db'> {
   jobs: Jobs;
   sockets: Sockets;
   redis?: RedisLink;
+  readiness: readonly (() => Promise<unknown>)[];
 }
 
 const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
@@ -70,7 +71,7 @@ function serveMetrics(
 }
 
 export function serveMonitoring(http: FastifyInstance, watched: Watched): void {
-  const { config, db, redis } = watched;
+  const { config, db, redis, readiness } = watched;
   // Callers share one probe, so a flood of them holds one connection.
   let probe: Promise<unknown> | null = null;
 
@@ -80,7 +81,10 @@ export function serveMonitoring(http: FastifyInstance, watched: Watched): void {
 
   // A process without Redis still serves, so that is reported and does not fail the check.
   http.get('/ready', async () => {
-    probe ??= sql`select 1`.execute(db).finally(() => (probe = null));
+    probe ??= sql`select 1`
+      .execute(db)
+      .then(() => Promise.all(readiness.map((wait) => wait())))
+      .finally(() => (probe = null));
     await probe.catch(() => Promise.reject(unavailable()));
     return { ok: true, redis: redis?.isUp() };
   });
