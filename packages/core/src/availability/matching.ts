@@ -1,6 +1,6 @@
 // The matching rules of Find Vehicles. Searches, counts, invites and alerts all ask `matchOf`.
 import { greatCircleKm, type Point } from '../places';
-import { DAY_MS, daySpan, epochMs, MINUTE_MS, type Moment } from '../time';
+import { DAY_MS, daySpan, epochMs, MINUTE_MS, type Moment, type Span } from '../time';
 import {
   holdsDuring,
   misfits,
@@ -68,25 +68,27 @@ export const loadTypesOf = (choice: LoadChoice): LoadType[] =>
 
 type When = Pick<Demand, 'date' | 'trip'>;
 
-const tripOf = ({ date, trip }: When): Trip =>
-  trip ?? { pickupTo: daySpan(date).from, durationMin: DAY_MS / MINUTE_MS };
-
-function countedHolds({ vehicle, postedAt }: Supply, when: When): Hold[] {
-  const span = spanOfLoad(tripOf(when));
-  const holds = holdsDuring(vehicle.holds, span);
-  if (when.trip) return holds;
-  // A carrier who posts for the day on which a known trip ends is after the return load.
-  return holds.filter(
-    (hold) => epochMs(hold.acceptedAt) >= epochMs(postedAt) || spanOfHold(hold).until > span.until,
-  );
+/** The time for which a vehicle is wanted, and the holds that count against it. */
+interface Slot {
+  trip: Trip;
+  span: Span;
+  holds: Hold[];
 }
 
-/** What is really left: the smaller of what the vehicle has, and what remains of the post. */
-export function roomOf(supply: Supply, when: When): Room {
-  const holds = countedHolds(supply, when);
+function slotOf({ vehicle, postedAt }: Supply, when: When): Slot {
+  const trip = when.trip ?? { pickupTo: daySpan(when.date).from, durationMin: DAY_MS / MINUTE_MS };
+  const span = spanOfLoad(trip);
+  // A carrier who posts for the day on which a known trip ends is after the return load.
+  const counts = (hold: Hold): boolean =>
+    when.trip !== undefined ||
+    epochMs(hold.acceptedAt) >= epochMs(postedAt) ||
+    spanOfHold(hold).until > span.until;
+  return { trip, span, holds: holdsDuring(vehicle.holds, span).filter(counts) };
+}
+
+function roomIn(supply: Supply, { span, holds }: Slot): Room {
   if (holds.some((hold) => hold.loadType === 'full')) return { freeKg: 0, freeM3: 0 };
 
-  const span = spanOfLoad(tripOf(when));
   const used = peakUsage(holds, span);
   const since = holds.filter((hold) => epochMs(hold.acceptedAt) >= epochMs(supply.statedAt));
   const usedSince = peakUsage(since, span);
@@ -103,6 +105,9 @@ export function roomOf(supply: Supply, when: When): Room {
   };
 }
 
+/** What is really left: the smaller of what the vehicle has, and what remains of the post. */
+export const roomOf = (supply: Supply, when: When): Room => roomIn(supply, slotOf(supply, when));
+
 export function matchOf(supply: Supply, demand: Demand): Match | null {
   const { weightKg = 0, volumeM3 = 0, maxDistanceKm = Infinity } = demand;
   if (supply.date > demand.dateTo || supply.dateTo < demand.date) return null;
@@ -110,13 +115,15 @@ export function matchOf(supply: Supply, demand: Demand): Match | null {
   const distanceKm = greatCircleKm(demand.pickup, supply.areaCenter);
   if (distanceKm > Math.min(supply.radiusKm, maxDistanceKm)) return null;
 
-  const room = roomOf(supply, demand);
+  const slot = slotOf(supply, demand);
+  const room = roomIn(supply, slot);
   if (room.freeKg === 0 || room.freeKg < weightKg || (room.freeM3 ?? Infinity) < volumeM3)
     return null;
 
-  const vehicle = { ...supply.vehicle, holds: countedHolds(supply, demand) };
+  const vehicle = { ...supply.vehicle, holds: slot.holds };
   const cargo = {
-    ...tripOf(demand),
+    pickupTo: slot.trip.pickupTo,
+    durationMin: slot.trip.durationMin,
     weightKg,
     volumeM3,
     vehicleType: demand.vehicleType ?? vehicle.type,
@@ -125,8 +132,8 @@ export function matchOf(supply: Supply, demand: Demand): Match | null {
   const canTake = loadTypesOf(demand.loadType).filter(
     (loadType) =>
       loadTypesOf(supply.loadType).includes(loadType) &&
-      misfits(vehicle, { ...cargo, loadType }).length === 0 &&
+      misfits(vehicle, { loadType, ...cargo }).length === 0 &&
       goesThatWay(supply.destinationProvinceCodes, demand.direction, loadType, vehicle.type),
   );
-  return canTake.length > 0 ? { ...room, distanceKm, canTake } : null;
+  return canTake.length > 0 ? { distanceKm, canTake, ...room } : null;
 }
