@@ -20,7 +20,7 @@ export class Unclear {
 }
 
 const placeholder = /^([-–—]+|n\/a|null)$/i;
-const formulaError = /^#(n\/a|yok|ref!|başv!|value!|değer!|name\?|ad\?|div\/0!|sayı\/0!|#+)$/iu;
+const formulaError = /^#(n\/a|yok|[\p{L}/0]+[!?]|#+)$/iu;
 
 /** The cell as plain text, without what keeps a spreadsheet from reading it as a formula or number. */
 export function textOf(cell: Cell | undefined): string {
@@ -45,9 +45,10 @@ export function parsed<Value>(schema: z.ZodType<Value>, input: unknown): Value |
   return new Unclear({ tr: message('tr'), en: message('en') });
 }
 
+export const isFormulaError = (cell: Cell): boolean => formulaError.test(textOf(cell));
+
 export function readText(cell: Cell): string | Unclear {
-  const text = textOf(cell);
-  if (!formulaError.test(text)) return text;
+  if (!isFormulaError(cell)) return textOf(cell);
   return new Unclear({
     tr: 'Hücrede bir formül hatası var. Değeri elle yazın.',
     en: 'The cell holds a formula error. Type the value.',

@@ -4,6 +4,7 @@ import {
   MAX_UNPACKED_SHEET_MEGABYTES,
   MINUTE_MS,
   SECOND_MS,
+  sheetTooLong,
   type Text,
 } from '@freight-match/core';
 import { Mutex } from 'async-mutex';
@@ -22,6 +23,8 @@ export const HEADING_ROWS = 50;
 /** Leaves room for as many totals as there are loads. */
 export const MOST_ROWS_READ = 2 * MAX_SHEET_ROWS + HEADING_ROWS;
 const MOST_COLUMNS_READ = 200;
+/** From A1 to a worksheet's last filled row and column. Even an empty one takes memory. */
+const MOST_CELLS = 5_000_000;
 
 /** A date cell holds what the spreadsheet shows, as if it were UTC. */
 export type Cell = string | number | boolean | Date | null;
@@ -53,6 +56,7 @@ export interface ReadJob {
   minColumns: number;
   maxColumns: number;
   maxRows: number;
+  maxCells: number;
   maxUnpackedBytes: number;
 }
 
@@ -88,6 +92,7 @@ const failures = {
       tr: 'Dosyada kapanmamış bir tırnak (") var. Tırnağı kapatın ya da dosyayı .xlsx olarak kaydedin.',
       en: 'The file has a quotation mark (") that is never closed. Close it, or save the file as .xlsx.',
     }),
+  too_long: (): Refusal => fileRefusal(413, sheetTooLong),
   too_big: (): Refusal =>
     fileRefusal(413, {
       tr: `Dosya açıldığında çok büyüyor (sınır ${MAX_UNPACKED_SHEET_MEGABYTES} MB) ya da tablonun çok uzağında dolu hücreler var. Yalnızca seferleri yeni bir dosyaya kopyalayın.`,
@@ -151,6 +156,7 @@ export function openSheetFiles(): SheetFiles {
         minColumns: Math.ceil(neededColumns.length / 2),
         maxColumns: MOST_COLUMNS_READ,
         maxRows: MOST_ROWS_READ,
+        maxCells: MOST_CELLS,
         maxUnpackedBytes: MAX_UNPACKED_SHEET_MEGABYTES * 2 ** 20,
       });
       return tables;

@@ -3,6 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { startReporting } from '../../../test/etds';
 import { csvOf, gridOf, uploadOf, xlsxOf, type RowChanges } from '../../../test/sheets';
+import { MOST_ROWS_READ } from './files';
 
 async function startReading() {
   const carrier = await (await startReporting({ rateLimitScale: 100 })).addCarrier();
@@ -22,6 +23,15 @@ const inWindows1254 = (text: string): Buffer =>
     text.replace(/[ĞİŞğış]/g, (letter) => WINDOWS_1254[letter]!),
     'latin1',
   );
+
+async function withWorksheet(
+  change: (xml: string) => string,
+  grid = twoLoads,
+): Promise<Uint8Array> {
+  const parts = unzipSync(await xlsxOf(grid));
+  const path = 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...parts, [path]: strToU8(change(strFromU8(parts[path]!))) }, { level: 1 });
+}
 
 describe('an ordinary file', () => {
   it('reads the same however it was saved or laid out', async () => {
@@ -59,6 +69,17 @@ describe('an ordinary file', () => {
       trips: [{ rows: [4, 7] }],
       ignoredRows: [6, 8],
     });
+  });
+
+  it('keeps the loads below a long gap, and passes over far cells that are only formatted', async () => {
+    const { preview } = await startReading();
+    const gap = Array.from({ length: MOST_ROWS_READ }, () => headings.map(() => null));
+    const formatted = '<row r="9000"><c r="XFC9000" s="0"/><c r="XFD9000"></c></row></sheetData>';
+    for (const bytes of [
+      csvOf([headings, first, ...gap, second]),
+      await withWorksheet((xml) => xml.replace('</sheetData>', formatted)),
+    ])
+      expect((await preview(bytes)).trips).toMatchObject([{ reading: { loads: [{}, {}] } }]);
   });
 
   it('names the worksheets that hold trips, and reads the one asked for', async () => {
@@ -155,6 +176,20 @@ describe('a cell', () => {
     }
   });
 
+  it("that holds a formula's error is a fault, unless its row holds nothing else", async () => {
+    const { preview } = await startReading();
+    const error = (cell: string) => `<c r="${cell}" t="e"><f>NA()</f><v>#N/A</v></c>`;
+    const filledDown = `<row r="3">${error('B3')}${error('H3')}${error('Q3')}</row>`;
+    const book = await withWorksheet(
+      (xml) => xml.replace('</row></sheetData>', `${error('Q2')}</row>${filledDown}</sheetData>`),
+      gridOf({ 'Dorse plakası': null }),
+    );
+    expect(await preview(book)).toMatchObject({
+      faults: [{ cell: 'Q2', value: '#N/A' }],
+      ignoredRows: [3],
+    });
+  });
+
   it('is not read day first when its file has dates with the month first', async () => {
     const { preview } = await startReading();
     const on = (date: string) => ({ 'Başlangıç tarihi': date, 'Bitiş tarihi': date });
@@ -176,19 +211,16 @@ describe('a cell', () => {
 });
 
 describe('a file that cannot be imported', () => {
-  async function withWorksheet(change: (xml: string) => string): Promise<Uint8Array> {
-    const parts = unzipSync(await xlsxOf(twoLoads));
-    const path = 'xl/worksheets/sheet1.xml';
-    return zipSync({ ...parts, [path]: strToU8(change(strFromU8(parts[path]!))) }, { level: 1 });
-  }
-
   it('is refused with the reason, and the next one is still read', async () => {
     const { preview, refusal } = await startReading();
     const tooLong = gridOf(...Array.from({ length: MAX_SHEET_ROWS + 1 }, () => ({})));
+    const endless = [headings, ...Array.from({ length: MOST_ROWS_READ }, () => first.slice(0, 1))];
     const farCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
     const files: [Uint8Array, number, string][] = [
       [Buffer.alloc(MAX_SHEET_BYTES + 1, 'a'), 413, '5 MB'],
       [csvOf(tooLong), 413, '5.000 rows'],
+      [csvOf(endless), 413, '5.000 rows'],
+      [await xlsxOf(endless), 413, '5.000 rows'],
       [await withWorksheet((xml) => xml + ' '.repeat(51 * 2 ** 20)), 413, 'once unpacked'],
       [await withWorksheet((xml) => xml.replace('</sheetData>', farCell)), 413, 'once unpacked'],
       [Buffer.from('%PDF-1.4 a'), 422, 'save it as .xlsx or CSV'],

@@ -2,14 +2,24 @@
 // memory, so this is a process of its own. It is JavaScript so that Node 20 runs it unbuilt.
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import { unzipSync } from 'fflate';
 import { chardet } from 'jschardet';
 import readWorkbook from 'read-excel-file/universal';
 import writeWorkbook from 'write-excel-file/node';
+import { readyWorkbook, TooBigError } from './workbook.js';
 
 /** @import { Cell, Job, Outcome, ReadJob, Row, Table } from './files' */
 
+class TooLongError extends Error {}
+
 const DELIMITERS = [';', '\t', ',', '|'];
+const RELAXED = {
+  relax_quotes: true,
+  relax_column_count: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
+/** @param {Cell[]} cells */
+const isFilled = (cells) => cells.some((cell) => cell !== null && cell !== '');
 
 /**
  * @param {Cell[][]} grid
@@ -19,7 +29,7 @@ const DELIMITERS = [';', '\t', ',', '|'];
 function filledRows(grid, { maxRows, maxColumns }) {
   return grid
     .map((cells, index) => ({ number: index + 1, cells: cells.slice(0, maxColumns) }))
-    .filter(({ cells }) => cells.some((cell) => cell !== null && cell !== ''))
+    .filter(({ cells }) => isFilled(cells))
     .slice(0, maxRows);
 }
 
@@ -30,27 +40,24 @@ function filledRows(grid, { maxRows, maxColumns }) {
  * @returns {Table[]}
  */
 function textTables(text, job) {
-  const relaxed = {
-    relax_quotes: true,
-    relax_column_count: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-  };
   /** @param {string} delimiter */
   const isWide = (delimiter) =>
-    parse(text, { ...relaxed, delimiter, quote: false, to: job.headingRows }).some(
+    parse(text, { ...RELAXED, delimiter, quote: false, to: job.headingRows }).some(
       (cells) => cells.length >= job.minColumns,
     );
-  return DELIMITERS.filter(isWide).map((delimiter) => ({
-    name: null,
-    rows: filledRows(parse(text, { ...relaxed, delimiter }), job),
-  }));
-}
-
-/** @param {Uint8Array} archive */
-function unpackedSize(archive) {
-  let total = 0;
-  unzipSync(archive, { filter: ({ originalSize }) => ((total += originalSize), false) });
-  return total;
+  return DELIMITERS.filter(isWide).map((delimiter) => {
+    let filled = 0;
+    // The option `to` would count empty rows, and so could drop the loads below them.
+    const grid = parse(text, {
+      ...RELAXED,
+      delimiter,
+      on_record(cells) {
+        if (isFilled(cells) && ++filled >= job.maxRows) throw new TooLongError();
+        return cells;
+      },
+    });
+    return { name: null, rows: filledRows(grid, job) };
+  });
 }
 
 /**
@@ -67,8 +74,7 @@ async function read(job) {
   if (encoding) return { tables: textTables(new TextDecoder(encoding).decode(bytes), job) };
 
   if (!/zip|spreadsheetml/.test(mimeType ?? '')) return { failure: 'unreadable' };
-  if (unpackedSize(bytes) > job.maxUnpackedBytes) return { failure: 'too_big' };
-  const sheets = await readWorkbook(new Blob([/** @type {Uint8Array<ArrayBuffer>} */ (bytes)]));
+  const sheets = await readWorkbook(readyWorkbook(job));
   return {
     tables: sheets.map(({ sheet, data }) => ({
       name: sheet,
@@ -103,13 +109,21 @@ async function perform(job) {
   return { bytes: await writeWorkbook(sheets).toBuffer() };
 }
 
+/**
+ * Whatever a reader stumbles on is in the file.
+ * @param {Error & { code?: unknown }} error
+ * @returns {Outcome['failure']}
+ */
+function failureOf(error) {
+  if (error instanceof TooLongError) return 'too_long';
+  if (error instanceof TooBigError) return 'too_big';
+  return error.code === 'CSV_QUOTE_NOT_CLOSED' ? 'open_quote' : 'unreadable';
+}
+
 process.on('message', (/** @type {Job} */ job) => {
   void perform(job)
-    .catch((/** @type {Error & { code?: unknown }} */ error) =>
-      // Whatever a reader stumbles on is in the file.
-      job.task === 'read'
-        ? { failure: error.code === 'CSV_QUOTE_NOT_CLOSED' ? 'open_quote' : 'unreadable' }
-        : { error },
+    .catch((/** @type {Error} */ error) =>
+      job.task === 'read' ? { failure: failureOf(error) } : { error },
     )
     .then((outcome) => process.send?.(outcome));
 });

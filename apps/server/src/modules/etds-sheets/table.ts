@@ -7,7 +7,7 @@ import {
   type Language,
   type Text,
 } from '@freight-match/core';
-import { textOf } from './cells';
+import { isFormulaError, textOf } from './cells';
 import { columnHeaded, headings, neededColumns, type Column } from './columns';
 import {
   fileRefusal,
@@ -91,11 +91,14 @@ function placeColumns({ number, cells }: Row): TripSheet['columns'] {
   return columns;
 }
 
-/** False for a total, a note and the headings of a later page. Anything with a plate is a load. */
+/**
+ * False for a total, a note, the headings of a later page, and formulas that were filled down past
+ * the last load. Anything with a plate is a load.
+ */
 function isLoad(row: Row, { cells }: LoadRow): boolean {
   const plateText = textOf(cells.plate);
   if (columnHeaded(plateText) === 'plate') return false;
-  const filled = Object.keys(cells).length;
+  const filled = Object.values(cells).filter((cell) => !isFormulaError(cell)).length;
   if (filled > MOST_CELLS_OF_A_TOTAL || plate.safeParse(plateText).success) return true;
   return filled > 1 && !row.cells.some((cell) => totalLabel.test(fold(textOf(cell))));
 }
