@@ -1,4 +1,4 @@
-import { notificationRoutes, reportRoutes } from '@freight-match/core';
+import { notificationRoutes, REPORT_RETRY_WAITS_MS, reportRoutes } from '@freight-match/core';
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, type Person } from '../harness';
 import { addVehicle } from '../loads/steps';
@@ -82,6 +82,34 @@ test('the notice of a first failure opens the report, and filing by hand cancels
   expect(standIn.trips().filter(({ fields }) => fields.firmaSeferNo === id)).toMatchObject([
     { cancellation: { note: 'e-Devlet’ten bildirildi' } },
   ]);
+});
+
+test('a report that has run out of tries says so, on Home too, and can be sent again', async ({
+  person,
+  standIn,
+}) => {
+  const carrier = await person('carrier');
+  const { byId, call } = carrier;
+  standIn.setSwitches({ fault: 'unavailable', account: await connect(carrier) });
+  const params = { id: (await afterFirstTry(carrier)).id };
+  for (const retry of REPORT_RETRY_WAITS_MS.keys()) {
+    await call(reportRoutes.resend, { params });
+    await expect
+      .poll(async () => (await call(reportRoutes.get, { params })).attempts)
+      .toBe(retry + 2);
+  }
+
+  await call(notificationRoutes.markRead, { body: {} });
+  await carrier.open('home');
+  await byId('show-unfiled-reports').click();
+  await byId(`report-${params.id}`).click();
+  await expect(byId('report-standing')).toContainText('Bildirilmedi: denemeler sona erdi');
+  await expect(byId('report-next-try')).toHaveCount(0);
+  await expectAccessible(carrier.page);
+  standIn.clearSwitches();
+  await byId('resend-report').click();
+  await expect(byId('report-standing')).toContainText('test servisine bildirildi');
+  expect(standIn.trips().filter(({ fields }) => fields.firmaSeferNo === params.id)).toHaveLength(1);
 });
 
 test('a refused account holds its report until it works again, in English too', async ({

@@ -31,6 +31,12 @@ export const reportCancellation = z.object({
   reason: freeText(MAX_REPORT_NOTE_LENGTH).optional(),
 });
 
+export const reportEdit = reportInput.safeExtend({
+  /** Of the report that was edited. Without it, an edit cannot remove a shipment's load. */
+  revision: z.int().nonnegative().optional(),
+});
+export type ReportEdit = z.output<typeof reportEdit>;
+
 const reports = { access: 'carrier', topics: ['etds'] } as const;
 const oneReport = { ...reports, params: idParams, response: etdsReport } as const;
 
@@ -58,7 +64,7 @@ export const reportRoutes = {
     method: 'PUT',
     path: '/etdsreports/:id',
     summary: "Correct a report; the ministry's record follows",
-    body: reportInput,
+    body: reportEdit,
   }),
   resend: route({
     ...oneReport,

@@ -86,6 +86,8 @@ export const etdsReport = z.object({
     endsAt: timestamp,
     loads: z.array(shownLoad),
   }),
+  /** Rises with each change of the trip, whoever makes it. An edit sends it back. */
+  revision: z.int(),
   source: z.enum(['manual', 'shipment', 'import']),
   status: reportStatus,
   /** Set when the report is first accepted, and kept while a correction is on its way. */

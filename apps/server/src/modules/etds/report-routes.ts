@@ -22,7 +22,15 @@ import {
   wholeList,
   type Reader,
 } from './queries';
-import { cancel, lockOwnReport, replaceTrip, requireAllowed, resend, saveReports } from './reports';
+import {
+  cancel,
+  lockOwnReport,
+  replaceTrip,
+  requireAllowed,
+  requireLatest,
+  resend,
+  saveReports,
+} from './reports';
 import type { ReportRow } from './rows';
 import { readShipmentReport, reportShipment } from './shipment-reports';
 
@@ -83,6 +91,7 @@ export function serveReports(services: Services, host: Host): void {
 
   host.handle(reportRoutes.edit, (call) =>
     act(call, 'edit', async (tx, report) => {
+      requireLatest(report, call.body);
       const { carrierId, payload } = report;
       const trip = orRefuse(await prepareReport(services, tx.db, carrierId, call.body, payload));
       await replaceTrip(tx, report, trip);

@@ -1,5 +1,5 @@
 // What a carrier does to reports. Each change only states what is wanted; the queue does the rest.
-import { reportAllows, type ReportAction } from '@freight-match/core';
+import { reportAllows, type ReportAction, type ReportEdit } from '@freight-match/core';
 import { sql, type Updateable } from 'kysely';
 import type { Config } from '../../config';
 import { newId, type Database } from '../../db';
@@ -118,6 +118,17 @@ export function requireAllowed(report: ReportRow, action: ReportAction): void {
   throw new Refusal(409, 'report_moved_on', {
     tr: 'Bildirimin durumu değişti; bu işlem artık yapılamaz.',
     en: "The report's status has changed, so this can no longer be done.",
+  });
+}
+
+/** An edit replaces the whole trip, so one made from an older version would undo what came since. */
+export function requireLatest({ revision, payload }: ReportRow, edit: ReportEdit): void {
+  const named = new Set(edit.loads.map(({ shipmentId }) => shipmentId));
+  const keepsShipments = payload.loads.every(({ shipmentId: id }) => !id || named.has(id));
+  if (edit.revision === undefined ? keepsShipments : edit.revision === revision) return;
+  throw new Refusal(409, 'report_changed', {
+    tr: 'Bildirim siz düzenlerken değişti. Son hâlini açıp yeniden düzenleyin.',
+    en: 'The report changed while you were editing it. Open the latest version and edit that.',
   });
 }
 

@@ -83,6 +83,7 @@ export function showReport(row: ReportRow, { language, block }: Viewing): EtdsRe
         error: row.loadErrors.find(({ loadId }) => loadId === load.id)?.message ?? null,
       })),
     },
+    revision: row.revision,
     source: row.source,
     status,
     reference: row.reference,

@@ -119,6 +119,26 @@ describe('automatic reporting', () => {
     expect(JSON.stringify(await stateOf(shipment))).not.toMatch(/Yılmaz|Başkent|Paletli|•/);
   });
 
+  it('refuses an edit that was made before another load joined the trip', async () => {
+    const { carrier, assign, enterCode, stateOf } = await startMarketplace();
+    const [first, second] = [await assign(), await assign()];
+    await enterCode(first);
+    const seen = (await stateOf(first)).report!;
+    await enterCode(second);
+    const edit = (revision?: number) => ({ params: seen, body: { ...seen.payload, revision } });
+
+    for (const revision of [seen.revision, undefined])
+      expect(await carrier.refused(reportRoutes.edit, edit(revision))).toMatchObject({
+        status: 409,
+        code: 'report_changed',
+      });
+    const latest = await carrier.reread(seen);
+    expect(latest.payload.loads).toHaveLength(2);
+
+    await carrier.call(reportRoutes.edit, edit(latest.revision));
+    expect((await stateOf(second)).report).toBeNull();
+  });
+
   it('puts the partial loads of a run on one trip, each with its own loading time', async () => {
     const { server, assign, enterCode, send, filed } = await startMarketplace();
     const [first, second] = [await assign(), await assign({ weightKg: 2500 })];

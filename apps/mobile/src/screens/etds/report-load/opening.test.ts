@@ -86,10 +86,13 @@ test('what the kind of goods demands is named beside everything else that is mis
   expect(withKind('2')).toContain('loads.0.goodsNote');
 });
 
-test('the draft of an edit outlives a change of status, but not a load that joined the trip', () => {
+test('the draft of an edit is outdated by a load that joined the trip, but not by a status', () => {
   const draft = draftOn(basisOf(report));
-  expect(editOpening(reportOf([{ ...load, filed: false }]), { draft }).from).toBe('draft');
-  expect(editOpening(reportOf([load, { ...load, id: uuid(5) }]), { draft }).from).toBe('report');
+  const joined = reportOf([load, { ...load, id: uuid(5) }]);
+  const { from, basis } = editOpening(joined, { draft });
+  expect(from).toBe('draft');
+  expect(basis).not.toBe(basisOf(joined));
+  expect(basis).toBe(basisOf(reportOf([{ ...load, filed: false }])));
 });
 
 test('adding a load opens one blank load, also when the screen is opened again', () => {

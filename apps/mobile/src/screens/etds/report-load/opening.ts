@@ -47,16 +47,14 @@ export const copyOpening = ({ id, payload }: EtdsReport, now: number): Opening =
   values: reportToCopy(payload, now),
 });
 
-/** An edit replaces the whole report, so a draft of an older version would undo what came since. */
+/** A draft of an older version opens too, so that it is not lost unseen. Its basis bars sending it. */
 export function editOpening(
   report: EtdsReport,
   { draft, addLoad }: { draft?: Draft<KeptReport> | null; addLoad?: boolean | undefined } = {},
 ): Opening {
-  const basis = basisOf(report);
-  const opening: Opening =
-    draft?.content.basis === basis
-      ? draftOpening(draft)
-      : { from: 'report', basis, values: reportToEdit(report.payload) };
+  const opening: Opening = draft
+    ? draftOpening(draft)
+    : { from: 'report', basis: basisOf(report), values: reportToEdit(report.payload) };
   const needsLoad = addLoad && opening.values.loads.every(({ id }) => id);
   return needsLoad ? { ...opening, values: withLoads(opening.values, [blankLoad()]) } : opening;
 }

@@ -55,7 +55,7 @@ export function useSending(
     async (body) => {
       if (!edited && !(await isWanted(body))) return;
       const saved = await (edited
-        ? edit.run({ params: { id: edited.id }, body })
+        ? edit.run({ params: { id: edited.id }, body: { ...body, revision: edited.revision } })
         : add.run({ body }));
       if (saved.ok) onSaved(saved.data);
     },
