@@ -16,6 +16,7 @@ export interface Entry {
   name: string | null;
   key: string;
   words: Words;
+  initials: number;
   /** Words that may come with the name: its province, its district, and its kind. */
   context: Words;
 }
@@ -29,6 +30,10 @@ const kindWords: Partial<Record<PlaceKind, string>> = {
 
 const spaced = (words: string[]): Words => ` ${words.join(' ')} `;
 
+/** One bit for the first letter of each word. Letters may share a bit. */
+export const initialsOf = (words: string[]): number =>
+  words.reduce((bits, word) => bits | (1 << (word.charCodeAt(0) % 30)), 0);
+
 /** Makes the entries of one kind in one district, which share their context. */
 function entryMaker(kind: PlaceKind, place: Place): (spelling: string) => Entry {
   const isPart = kind !== 'province' && kind !== 'district';
@@ -41,7 +46,15 @@ function entryMaker(kind: PlaceKind, place: Place): (spelling: string) => Entry 
   return (spelling) => {
     const words = wordsOf(spelling);
     const name = isPart ? spelling : null;
-    return { kind, place, name, key: words.join(''), words: spaced(words), context };
+    return {
+      kind,
+      place,
+      name,
+      key: words.join(''),
+      words: spaced(words),
+      initials: initialsOf(words),
+      context,
+    };
   };
 }
 

@@ -2,7 +2,7 @@ import type { FoundPlace } from '@freight-match/core';
 import MiniSearch from 'minisearch';
 import { itemAt } from '../files';
 import { lazy } from '../lazy';
-import { allEntries, byKind, type Entry, regionEntries, toFoundPlace } from './entries';
+import { allEntries, byKind, type Entry, initialsOf, regionEntries, toFoundPlace } from './entries';
 import { districtsOf } from './gazetteer';
 import { wordsOf } from './names';
 
@@ -20,13 +20,14 @@ type Match = 'exact' | 'start' | 'inside';
 function matcher(words: string[]): (entry: Entry) => Match | null {
   const key = words.join('');
   const starts = words.map((word) => ` ${word}`);
-  const wantsNeighbourhoods = key.length >= MIN_NEIGHBOURHOOD_LETTERS;
+  // A neighbourhood needs a typed word in its own name, and most fail on their initials alone.
+  const wantedInitials = key.length >= MIN_NEIGHBOURHOOD_LETTERS ? initialsOf(words) : 0;
   let context = '';
   let own = { words: starts, key };
   let keyBesideContext = key;
 
   return (entry) => {
-    if (entry.kind === 'neighbourhood' && !wantsNeighbourhoods) return null;
+    if (entry.kind === 'neighbourhood' && !(entry.initials & wantedInitials)) return null;
     // Entries that share a context come in a run, so this is done once for a district.
     if (entry.context !== context) {
       context = entry.context;
