@@ -8,6 +8,7 @@ import {
   formatKm,
   laneLabel,
   matchOf,
+  misfits,
   townLabel,
   vehicleTypeNames,
   type Demand,
@@ -18,16 +19,16 @@ import type { Geo } from '@freight-match/geo';
 import { sql, type RawBuilder } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import type { Services, Tx } from '../../services';
-import { isOpenLoad, selectLoads } from '../loads';
+import { isOpenLoad, selectLoads, type OpenLoads, type ReadOpenLoads } from '../loads';
 import { notifyEach } from '../notifications';
 import type { Reading } from '../vehicles';
 import { demandOfLoad, demandOfTerms } from './demand';
 import { openPosts, type OpenPost } from './supply';
 
-/** A load is indexed by its rounded point, which is less than this from the exact one. */
+/** A load is known in memory by its rounded point, which is less than this from the exact one. */
 const ROUNDING_KM = 1;
 /** Few enough that a request never waits long behind one query or transaction. */
-const ALERTS_AT_ONCE = 50;
+const ALERTS_AT_ONCE = 20;
 
 /** It is news only to those who were already watching at that moment. */
 type DuePost = OpenPost & { alertsDueAt: Date };
@@ -41,19 +42,18 @@ interface Watcher {
   demand: Demand;
 }
 
-function inCircle(column: string, { lat, lng, radiusKm }: OpenPost): RawBuilder<boolean> {
-  const [position, centre] = [sql.ref(column), sql`in_space(${lat}, ${lng})`];
-  const km = radiusKm + ROUNDING_KM;
+function inCircle({ lat, lng, radiusKm }: OpenPost): RawBuilder<boolean> {
+  const centre = sql`in_space(${lat}, ${lng})`;
   // As subqueries they are worked out once. A kept plan would do so for every row.
-  return sql`${position} <@ (select cube_enlarge(${centre}, ${km}, 3))
-    and ${position} <-> (select ${centre}) <= ${km}`;
+  return sql`pos <@ (select cube_enlarge(${centre}, ${radiusKm}, 3))
+    and pos <-> (select ${centre}) <= ${radiusKm}`;
 }
 
 async function watchingSearches({ db, now }: Reading, geo: Geo, post: DuePost): Promise<Watcher[]> {
   const searches = await db
     .selectFrom('savedSearches')
     .select(['id', 'userId', 'terms'])
-    .where(inCircle('pos', post))
+    .where(inCircle(post))
     .where('createdAt', '<=', post.alertsDueAt)
     .where('date', '>=', post.date)
     .where('date', '>=', dayOf(now))
@@ -69,17 +69,17 @@ async function watchingSearches({ db, now }: Reading, geo: Geo, post: DuePost): 
   }));
 }
 
-async function watchingLoads({ db, now }: Reading, geo: Geo, post: DuePost): Promise<Watcher[]> {
-  const inReach = await db
-    .selectFrom('loads')
-    .select('id')
-    .where(isOpenLoad)
-    .where('vehicleType', '=', post.vehicle.type)
-    .where(inCircle('originPos', post))
-    .where('createdAt', '<=', post.alertsDueAt)
-    .where('pickupTo', '>', new Date(Math.max(daySpan(post.date).from, now.getTime())))
-    .where('pickupFrom', '<', new Date(daySpan(post.dateTo).until))
-    .execute();
+async function watchingLoads(
+  { db, now }: Reading,
+  geo: Geo,
+  loads: OpenLoads,
+  post: DuePost,
+): Promise<Watcher[]> {
+  const begins = Math.max(daySpan(post.date).from, now.getTime());
+  const inReach = loads
+    .needing(post.vehicle.type)
+    .near(post.areaCenter, post.radiusKm + ROUNDING_KM)
+    .filter((load) => load.pickupTo > begins && misfits(post.vehicle, load).length === 0);
 
   // There may be thousands, and the embedded database answers nobody else during a query.
   const watchers: Watcher[] = [];
@@ -87,6 +87,9 @@ async function watchingLoads({ db, now }: Reading, geo: Geo, post: DuePost): Pro
     const ids = inReach.slice(from, from + ALERTS_AT_ONCE).map(({ id }) => id);
     for (const load of await selectLoads(db)
       .where(sql<boolean>`id = any(${ids})`)
+      .where(isOpenLoad)
+      .where('createdAt', '<=', post.alertsDueAt)
+      .where('pickupFrom', '<', new Date(daySpan(post.dateTo).until))
       .execute())
       watchers.push({
         id: load.id,
@@ -137,10 +140,15 @@ async function tell(
   );
 }
 
-async function alertOf(services: Services, reading: Reading, post: DuePost): Promise<void> {
+async function alertOf(
+  services: Services,
+  reading: Reading,
+  loads: OpenLoads,
+  post: DuePost,
+): Promise<void> {
   const watchers = [
     ...(await watchingSearches(reading, services.geo, post)),
-    ...(await watchingLoads(reading, services.geo, post)),
+    ...(await watchingLoads(reading, services.geo, loads, post)),
   ];
   const matched = [];
   for (const watcher of watchers) {
@@ -159,7 +167,10 @@ async function alertOf(services: Services, reading: Reading, post: DuePost): Pro
  * Sends the alerts of one post that has some due, and says whether there was one. Sending them
  * twice, after a crash or from two processes, tells nobody twice.
  */
-export async function sendNextAlerts(services: Services): Promise<boolean> {
+export async function sendNextAlerts(
+  services: Services,
+  openLoads: ReadOpenLoads,
+): Promise<boolean> {
   const reading = { db: services.db, now: services.clock() };
   const due = await reading.db
     .selectFrom('availability')
@@ -172,7 +183,7 @@ export async function sendNextAlerts(services: Services): Promise<boolean> {
 
   const { id, alertsDueAt } = due;
   for (const post of await openPosts(reading, [id]))
-    await alertOf(services, reading, { ...post, alertsDueAt });
+    await alertOf(services, reading, await openLoads(), { ...post, alertsDueAt });
   await reading.db
     .updateTable('availability')
     .set({ alertsDueAt: null })

@@ -12,7 +12,7 @@ import {
 import { mirror } from '../../mirror';
 import type { Host, Job, Module, Services, Tx } from '../../services';
 import { accountClosed, accountPurged, roleChanging } from '../accounts';
-import { loadClosed, loadReopened } from '../loads';
+import { loadClosed, loadReopened, mirrorOpenLoads } from '../loads';
 import { offerMade } from '../offers';
 import { shipmentAssigned, shipmentCancelled, shipmentDelivered } from '../shipments';
 import { vehicleRemoved, vehicleSaved, type Reading } from '../vehicles';
@@ -164,8 +164,9 @@ function followEvents(host: Host, alerts: Job): void {
 }
 
 export const availabilityModule: Module = (services, host) => {
+  const openLoads = mirrorOpenLoads(services, host);
   const alerts = host.every('vehicle-alerts', MINUTE_MS, async () => {
-    while (await sendNextAlerts(services));
+    while (await sendNextAlerts(services, openLoads));
   });
   host.every('expire-availability', HOUR_MS, () => expirePast(services));
 

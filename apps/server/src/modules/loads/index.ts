@@ -11,6 +11,8 @@ import { cancelLoad, closeLoads, expireLoads, EXPIRY_BATCH } from './status';
 export { successorOf, type Leaver } from './departures';
 export { sightOfLoad } from './detail';
 export * from './events';
+export type { LoadSet, OpenLoad } from './load-set';
+export { mirrorOpenLoads, type OpenLoads, type ReadOpenLoads } from './open-loads';
 export { countOf, hasWords, loadWords, type CountedPage } from './own-list';
 export * from './rows';
 export { closeLoads, loadNotOpen, releaseLoad } from './status';

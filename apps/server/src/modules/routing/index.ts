@@ -1,10 +1,8 @@
 import { MINUTE_MS, routingRoutes } from '@freight-match/core';
 import { sql } from 'kysely';
-import { mirror, noteChanges } from '../../mirror';
 import type { Limit, Module } from '../../services';
-import { loadClosed, loadPosted, loadReopened } from '../loads';
+import { mirrorOpenLoads } from '../loads';
 import { isPartyTo } from '../shipments';
-import { openLoadRows, OpenLoads } from './open-loads';
 import { planSmartRoute } from './smart-route';
 
 /** A ranking costs many times an ordinary call. */
@@ -12,11 +10,7 @@ const RANKINGS_PER_USER: Limit = { max: 120, windowMs: MINUTE_MS };
 
 export const routingModule: Module = (services, host) => {
   const { db } = services;
-  const openLoads = mirror(services, host, {
-    table: 'loads',
-    rows: openLoadRows(db),
-    createCopy: () => new OpenLoads(),
-  });
+  const openLoads = mirrorOpenLoads(services, host);
 
   host.handle(
     routingRoutes.smartRoute,
@@ -32,7 +26,4 @@ export const routingModule: Module = (services, host) => {
       .where('status', '=', 'delivered')
       .executeTakeFirstOrThrow(),
   );
-
-  for (const event of [loadPosted, loadReopened, loadClosed])
-    host.on(event, ({ load }, tx) => noteChanges(tx, 'loads', [load]));
 };

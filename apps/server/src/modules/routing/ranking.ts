@@ -9,7 +9,7 @@ import {
   type Vehicle,
 } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
-import type { LoadSet, OpenLoad } from './load-set';
+import type { LoadSet, OpenLoad } from '../loads';
 
 /** What a vehicle is to do: get from its start to its home base. */
 export interface Journey {

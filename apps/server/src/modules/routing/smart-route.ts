@@ -7,9 +7,8 @@ import {
 } from '@freight-match/core';
 import { notFound, Refusal } from '../../http';
 import type { Services } from '../../services';
-import { withLoads, type Reader } from '../loads';
+import { withLoads, type OpenLoads, type Reader } from '../loads';
 import { findVehicle } from '../vehicles';
-import type { OpenLoads } from './open-loads';
 import { rankLoads } from './ranking';
 
 const noHomeBase = (): Refusal =>

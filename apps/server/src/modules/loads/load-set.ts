@@ -55,6 +55,12 @@ export class LoadSet {
     }
   }
 
+  /** The loads whose origin is within this straight line of a point. */
+  near(point: Point, km: number): OpenLoad[] {
+    const centre = inSpace(point);
+    return this.loads.filter((_, place) => this.chord(centre, place * STRIDE) <= km);
+  }
+
   private chord(point: [number, number, number], at: number): number {
     const x = point[0] - (this.geometry[at] ?? NaN);
     const y = point[1] - (this.geometry[at + 1] ?? NaN);

@@ -1,9 +1,11 @@
 import type { VehicleType } from '@freight-match/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database, Db } from '../../db';
-import type { Copy } from '../../mirror';
-import { isOpenLoad } from '../loads';
+import { mirror, noteChanges, type Copy } from '../../mirror';
+import type { Host, Services } from '../../services';
+import { loadClosed, loadPosted, loadReopened } from './events';
 import { LoadSet, type OpenLoad } from './load-set';
+import { isOpenLoad } from './rows';
 
 interface OpenLoadRow extends Omit<OpenLoad, 'origin' | 'destination' | 'pickupTo'> {
   originLat: number;
@@ -13,7 +15,7 @@ interface OpenLoadRow extends Omit<OpenLoad, 'origin' | 'destination' | 'pickupT
   pickupTo: Date;
 }
 
-export const openLoadRows = (db: Db): SelectQueryBuilder<Database, 'loads', OpenLoadRow> =>
+const openLoadRows = (db: Db): SelectQueryBuilder<Database, 'loads', OpenLoadRow> =>
   db
     .selectFrom('loads')
     .where(isOpenLoad)
@@ -49,4 +51,23 @@ export class OpenLoads implements Copy<OpenLoadRow> {
   remove(id: string): void {
     for (const loads of Object.values(this.byType)) loads.remove(id);
   }
+}
+
+export type ReadOpenLoads = () => Promise<OpenLoads>;
+
+const readers = new WeakMap<Host, ReadOpenLoads>();
+
+/** Every module that asks shares one copy. */
+export function mirrorOpenLoads(services: Services, host: Host): ReadOpenLoads {
+  const known = readers.get(host);
+  if (known) return known;
+  for (const event of [loadPosted, loadReopened, loadClosed])
+    host.on(event, ({ load }, tx) => noteChanges(tx, 'loads', [load]));
+  const read = mirror(services, host, {
+    table: 'loads',
+    rows: openLoadRows(services.db),
+    createCopy: () => new OpenLoads(),
+  });
+  readers.set(host, read);
+  return read;
 }
