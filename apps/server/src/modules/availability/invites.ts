@@ -12,18 +12,20 @@ import type { Database, Db } from '../../db';
 import { mapPage, newestFirst, notFound } from '../../http';
 import type { Caller, Tx } from '../../services';
 import { findLoad } from '../loads';
-import { carrierColumn, forStrangers, vehicleColumn, type Provider } from './supply';
+import { forStrangers, providerFields, type Provider } from './supply';
 
 type InviteRow = Selectable<Database['invites']> & Provider;
 
 export const selectInvites = (
   db: Db,
   loadId: string,
-): SelectQueryBuilder<Database, 'invites', InviteRow> =>
+): SelectQueryBuilder<Database, 'invites' | 'vehicles' | 'users', InviteRow> =>
   db
     .selectFrom('invites')
-    .selectAll()
-    .select([vehicleColumn, carrierColumn('carrierId')])
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
+    .innerJoin('users', 'users.id', 'carrierId')
+    .selectAll('invites')
+    .select(providerFields)
     .where('loadId', '=', loadId);
 
 export const toInvite = (row: InviteRow): Invite => ({

@@ -39,7 +39,8 @@ export function takeOff(shelf: Shelf, id: string): void {
 }
 
 export class Shelves {
-  private readonly cells = new Map<string, Cell>();
+  private readonly cells: Cell[] = [];
+  private readonly cellsByName = new Map<string, Cell>();
 
   constructor(private readonly cellDegrees: number) {}
 
@@ -55,10 +56,10 @@ export class Shelves {
   around(point: Point, km: number): FlatQueue<CellShelves> {
     const gap = (degrees: number): number => Math.max(0, Math.abs(degrees) - this.cellDegrees / 2);
     const queue = new FlatQueue<CellShelves>();
-    for (const { lat, lng, shelves } of this.cells.values()) {
+    for (const { lat, lng, shelves } of this.cells) {
       const north = gap(lat - point.lat) * KM_A_DEGREE.lat;
       const east = gap(lng - point.lng) * KM_A_DEGREE.lng;
-      const leastKm = Math.sqrt(north ** 2 + east ** 2);
+      const leastKm = Math.sqrt(north * north + east * east);
       if (leastKm <= km) queue.push(shelves, leastKm);
     }
     return queue;
@@ -70,8 +71,11 @@ export class Shelves {
 
   private cellAt(lat: number, lng: number): Cell {
     const name = `${lat},${lng}`;
-    const cell = this.cells.get(name) ?? { lat, lng, shelves: [] };
-    this.cells.set(name, cell);
+    const known = this.cellsByName.get(name);
+    if (known) return known;
+    const cell: Cell = { lat, lng, shelves: [] };
+    this.cellsByName.set(name, cell);
+    this.cells.push(cell);
     return cell;
   }
 }

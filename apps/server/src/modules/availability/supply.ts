@@ -1,14 +1,6 @@
 // Open posts, read with all that the matching rules and a stranger's card need.
-import {
-  dayOf,
-  maskPlate,
-  type FoundVehicle,
-  type Match,
-  type Supply,
-  type VehicleBody,
-  type VehicleType,
-} from '@freight-match/core';
-import { sql, type AliasedRawBuilder, type Selectable } from 'kysely';
+import { dayOf, maskPlate, type FoundVehicle, type Match, type Supply } from '@freight-match/core';
+import { sql, type Selection } from 'kysely';
 import type { Database } from '../../db';
 import { holdsColumn, toHolds, type Reading } from '../vehicles';
 
@@ -16,9 +8,9 @@ import { holdsColumn, toHolds, type Reading } from '../vehicles';
 export const isOpenPost = sql<boolean>`availability.status = 'open'`;
 
 const postFields = [
-  'id',
+  'availability.id',
   'vehicleId',
-  'ownerId',
+  'availability.ownerId',
   'lat',
   'lng',
   'provinceCode',
@@ -34,35 +26,23 @@ const postFields = [
   'statedAt',
 ] as const;
 
-export interface Provider {
-  vehicle: {
-    type: VehicleType;
-    body: VehicleBody | null;
-    capacityKg: number;
-    volumeM3: number | null;
-    plate: string;
-  };
-  carrier: FoundVehicle['carrier'];
-}
+/** What strangers are told of a vehicle and its carrier, from `vehicles` and `users`. */
+export const providerFields = [
+  'vehicles.type',
+  'vehicles.body',
+  'vehicles.capacityKg',
+  'vehicles.volumeM3',
+  'vehicles.plate',
+  'users.name',
+  'users.companyName',
+  'users.completedTrips',
+] as const;
 
-type SupplyRow = Provider & Pick<Selectable<Database['availability']>, (typeof postFields)[number]>;
+export type Provider = Selection<Database, 'vehicles' | 'users', (typeof providerFields)[number]>;
 
-export type OpenPost = SupplyRow & Supply;
-
-export const vehicleColumn = sql<Provider['vehicle']>`(
-  select json_build_object(
-    'type', type, 'body', body, 'capacityKg', capacity_kg, 'volumeM3', volume_m3, 'plate', plate)
-  from vehicles where vehicles.id = vehicle_id
-)`.as('vehicle');
-
-export const carrierColumn = (
-  userIdColumn: string,
-): AliasedRawBuilder<Provider['carrier'], 'carrier'> =>
-  sql<Provider['carrier']>`(
-  select json_build_object(
-    'name', name, 'companyName', company_name, 'completedTrips', completed_trips)
-  from users where users.id = ${sql.ref(userIdColumn)}
-)`.as('carrier');
+export type OpenPost = Selection<Database, 'availability', (typeof postFields)[number]> &
+  Provider &
+  Supply;
 
 async function openPostsBy(
   { db, now }: Reading,
@@ -72,17 +52,18 @@ async function openPostsBy(
   if (ids.length === 0) return [];
   const rows = await db
     .selectFrom('availability')
-    .select(postFields)
-    .select([vehicleColumn, carrierColumn('ownerId'), holdsColumn('availability.vehicleId')])
-    .where(sql<boolean>`${sql.ref(column)} = any(${ids})`)
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
+    .innerJoin('users', 'users.id', 'availability.ownerId')
+    .select([...postFields, ...providerFields, holdsColumn('vehicles.id')])
+    .where(sql<boolean>`${sql.ref(`availability.${column}`)} = any(${ids})`)
     .where(isOpenPost)
     .where('dateTo', '>=', dayOf(now))
     .execute();
-  return rows.map(({ holds, ...row }) => ({
-    ...row,
-    areaCenter: { lat: row.lat, lng: row.lng },
-    vehicle: { ...row.vehicle, holds: toHolds(holds, now) },
-  }));
+  return rows.map((row) => {
+    const { lat, lng, type, body, capacityKg, volumeM3 } = row;
+    const vehicle = { type, body, capacityKg, volumeM3, holds: toHolds(row.holds, now) };
+    return Object.assign(row, { areaCenter: { lat, lng }, vehicle });
+  });
 }
 
 export const openPosts = (reading: Reading, ids: readonly string[]): Promise<OpenPost[]> =>
@@ -91,21 +72,30 @@ export const openPosts = (reading: Reading, ids: readonly string[]): Promise<Ope
 export const openPostsOf = (reading: Reading, vehicleIds: readonly string[]): Promise<OpenPost[]> =>
   openPostsBy(reading, 'vehicleId', vehicleIds);
 
-export const forStrangers = ({
-  vehicle,
-  carrier,
-}: Provider): Pick<FoundVehicle, 'vehicle' | 'carrier'> => ({
-  vehicle: { ...vehicle, plate: maskPlate(vehicle.plate) },
-  carrier,
-});
+export function forStrangers(provider: Provider): Pick<FoundVehicle, 'vehicle' | 'carrier'> {
+  const { type, body, capacityKg, plate, name, companyName, completedTrips } = provider;
+  return {
+    vehicle: { type, body, capacityKg, plate: maskPlate(plate) },
+    carrier: { name, companyName, completedTrips },
+  };
+}
 
 export const toFoundVehicle = (post: OpenPost, match: Match): FoundVehicle => ({
-  ...post,
-  ...forStrangers(post),
-  destinationProvinceCodes: [...post.destinationProvinceCodes],
-  postedAt: new Date(post.postedAt).toISOString(),
+  id: post.id,
+  vehicleId: post.vehicleId,
+  ownerId: post.ownerId,
+  areaCenter: post.areaCenter,
+  provinceCode: post.provinceCode,
+  district: post.district,
+  radiusKm: post.radiusKm,
+  date: post.date,
+  dateTo: post.dateTo,
+  loadType: post.loadType,
+  destinationProvinceCodes: post.destinationProvinceCodes,
+  postedAt: post.postedAt.toISOString(),
   freeCapacityKg: match.freeKg,
   freeVolumeM3: match.freeM3,
   distanceKm: Math.round(match.distanceKm * 100) / 100,
   canTake: match.canTake,
+  ...forStrangers(post),
 });
