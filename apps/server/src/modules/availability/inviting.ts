@@ -168,7 +168,7 @@ export async function sendInvites(
       'in',
       named.map(({ vehicleId }) => vehicleId),
     )
-    .orderBy('id');
+    .orderBy('invites.id');
 
   const invited = new Set((await standing.execute()).map(({ vehicleId }) => vehicleId));
   const fresh = named.filter(({ vehicleId }) => !invited.has(vehicleId)).map(({ id }) => id);
