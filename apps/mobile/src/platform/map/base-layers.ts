@@ -4,7 +4,7 @@ import type { ExpressionSpecification, LayerSpecification, SourceSpecification }
 import { serverUrl } from '../../api/address';
 import { colors, mapColors } from '../../theme';
 
-const BASE_SOURCE = 'base';
+export const BASE_SOURCE = 'base';
 
 const ring = (west: number, south: number, east: number, north: number): number[][] => [
   [west, south],

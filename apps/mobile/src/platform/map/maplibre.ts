@@ -3,7 +3,7 @@ import { Map, setWorkerUrl, type GeoJSONSource, type LngLatBoundsLike } from 'ma
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { WEB_BASE_PATH } from '../../api/address';
 import { fonts, motionMs, size } from '../../theme';
-import { baseLayers, baseSources } from './base-layers';
+import { BASE_SOURCE, baseLayers, baseSources } from './base-layers';
 import type { MapCanvasProps } from './canvas';
 import type { Frame } from './frame';
 import { MARKER_LAYERS, sceneLayers } from './layers';
@@ -119,9 +119,14 @@ export function openMap(
     });
   }
 
-  map.on('style.load', update);
-  map.on('load', () => {
+  // Not `load`, which waits for every tile and label, and again after each change of the scene.
+  void map.once('style.load', () => {
+    update();
     reportPresses(map, current);
+  });
+  const firstTile = map.on('sourcedata', ({ sourceId, tile }) => {
+    if (sourceId !== BASE_SOURCE || !tile) return;
+    firstTile.unsubscribe();
     current().onReady();
   });
   map.on('error', () => current().onFail());
