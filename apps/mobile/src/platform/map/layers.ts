@@ -1,5 +1,9 @@
 // How a scene is painted, in the style language that Mapbox and MapLibre share.
-import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+} from 'maplibre-gl';
 import { colors, mapColors } from '../../theme';
 import type { MapLine, MapMarker, SceneSource } from './scene';
 
@@ -40,18 +44,23 @@ const markerColor: ExpressionSpecification = [
   stale,
 ];
 
-function line(kind: MapLine['kind'], color: string, width: number, dashed = false): SceneLayer {
+type LinePaint = NonNullable<LineLayerSpecification['paint']>;
+
+const DASHED: LinePaint = { 'line-dasharray': [1.6, 1.4] };
+
+function line(
+  kind: MapLine['kind'],
+  color: string,
+  width: number,
+  paint: LinePaint = {},
+): SceneLayer {
   return {
     id: `line-${kind}`,
     type: 'line',
     source: 'lines',
     filter: kindIn(kind),
-    layout: { 'line-join': 'round', 'line-cap': dashed ? 'butt' : 'round' },
-    paint: {
-      'line-color': color,
-      'line-width': width,
-      ...(dashed && { 'line-dasharray': [1.6, 1.4] }),
-    },
+    layout: { 'line-join': 'round', 'line-cap': paint['line-dasharray'] ? 'butt' : 'round' },
+    paint: { 'line-color': color, 'line-width': width, ...paint },
   };
 }
 
@@ -98,10 +107,11 @@ export function sceneLayers(font: string): SceneLayer[] {
       id: 'line-casing',
       filter: kindIn('route', 'planned', 'trail'),
     } as SceneLayer,
-    line('empty', mapColors.emptyLeg, 3, true),
+    // Beside the road, since a truck often drives empty where it also drives loaded.
+    line('empty', mapColors.emptyLeg, 3, { ...DASHED, 'line-offset': 5 }),
     line('planned', mapColors.route, 3),
     line('route', mapColors.route, 4),
-    line('gap', mapColors.trail, 3, true),
+    line('gap', mapColors.trail, 3, DASHED),
     line('trail', mapColors.trail, 4),
     {
       id: 'marker-halo',
@@ -119,6 +129,18 @@ export function sceneLayers(font: string): SceneLayer[] {
       paint: { 'circle-radius': 3, 'circle-color': mapColors.halo },
     },
     discs('vehicle', ['!', isPin]),
+    {
+      id: 'hub-ring',
+      type: 'circle',
+      source: 'markers',
+      filter: ['==', ['get', 'hub'], true],
+      paint: {
+        'circle-radius': 11,
+        'circle-opacity': 0,
+        'circle-stroke-color': markerColor,
+        'circle-stroke-width': 3.5,
+      },
+    },
     {
       id: 'marker-label',
       type: 'symbol',

@@ -16,6 +16,8 @@ export interface MapMarker {
   kind: 'origin' | 'destination' | 'home' | 'load' | 'vehicle' | 'ageing' | 'stale';
   label?: string;
   selected?: boolean;
+  /** The point that the others gather around: ringed so that none hides it, and never pressed. */
+  hub?: boolean;
 }
 
 export interface MapCircle {
@@ -73,9 +75,9 @@ export function lineFeatures(lines: MapLine[]): FeatureCollection {
 
 export function markerFeatures(markers: MapMarker[]): FeatureCollection {
   return collect(
-    markers.map(({ point, id, kind, label = '', selected = false }) => ({
+    markers.map(({ point, id, kind, label = '', selected = false, hub = false }) => ({
       type: 'Feature',
-      properties: { id, kind, label, selected },
+      properties: { id, kind, label, selected, hub },
       geometry: { type: 'Point', coordinates: toPosition(point) },
     })),
   );
@@ -88,6 +90,8 @@ export function nearestMarkerId(touched: Feature[], touch: Point): string | unde
     const { lat, lng } = toPoint(geometry.coordinates);
     return Math.hypot(lat - touch.lat, lng - touch.lng);
   };
-  const [nearest] = [...touched].sort((a, b) => reach(a) - reach(b));
+  const [nearest] = touched
+    .filter(({ properties }) => !properties?.hub)
+    .sort((a, b) => reach(a) - reach(b));
   return nearest?.properties?.id as string | undefined;
 }

@@ -61,7 +61,7 @@ export function ResultsMap({ pickup, results, inviting }: ResultsMapProps): Reac
       return [{ id, point: first.areaCenter, kind: 'vehicle', label, selected: id === spot }];
     });
     if (lat === undefined || lng === undefined) return vehicles;
-    return [{ id: 'pickup', point: { lat, lng }, kind: 'origin' }, ...vehicles];
+    return [{ id: 'pickup', point: { lat, lng }, kind: 'origin', hub: true }, ...vehicles];
   }, [spots, spot, lat, lng, t]);
 
   const circles = useMemo(
