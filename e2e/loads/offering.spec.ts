@@ -107,3 +107,23 @@ test('Find Loads shows its radius, offers to widen it, and filters by keyboard',
   await card.click();
   await expect(carrier.byId('screen-title')).toHaveText('Iğdır → Ankara');
 });
+
+test('an offer whose owner has left says that the load is gone, and leads back', async ({
+  person,
+}) => {
+  const [owner, carrier] = [await person('cargo'), await person('carrier')];
+  const offer = await offerFor(carrier, (await openLoad(owner)).id, 26_000);
+  await owner.open('profile');
+  await owner.byId('open-deletion').click();
+  await owner.byId('deletion-word').fill('sil');
+  await owner.byId('delete-account').click();
+  await expect(owner.byId('sign-in-screen')).toBeVisible();
+
+  await carrier.open('shipments');
+  await carrier.byId('shipments-phase-past').click();
+  await carrier.byId(`offer-${offer.id}`).click();
+  await expect(carrier.byId('not-found')).toContainText('Kayıt bulunamadı');
+  await expect(carrier.byId('retry')).toBeHidden();
+  await carrier.byId('go-back').click();
+  await expect(carrier.byId('shipments-list')).toBeVisible();
+});

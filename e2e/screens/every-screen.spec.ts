@@ -28,7 +28,7 @@ async function settle({ page, byId }: Browser) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await page.waitForLoadState('networkidle');
   await expect(byId('spinner')).toHaveCount(0);
-  await expect(byId('crashed-screen').or(byId('retry'))).toHaveCount(0);
+  await expect(byId('crashed-screen').or(byId('retry')).or(byId('not-found'))).toHaveCount(0);
 }
 
 /** axe is slow, so it sees the phone's layout in one language and the desk's in the other. */

@@ -42,4 +42,5 @@ export const saved = createSlice({
 });
 
 /** The record is no longer this user's to see, so no copy of it may be shown. */
-export const isGone = ({ status }: Failure): boolean => status === 403 || status === 404;
+export const isGone = ({ status }: Pick<Failure, 'status'>): boolean =>
+  status === 403 || status === 404;

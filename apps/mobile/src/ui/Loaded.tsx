@@ -1,14 +1,17 @@
+import { NavigationContext } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../store/connection';
+import { isGone } from '../store/saved';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
 export interface Request {
-  error?: { message?: string } | undefined;
+  error?: { message?: string; status?: number } | undefined;
   refetch: () => unknown;
 }
 
@@ -22,11 +25,35 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
   return query.data === undefined ? <Pending query={query} /> : children(query.data);
 }
 
-/** What stands in for data that has not come: a spinner, or the failure with a way to retry. */
+/** Asking again would get the same answer, so the only way on is back. */
+function Gone(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useContext(NavigationContext);
+  return (
+    <EmptyState
+      testID="not-found"
+      icon={SearchX}
+      title={t('ui.notFound')}
+      caption={t('ui.notFoundWhy')}
+    >
+      {navigation?.canGoBack() && (
+        <Button
+          variant="second"
+          label={t('ui.goBack')}
+          testID="go-back"
+          onPress={() => navigation.goBack()}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+/** What stands in for data that has not come: a spinner, or the failure and what to do about it. */
 export function Pending({ query }: { query: Request }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   if (!query.error) return <Spinner />;
+  if (isGone(query.error)) return <Gone />;
   return (
     <EmptyState
       testID="load-failed"
