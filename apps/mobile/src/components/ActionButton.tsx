@@ -1,26 +1,19 @@
-import type { Route, RouteInput } from '@freight-match/core';
+import type { Route } from '@freight-match/core';
 import type { ReactNode } from 'react';
-import { useAction } from '../store';
-import { Button, confirm, type ButtonProps } from '../ui';
+import { Button, type ButtonProps } from '../ui';
+import { usePressAction, type PressAction } from './use-press-action';
 
-interface ActionButtonProps<R extends Route> extends Omit<ButtonProps, 'onPress' | 'busy'> {
-  route: R;
-  input: RouteInput<R>;
-  /** Asked first. Its answer is worded and coloured like the button, unless it says otherwise. */
-  question?: { title: string; message: string; confirmLabel?: string };
-  onDone?: () => void;
-}
+type ActionButtonProps<R extends Route> = Omit<ButtonProps, 'onPress' | 'busy'> &
+  PressAction<R, { title: string; message: string; confirmLabel?: string }>;
 
-/** A button whose whole job is one call to the server. */
+/**
+ * A button whose whole job is one call to the server. The answer to its question is worded and
+ * coloured like the button, unless the question says otherwise.
+ */
 export function ActionButton<R extends Route>(props: ActionButtonProps<R>): ReactNode {
-  const { route, input, question, onDone, ...button } = props;
-  const action = useAction(route);
-
-  async function act(): Promise<void> {
-    const answer = { confirmLabel: button.label, danger: button.variant === 'danger' };
-    if (question && !(await confirm({ ...answer, ...question }))) return;
-    if ((await action.run(input)).ok) onDone?.();
-  }
-
-  return <Button needsConnection {...button} busy={action.isBusy} onPress={act} />;
+  const { route, input, question: asked, onDone, ...button } = props;
+  const answer = { confirmLabel: button.label, danger: button.variant === 'danger' };
+  const question = asked && { ...answer, ...asked };
+  const { press, isBusy } = usePressAction({ route, input, question, onDone });
+  return <Button needsConnection {...button} busy={isBusy} onPress={press} />;
 }

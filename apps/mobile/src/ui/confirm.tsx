@@ -7,7 +7,7 @@ import { Dialog, Layer } from './Dialog';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** Names the action: "Cancel the load", never "OK". */

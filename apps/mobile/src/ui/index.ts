@@ -44,6 +44,6 @@ export * from './Toggle';
 export * from './Touchable';
 export * from './use-layout';
 export type { ChoiceProps, Option } from './choice';
-export { confirm } from './confirm';
+export { confirm, type Question } from './confirm';
 export { Labelled, type LabelledProps } from './Labelled';
 export { toast } from './toast';

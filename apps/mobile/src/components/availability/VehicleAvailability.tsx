@@ -15,30 +15,30 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AvailabilityParams } from '../../navigation/screens/availability';
-import { useAction, useQuery } from '../../store';
-import { Button, Card, confirm, Link, Row, Stack, StatusChip, Text } from '../../ui';
+import { useQuery } from '../../store';
+import { Button, Card, Link, Row, Stack, StatusChip, Text } from '../../ui';
+import { usePressAction } from '../use-press-action';
 import { PostFacts } from './PostFacts';
 import { choiceName, dayName, today } from './wording';
 
 function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const withdraw = useAction(availabilityRoutes.withdraw);
+  const withdraw = usePressAction({
+    route: availabilityRoutes.withdraw,
+    input: { params: { id: post.id } },
+    question: {
+      title: t('availability.post.withdrawTitle'),
+      message: t('availability.post.withdrawText'),
+      confirmLabel: t('availability.post.withdraw'),
+      danger: true,
+    },
+  });
   const date = post.date < today() ? today() : post.date;
   const { freeKg } = roomOf({ ...post, vehicle }, { date });
   const free = t('availability.card.free', { amount: formatKg(freeKg) });
   // A booking takes room on its own days only.
   const varies = freeKg !== roomOf({ ...post, vehicle }, { date: post.dateTo }).freeKg;
-
-  async function askAndWithdraw(): Promise<void> {
-    const agreed = await confirm({
-      title: t('availability.post.withdrawTitle'),
-      message: t('availability.post.withdrawText'),
-      confirmLabel: t('availability.post.withdraw'),
-      danger: true,
-    });
-    if (agreed) await withdraw.run({ params: { id: post.id } });
-  }
 
   return (
     <Card tone="inset" padding="md" gap="xs" testID={`post-${post.id}`}>
@@ -61,7 +61,7 @@ function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): 
           testID={`withdraw-post-${post.id}`}
           color="secondary"
           disabled={withdraw.isBusy}
-          onPress={askAndWithdraw}
+          onPress={withdraw.press}
         />
       </Row>
     </Card>

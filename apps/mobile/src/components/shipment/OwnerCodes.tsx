@@ -3,27 +3,26 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../store';
 import { colors, stroke } from '../../theme';
-import { Card, confirm, Link } from '../../ui';
+import { Card, Link } from '../../ui';
+import { usePressAction } from '../use-press-action';
 import { LockNotice, useCodeLock } from './code-lock';
 import { HandoverCode } from './HandoverCode';
 
 function OwnerCode({ shipment, kind }: { shipment: Shipment; kind: CodeKind }): ReactNode {
   const { t } = useTranslation();
-  const renew = useAction(shipmentRoutes.renewCode);
-  const { timeLeft } = useCodeLock(shipment.codeEntry[kind]);
-  const code = shipment[`${kind}Code`];
-  if (!code) return null;
-
-  async function askToRenew(): Promise<void> {
-    const agreed = await confirm({
+  const renew = usePressAction({
+    route: shipmentRoutes.renewCode,
+    input: { params: { id: shipment.id }, body: { kind } },
+    question: {
       title: t('shipments.codes.renewTitle'),
       message: t('shipments.codes.renewMessage'),
       confirmLabel: t(`shipments.codes.renew.${kind}`),
-    });
-    if (agreed) await renew.run({ params: { id: shipment.id }, body: { kind } });
-  }
+    },
+  });
+  const { timeLeft } = useCodeLock(shipment.codeEntry[kind]);
+  const code = shipment[`${kind}Code`];
+  if (!code) return null;
 
   return (
     <>
@@ -39,7 +38,7 @@ function OwnerCode({ shipment, kind }: { shipment: Shipment; kind: CodeKind }): 
           label={t(`shipments.codes.renew.${kind}`)}
           testID={`renew-${kind}-code`}
           disabled={renew.isBusy}
-          onPress={askToRenew}
+          onPress={renew.press}
         />
       </HandoverCode>
       {timeLeft && <LockNotice timeLeft={timeLeft} />}

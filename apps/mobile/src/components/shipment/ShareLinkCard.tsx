@@ -8,19 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import { appLink } from '../../api/address';
 import { useAction, useQuery } from '../../store';
-import {
-  Button,
-  Card,
-  Checkbox,
-  confirm,
-  Grid,
-  Link,
-  Loaded,
-  Notice,
-  Stack,
-  Text,
-  toast,
-} from '../../ui';
+import { Button, Card, Checkbox, Grid, Link, Loaded, Notice, Stack, Text, toast } from '../../ui';
+import { usePressAction } from '../use-press-action';
 
 export const SHARED_TRIP_PATH = 'follow/:token';
 
@@ -53,7 +42,16 @@ function NewLink({ id }: { id: string }): ReactNode {
 
 function OpenLink({ id, link: { token, withCode } }: { id: string; link: ShareLink }): ReactNode {
   const { t } = useTranslation();
-  const revoke = useAction(shareLinkRoutes.revoke);
+  const revoke = usePressAction({
+    route: shareLinkRoutes.revoke,
+    input: { params: { id } },
+    question: {
+      danger: true,
+      title: t('shipments.share.revokeTitle'),
+      message: t(withCode ? 'shipments.share.revokeWithCode' : 'shipments.share.revokeMessage'),
+      confirmLabel: t('shipments.share.revoke'),
+    },
+  });
   const link = appLink(SHARED_TRIP_PATH.replace(':token', token));
 
   async function copy(): Promise<void> {
@@ -64,16 +62,6 @@ function OpenLink({ id, link: { token, withCode } }: { id: string; link: ShareLi
   // Closing the browser's share sheet rejects, and is no failure.
   const share = (): Promise<unknown> =>
     Share.share({ message: t('shipments.share.message', { link }) }).catch(() => null);
-
-  async function askToRevoke(): Promise<void> {
-    const agreed = await confirm({
-      danger: true,
-      title: t('shipments.share.revokeTitle'),
-      message: t(withCode ? 'shipments.share.revokeWithCode' : 'shipments.share.revokeMessage'),
-      confirmLabel: t('shipments.share.revoke'),
-    });
-    if (agreed) await revoke.run({ params: { id } });
-  }
 
   return (
     <>
@@ -113,7 +101,7 @@ function OpenLink({ id, link: { token, withCode } }: { id: string; link: ShareLi
         label={t('shipments.share.revoke')}
         testID="share-revoke"
         disabled={revoke.isBusy}
-        onPress={askToRevoke}
+        onPress={revoke.press}
       />
     </>
   );

@@ -11,40 +11,27 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePressAction } from '../../components/use-press-action';
 import { chooseLanguage, useLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useAction, useUser } from '../../store';
-import {
-  Avatar,
-  Card,
-  confirm,
-  Menu,
-  MenuItem,
-  Row,
-  Screen,
-  Stack,
-  Text,
-  toast,
-  useLayout,
-} from '../../ui';
+import { useUser } from '../../store';
+import { Avatar, Card, Menu, MenuItem, Row, Screen, Stack, Text, toast, useLayout } from '../../ui';
 import { languageNames } from './language-names';
 import { useSignOut } from './use-sign-out';
 
-function useRoleChange(): { change: () => Promise<void>; isBusy: boolean } {
+function useRoleChange(): ReturnType<typeof usePressAction> {
   const { t } = useTranslation();
   const role = useUser().role === 'cargo' ? 'carrier' : 'cargo';
-  const update = useAction(profileRoutes.update);
-
-  async function change(): Promise<void> {
-    const agreed = await confirm({
+  return usePressAction({
+    route: profileRoutes.update,
+    input: { body: { role } },
+    question: {
       title: t(`accounts.role.to.${role}.question`),
       message: t(`accounts.role.to.${role}.message`),
       confirmLabel: t(`accounts.role.to.${role}.action`),
-    });
-    if (agreed && (await update.run({ body: { role } })).ok)
-      toast.success(t('accounts.role.changed'));
-  }
-  return { change, isBusy: update.isBusy };
+    },
+    onDone: () => toast.success(t('accounts.role.changed')),
+  });
 }
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
@@ -101,7 +88,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
           label={t('accounts.role.title')}
           testID="change-role"
           disabled={roleChange.isBusy}
-          onPress={roleChange.change}
+          onPress={roleChange.press}
         />
       </Menu>
 

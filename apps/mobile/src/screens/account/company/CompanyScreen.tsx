@@ -1,32 +1,26 @@
 import { companyRoutes } from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction, useQuery, useUser } from '../../../store';
-import { Button, confirm, Loaded, Menu, Screen, Text } from '../../../ui';
+import { ActionButton } from '../../../components/ActionButton';
+import { useQuery, useUser } from '../../../store';
+import { Loaded, Menu, Screen, Text } from '../../../ui';
 import { Invitation } from './Invitation';
 import { JoinForm } from './JoinForm';
 import { MemberRow } from './MemberRow';
 
 function LeaveButton(): ReactNode {
   const { t } = useTranslation();
-  const leave = useAction(companyRoutes.leave);
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
-      title: t('accounts.company.leave.question'),
-      message: t('accounts.company.leave.message'),
-      confirmLabel: t('accounts.company.leave.action'),
-      danger: true,
-    });
-    if (agreed) await leave.run({});
-  }
   return (
-    <Button
+    <ActionButton
       variant="danger"
       label={t('accounts.company.leave.action')}
       testID="leave-company"
-      busy={leave.isBusy}
-      onPress={ask}
-      needsConnection
+      route={companyRoutes.leave}
+      input={{}}
+      question={{
+        title: t('accounts.company.leave.question'),
+        message: t('accounts.company.leave.message'),
+      }}
     />
   );
 }

@@ -2,9 +2,10 @@ import { companyRoutes, formatInIstanbul, type CompanyMember } from '@freight-ma
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePressAction } from '../../../components/use-press-action';
 import { useLanguage } from '../../../i18n';
-import { useAction, useUser } from '../../../store';
-import { Avatar, confirm, IconButton, Row, Stack, Text } from '../../../ui';
+import { useUser } from '../../../store';
+import { Avatar, IconButton, Row, Stack, Text } from '../../../ui';
 
 export function MemberRow({
   member,
@@ -17,17 +18,16 @@ export function MemberRow({
   const { id, name } = member;
   const isMe = useUser().id === id;
   const day = formatInIstanbul(member.joinedAt, 'D MMM YYYY', useLanguage());
-  const remove = useAction(companyRoutes.removeMember);
-
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
+  const remove = usePressAction({
+    route: companyRoutes.removeMember,
+    input: { params: { id } },
+    question: {
       title: t('accounts.company.remove.question', { name }),
       message: t('accounts.company.remove.message'),
       confirmLabel: t('accounts.company.remove.action'),
       danger: true,
-    });
-    if (agreed) await remove.run({ params: { id } });
-  }
+    },
+  });
 
   return (
     <Row gap="md" padding="md" testID={`member-${id}`}>
@@ -45,7 +45,7 @@ export function MemberRow({
           label={t('accounts.company.remove.label', { name })}
           testID={`remove-member-${id}`}
           busy={remove.isBusy}
-          onPress={ask}
+          onPress={remove.press}
         />
       )}
     </Row>

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
 import { VehiclesThatFit } from '../../../components/availability/VehiclesThatFit';
 import { LoadFacts, LoadRoute, LoadScreen, WithLoad } from '../../../components/loads/LoadScreen';
 import type { ScreenProps } from '../../../navigation/types';
-import { useAction } from '../../../store';
-import { Button, Columns, confirm, Notice, toast, useLayout } from '../../../ui';
+import { Button, Columns, Notice, toast, useLayout } from '../../../ui';
 import { ReceivedOffers } from './ReceivedOffers';
 
 export function OwnerLoadDetail({ route }: ScreenProps<'LoadDetail'>): ReactNode {
@@ -69,27 +69,15 @@ function Ended({ load }: { load: LoadDetail }): ReactNode {
 
 function Cancellation({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const cancellation = useAction(loadRoutes.cancel);
-
-  async function cancel(): Promise<void> {
-    const agreed = await confirm({
-      title: t('loads.detail.cancelTitle'),
-      message: t('loads.detail.cancelMessage'),
-      confirmLabel: t('loads.detail.cancel'),
-      danger: true,
-    });
-    if (agreed && (await cancellation.run({ params: { id } })).ok)
-      toast.success(t('loads.detail.cancelled'));
-  }
-
   return (
-    <Button
-      needsConnection
+    <ActionButton
       variant="danger"
       label={t('loads.detail.cancel')}
       testID="cancel-load"
-      busy={cancellation.isBusy}
-      onPress={cancel}
+      route={loadRoutes.cancel}
+      input={{ params: { id } }}
+      question={{ title: t('loads.detail.cancelTitle'), message: t('loads.detail.cancelMessage') }}
+      onDone={() => toast.success(t('loads.detail.cancelled'))}
     />
   );
 }
