@@ -1,6 +1,6 @@
-import { vehicleRoutes } from '@freight-match/core';
-import { gebze, izmit, newPlate, postLoad, standAt } from '../trips/deal';
+import { gebze, izmit, postLoad, standAt } from '../trips/deal';
 import { expect, expectAccessible, test } from '../harness';
+import { addVehicle } from '../loads/steps';
 
 test('the Route screen plans the way home with a return load, and leads to its offer', async ({
   person,
@@ -8,9 +8,7 @@ test('the Route screen plans the way home with a return load, and leads to its o
   const [owner, carrier] = [await person('cargo'), await person('carrier')];
   const { byId } = carrier;
   await postLoad(owner);
-  await carrier.call(vehicleRoutes.add, {
-    body: { plate: newPlate(), type: 'truck', capacityKg: 24_000, homeBase: izmit },
-  });
+  await addVehicle(carrier, { homeBase: izmit });
 
   await carrier.open('route');
   await expect(byId('no-start')).toBeVisible();

@@ -10,7 +10,6 @@ import {
   type Point,
   type Shipment,
 } from '@freight-match/core';
-import { randomInt } from 'node:crypto';
 import { expect, type Person } from '../harness';
 import { offerFor, openLoad } from '../loads/steps';
 
@@ -28,8 +27,6 @@ export const izmit = {
   provinceCode: 41,
   district: 'İzmit',
 };
-
-export const newPlate = () => `41 TRP ${randomInt(1000, 100_000)}`;
 
 export const postLoad = (owner: Person, description = '18 palet seramik') =>
   openLoad(owner, {

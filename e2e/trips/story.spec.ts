@@ -1,9 +1,9 @@
 // The core job from end to end, with nothing done through the API but reading.
 import { shipmentRoutes } from '@freight-match/core';
 import { expect, test, type Person } from '../harness';
-import { choosePlace } from '../loads/steps';
+import { choosePlace, freePlate } from '../loads/steps';
 import { showToCamera } from './camera';
-import { drive, enterCode, gebze, newPlate, roadOf, standAt } from './deal';
+import { drive, enterCode, gebze, roadOf, standAt } from './deal';
 import { findMarker, markerColours } from './marker';
 
 // Other tests leave loads on the same lane, so this one is known by its cargo.
@@ -32,7 +32,7 @@ async function bid(carrier: Person, price: string) {
   await standAt(carrier, gebze);
   await carrier.open('vehicles');
   await byId('add-first-vehicle').click();
-  await byId('vehicle-plate').fill(newPlate());
+  await byId('vehicle-plate').fill(freePlate());
   await byId('vehicle-type-truck').click();
   await byId('vehicle-capacity').fill('24 ton');
   await byId('save-vehicle').click();
