@@ -3,7 +3,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
-import { colors, radius, size, stroke } from '../../theme';
+import { colors, radius, stroke } from '../../theme';
 import { Button, EmptyState, Spinner } from '../../ui';
 import { prepareDecoder } from './decoder';
 
@@ -97,7 +97,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     borderWidth: stroke.active,
     borderColor: colors.onDark,
-    // Dims all that is outside the frame, which would otherwise vanish on white paper.
-    boxShadow: `0 0 0 ${size.content}px ${colors.scrim}`,
   },
 });
