@@ -65,3 +65,25 @@ export function screenSpike({ latest, doubted }: Belief, fix: Fix): Screening {
     ? { latest, doubted: witnesses, believed: [] }
     : { latest: witnesses.at(-1) ?? fix, doubted: [], believed: witnesses };
 }
+
+const backwards = (fix: Fix): Fix => ({ ...fix, at: -fix.at });
+
+/**
+ * The times of the spikes among fixes, oldest first, that come late or come again. Given hours, any
+ * place agrees with the latest, so the way is retraced from there and screened as it was driven.
+ */
+export function lateSpikes(latest: Fix | null, fixes: Fix[]): Set<number> {
+  const spikes = new Set<number>();
+  if (!latest) return spikes;
+  let belief: Belief = { latest: backwards(latest), doubted: [] };
+  for (const fix of fixes.filter(({ at }) => at < latest.at).reverse()) {
+    const screening = screenSpike(belief, backwards(fix));
+    spikes.add(fix.at);
+    for (const { at } of screening.believed) spikes.delete(-at);
+    if (belief.latest && screening.believed.length > 1) spikes.add(-belief.latest.at);
+    belief = screening;
+  }
+  // Only newer fixes can overrule the latest.
+  spikes.delete(latest.at);
+  return spikes;
+}

@@ -28,7 +28,7 @@ export interface TrackingTables {
     /** Rises with every change that bears on how a fix is judged. */
     version: Generated<number>;
     progress: JSONColumnType<Progress>;
-    /** The time of the latest fix, or of the start before there is one. */
+    /** The time of the latest fix that was not grey on arrival, or else of the start. */
     lastSeenAt: Date;
     /** Road km for each straight km to the drop, as last measured. */
     winding: number;

@@ -22,7 +22,7 @@ export async function tellOwner(
   await notify(tx, { companyId: load.companyId }, message);
 }
 
-/** Tells of each silence once: only a fix taken after the telling can begin another. */
+/** Tells of each silence once: only a truck seen again after the telling can begin another. */
 export async function tellOfSilence(tx: Tx): Promise<number> {
   const newlySilent = tx.db
     .selectFrom('tracks')

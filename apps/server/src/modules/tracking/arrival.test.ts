@@ -95,6 +95,21 @@ describe('the owner is told', () => {
     expect(await wait(60)).toBe(2);
   });
 
+  it('of no second silence while a phone sends what it kept during the first', async () => {
+    const server = await startServer();
+    const trip = await tripUnderWay(server);
+    server.clock.advance(11 * MINUTE_MS);
+    await server.runJobs();
+
+    server.clock.advance(3 * HOUR_MS - 11 * MINUTE_MS);
+    for (const hour of [1, 2, 3]) {
+      await trip.send([trip.fix(hour * HOUR_MS)]);
+      server.clock.advance(MINUTE_MS);
+      await server.runJobs();
+    }
+    expect(await told(trip, 'truck_silent')).toHaveLength(1);
+  });
+
   it('of a trip that never reported', async () => {
     const server = await startServer();
     const trip = await tripUnderWay(server);

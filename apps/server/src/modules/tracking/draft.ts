@@ -3,8 +3,10 @@ import {
   clockOffsetMs,
   dutyAfter,
   faultOf,
+  freshnessOf,
   HISTORY_SLOT_MS,
   historySlot,
+  lateSpikes,
   MINUTE_MS,
   nearDropKm,
   screenSpike,
@@ -34,6 +36,8 @@ export interface Draft {
   /** Stored history from this time on has been overruled. */
   overruledSince: number | null;
   reviewDue: boolean;
+  /** The time of the latest fix, unless it came too late to end a silence. */
+  seenAt: number | null;
 }
 
 export const draftOf = (track: Track): Draft => ({
@@ -42,6 +46,7 @@ export const draftOf = (track: Track): Draft => ({
   history: new Map(),
   overruledSince: null,
   reviewDue: false,
+  seenAt: null,
 });
 
 /** Gives each fix's refusal, or null where it was accepted. */
@@ -49,10 +54,18 @@ export function takeReport(draft: Draft, report: Report): (FixRefusal | null)[] 
   const offsetMs = settleClock(draft, report.skewMs);
   const { startedAt, endedAt } = draft.track;
   const trip = { startedAt: startedAt.getTime(), endedAt: endedAt?.getTime() ?? null };
-  return report.fixes.map((sent) => {
-    const fix = offsetMs === 0 ? sent : { ...sent, at: sent.at - offsetMs };
-    return faultOf(fix, trip, report.receivedAt) ?? takeFix(draft, fix);
-  });
+  const fixes = report.fixes.map((fix) =>
+    offsetMs === 0 ? fix : { ...fix, at: fix.at - offsetMs },
+  );
+  const fault = (fix: Fix): FixRefusal | null => faultOf(fix, trip, report.receivedAt);
+  const sound = fixes.filter((fix) => !fault(fix));
+  const spikes = lateSpikes(draft.progress.latest, sound);
+  const refusals = fixes.map(
+    (fix) => fault(fix) ?? (spikes.has(fix.at) ? 'spike' : takeFix(draft, fix)),
+  );
+  const { latest } = draft.progress;
+  if (latest && freshnessOf(latest.at, report.receivedAt) !== 'silent') draft.seenAt = latest.at;
+  return refusals;
 }
 
 function settleClock(draft: Draft, skewMs: number | null): number {

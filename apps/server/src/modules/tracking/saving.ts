@@ -21,16 +21,16 @@ function updateTracks(drafts: Draft[]): RawBuilder<Saved> {
   return sql`
     update tracks
     set progress = draft.progress::json,
-        last_seen_at = coalesce(to_timestamp(draft.latest_ms / 1000), tracks.last_seen_at),
+        last_seen_at = coalesce(to_timestamp(draft.seen_ms / 1000), tracks.last_seen_at),
         version = tracks.version + 1,
         review_due = tracks.review_due or draft.review_due
     from unnest(
         ${column('uuid', ({ track }) => track.shipmentId)},
         ${column('integer', ({ track }) => track.version)},
         ${column('boolean', ({ reviewDue }) => reviewDue)},
-        ${column('float8', (draft) => draft.progress.latest?.at ?? null)},
+        ${column('float8', ({ seenAt }) => seenAt)},
         string_to_array(${unseen(progress, 'text')}, chr(10))
-      ) as draft (id, version, review_due, latest_ms, progress),
+      ) as draft (id, version, review_due, seen_ms, progress),
       lateral (select shipment_id from tracks where shipment_id = draft.id for no key update) as locked
     where tracks.shipment_id = locked.shipment_id and tracks.version = draft.version
     returning tracks.shipment_id, tracks.version, tracks.winding`;

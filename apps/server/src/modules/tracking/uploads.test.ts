@@ -218,6 +218,38 @@ describe('the place of a fix', () => {
     expect(await trip.history()).toEqual([fixes[1]]);
   });
 
+  it.each([0, 10])(
+    'stays a spike as fix %i of four hours that are sent again after a lost reply',
+    async (nth) => {
+      const { server, trip } = await setUp();
+      server.clock.advance(4 * HOUR_MS);
+      const fixes = drive(trip, 480, { kmh: 10 }).with(nth, trip.fix(nth * HALF_MINUTE, CANKAYA));
+      await trip.send(fixes);
+      const history = await trip.history();
+      expect(history).not.toContainEqual(fixes[nth]);
+
+      expect(await trip.send(fixes)).toEqual(accepted(480).with(nth, 'spike'));
+      expect(await trip.history()).toEqual(history);
+    },
+  );
+
+  it.each([0, 2, 3])('is a spike as fix %i of four that come hours late', async (nth) => {
+    const { server, trip } = await setUp();
+    server.clock.advance(4 * HOUR_MS);
+    await trip.send([trip.fix(4 * HOUR_MS)]);
+    const late = drive(trip, 4).with(nth, trip.fix(nth * HALF_MINUTE, CANKAYA));
+    expect(await trip.send(late)).toEqual(accepted(4).with(nth, 'spike'));
+  });
+
+  it('is not overruled by older fixes, however many agree', async () => {
+    const { server, trip } = await setUp();
+    server.clock.advance(HOUR_MS);
+    const fixes = [CANKAYA, CANKAYA, CANKAYA, P].map((at, nth) => trip.fix(nth * HALF_MINUTE, at));
+    await trip.send(fixes.slice(3));
+    expect(await trip.send(fixes)).toEqual(['spike', 'spike', 'spike', 'accepted']);
+    expect(await trip.history()).toEqual(fixes.slice(3));
+  });
+
   it('may be 300 km on after four hours', async () => {
     const { server, trip } = await setUp();
     server.clock.advance(4 * HOUR_MS);
