@@ -108,9 +108,10 @@ describe('legal rests', () => {
 
   /** The hours after stretches of so many minutes at so many km/h, with a fix every minute. */
   function after(...stretches: [minutes: number, kmh: number][]): Duty {
+    let north = 0;
     return stretches
       .flatMap(([minutes, kmh]) => Array<number>(minutes).fill(kmh / 60))
-      .reduce((duty, km) => dutyAfter(duty, fix(0), fix(MINUTE_MS, km)), rested);
+      .reduce((duty, km) => dutyAfter(duty, fix(0, north), fix(MINUTE_MS, (north += km))), rested);
   }
 
   it('count the hours already driven', () => {
@@ -130,6 +131,17 @@ describe('legal rests', () => {
     ];
     expect(minutesWithRests(120, 'truck', after(...day, [60, 0]))).toBe(120 + 600);
     expect(minutesWithRests(120, 'truck', after(...day, [360, 0]))).toBe(120 + 300);
+  });
+
+  it('are not cut short by a walk across the lorry park', () => {
+    const night = after([260, 70], [45, 0], [260, 70], [300, 0], [3, 6], [3, -6], [54, 0]);
+    expect(minutesWithRests(120, 'truck', night)).toBe(120 + 300);
+  });
+
+  it('stay due for a driver a little past a limit, and not once a second one must be driving', () => {
+    expect(minutesWithRests(60, 'truck', after([280, 70]))).toBe(60 + 45);
+    expect(minutesWithRests(60, 'truck', after([270, 70], [45, 0], [280, 70]))).toBe(60 + 660);
+    expect(minutesWithRests(60, 'truck', after([360, 70]))).toBe(60);
   });
 
   it('take a night with the phone off as rest', () => {
