@@ -77,9 +77,9 @@ export const previewedTrip = z.object({
       ),
     })
     .nullable(),
-  report: z.object({ id, status: reportStatus }).nullable(),
+  report: z.object({ id, status: reportStatus, test: z.boolean() }).nullable(),
   /** Worth a look, but no bar to importing. */
-  warnings: z.array(z.enum(['started', 'overlaps'])),
+  warnings: z.array(z.enum(['started', 'overlaps', 'shipment'])),
 });
 export type PreviewedTrip = z.output<typeof previewedTrip>;
 

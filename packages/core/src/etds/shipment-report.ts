@@ -14,6 +14,8 @@ export const shipmentDetails = crew.partial().extend({
   dangerous: reportedLoad.shape.dangerous,
   /** Also make this the vehicle's usual driver. */
   rememberCrew: z.boolean().optional(),
+  /** The answer to `lookalike`: its `loadId` if that is this very load, or null if it is another. */
+  sameAsLoadId: id.nullish(),
 });
 export type ShipmentDetails = z.output<typeof shipmentDetails>;
 
@@ -32,6 +34,8 @@ const draftParty = z.object({ name: z.string().nullable(), taxOrIdNo: z.string()
 export const shipmentReport = z.object({
   /** Null until there is one, and again after it is cancelled, unless it was filed by hand. */
   report: etdsReport.nullable(),
+  /** A load in a typed or imported report that may be this one. Filing waits for `sameAsLoadId`. */
+  lookalike: z.object({ report: etdsReport, loadId: id }).nullable(),
   /** Empty when there is a report, or when one can be filed with no typing. */
   missing: z.array(missingDetail),
   automatic: z.boolean(),

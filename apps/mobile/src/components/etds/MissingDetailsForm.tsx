@@ -14,7 +14,9 @@ export function MissingDetailsForm(props: {
   state: ShipmentReport;
 }): ReactNode {
   const { shipmentId: id, state } = props;
-  const { missing, draft } = state;
+  const { missing, draft, lookalike } = state;
+  // Beside a lookalike, this form shows only once the carrier has said that it is another load.
+  const sameAsLoadId = lookalike ? null : undefined;
   const { t } = useTranslation();
   const lists = useQuery(codeListRoutes.all, lacksGoods(missing) ? {} : skipToken).data;
   const form = useForm(typedDetails(missing, lists?.goodsKinds ?? []), detailsToType(state));
@@ -77,7 +79,7 @@ export function MissingDetailsForm(props: {
         label={t('etds.shipment.file')}
         testID="report-shipment"
         busy={filing.isBusy}
-        onPress={form.handleSubmit((body) => filing.run({ params: { id }, body }))}
+        onPress={form.handleSubmit((body) => filing.run({ params: { id }, body: { ...body, sameAsLoadId } }))}
       />
     </>
   );

@@ -5,12 +5,13 @@ import {
   type ShipmentReport as ReportState,
 } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuery } from '../../store';
 import { Button, Card, FactRow, Link, Notice, Pending, Row, Text } from '../../ui';
 import { AutomaticSwitch } from './AutomaticSwitch';
 import { BlockNotice } from './ConnectionNotice';
+import { LookalikeQuestion } from './LookalikeQuestion';
 import { MissingDetailsForm } from './MissingDetailsForm';
 import { hasReference, Reference } from './Reference';
 import { ReportStatusChip } from './ReportStatusChip';
@@ -78,8 +79,9 @@ function Reported({ shipmentId, report }: { shipmentId: string; report: EtdsRepo
 
 function BeforeLoading({ state }: { state: ReportState }): ReactNode {
   const { t } = useTranslation();
-  const { automatic, missing, blockedBy } = state;
+  const { automatic, missing, blockedBy, lookalike } = state;
   if (blockedBy) return <BlockNotice block={blockedBy} />;
+  if (lookalike) return <Text testID="report-plan">{t('etds.lookalike.plan')}</Text>;
   const details = missing.map((detail) => t(`etds.shipment.missing.${detail}`)).join(', ');
   const plan = automatic ? 'willFile' : 'willOffer';
   return (
@@ -94,7 +96,13 @@ function BeforeLoading({ state }: { state: ReportState }): ReactNode {
 
 function Unreported({ shipmentId, state }: { shipmentId: string; state: ReportState }): ReactNode {
   const { t } = useTranslation();
-  const { blockedBy, missing } = state;
+  const { blockedBy, missing, lookalike } = state;
+  const [ruledOut, setRuledOut] = useState<string>();
+  if (lookalike && lookalike.loadId !== ruledOut)
+    return (
+      <LookalikeQuestion {...lookalike} shipmentId={shipmentId} onOther={() => setRuledOut(lookalike.loadId)} />
+    );
+
   const title = t('etds.shipment.unreported');
   // Nothing is worth typing while there is no account or no connection to send it with.
   const canFile = !blockedBy || blockedBy === 'account_held';

@@ -158,6 +158,13 @@ export const etds: typeof tr = {
     sharedTrip: 'The {{count}} loads on this vehicle share one trip.',
     open: 'Open report',
   },
+  lookalike: {
+    plan: 'This vehicle has a report on the same route. If this load is in it, it will not be reported again.',
+    title: 'Did you report this load already?',
+    text: 'A report of this vehicle has the load below. Answer before you leave, so that nothing is filed twice.',
+    same: 'Yes, it is the same load',
+    other: 'No, this is another load',
+  },
   list: {
     search: 'Plate, firm, reference',
     view: { all: 'All', waiting: 'Waiting', needingAttention: 'Problems' },

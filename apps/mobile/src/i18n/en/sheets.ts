@@ -39,6 +39,7 @@ export const sheets: typeof tr = {
   },
   warnings: {
     overlaps: 'This vehicle has another report for the same hours.',
+    shipment: 'A load that this vehicle took in the app is reported on the same route. If this is that load, delete its row.',
     started: 'The start time has passed.',
   },
   rows: 'Row {{rows}}',

@@ -146,6 +146,13 @@ export const etds = {
     sharedTrip: 'Araçtaki {{count}} yük aynı seferde.',
     open: 'Bildirimi aç',
   },
+  lookalike: {
+    plan: 'Bu aracın aynı güzergâhta bir bildirimi var. Bu yük o bildirimdeyse yeniden bildirilmeyecek.',
+    title: 'Bu yükü daha önce bildirdiniz mi?',
+    text: 'Aracın bir bildiriminde aşağıdaki yük var. İki kez bildirilmemesi için yola çıkmadan yanıtlayın.',
+    same: 'Evet, aynı yük',
+    other: 'Hayır, bu başka bir yük',
+  },
   list: {
     search: 'Plaka, firma, referans',
     view: { all: 'Tümü', waiting: 'Bekleyen', needingAttention: 'Sorunlu' },

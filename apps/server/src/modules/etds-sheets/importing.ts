@@ -40,6 +40,7 @@ async function warningsFor(
     for (const [index, { trip, startsAt }] of slice.entries()) {
       const warnings: PreviewedTrip['warnings'] = [];
       if (overlapping.has(index)) warnings.push('overlaps');
+      if (trip.resemblesShipment) warnings.push('shipment');
       if (epochMs(startsAt) < now) warnings.push('started');
       if (warnings.length > 0) warned.set(trip, warnings);
     }

@@ -1,7 +1,7 @@
 import { MAX_TRIP_DAYS, type EtdsReport } from '@freight-match/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db';
-import { showReport, type ReportRow } from '../etds';
+import { isNotWithdrawn, showReport, type ReportRow } from '../etds';
 
 const MOST_REPORTS_OF_ONE_TRIP = 50;
 
@@ -37,11 +37,13 @@ const tableOf = (spans: VehicleSpan[]): RawBuilder<unknown> => sql`
   ) with ordinality as span (vehicle_id, starts_at, ends_at, place)`;
 
 /** As the carrier sees them, so that a file cannot be used to guess a masked number. */
-export async function reportsStartingIn(db: Db, spans: VehicleSpan[]): Promise<EtdsReport[]> {
+export async function reportsStartingIn(db: Db, spans: VehicleSpan[], { withShipment = false } = {}): Promise<EtdsReport[]> {
+  const hasShipment = sql`exists (select from etds_shipments where report_id = etds_reports.id)`;
   const { rows } = await sql<ReportRow>`
     select report.* from ${tableOf(spans)}, lateral (
       select * from etds_reports
       where vehicle_id = span.vehicle_id and starts_at >= span.starts_at and starts_at < span.ends_at
+        and ${withShipment ? hasShipment : sql.lit(true)}
       order by id desc limit ${MOST_REPORTS_OF_ONE_TRIP}
     ) report`.execute(db);
   return rows.map((row) => showReport(row, { language: 'tr', block: null }));
@@ -54,7 +56,7 @@ export async function overlappingSpans(db: Db, spans: VehicleSpan[]): Promise<Se
       select from etds_reports
       where vehicle_id = span.vehicle_id and starts_at < span.ends_at and ends_at > span.starts_at
         and starts_at >= span.starts_at - make_interval(days => ${MAX_TRIP_DAYS})
-        and coalesce((cancellation ->> 'filedByHand')::boolean, true)
+        and ${isNotWithdrawn}
       limit 1
     ) report`.execute(db);
   return new Set(rows.map(({ index }) => index));

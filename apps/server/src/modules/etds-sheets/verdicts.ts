@@ -8,9 +8,9 @@ import {
   type TripVerdict,
 } from '@freight-match/core';
 import type { Services } from '../../services';
-import { codeListsFor, knownFingerprints, prepareReports, type NewReport } from '../etds';
+import { codeListsFor, knownFingerprints, LOOKALIKE_REACH_MS, onSameLane, prepareReports, shareHours, type NewReport } from '../etds';
 import { pacedMap, slicesOf } from './pacing';
-import { fleetOf, reportsStartingIn, type Fleet } from './queries';
+import { fleetOf, reportsStartingIn, type Fleet, type VehicleSpan } from './queries';
 import { rowReader } from './reading';
 import type { TripSheet } from './table';
 import {
@@ -34,20 +34,28 @@ export interface JudgedTrip extends SheetTrip {
   /** The report that the trip has already. */
   report?: EtdsReport;
   toSave?: NewReport;
+  /** A loading code has filed a load like one of its own, at other hours. */
+  resemblesShipment?: boolean;
 }
 
 const isWithdrawn = ({ cancellation }: EtdsReport): boolean => cancellation?.filedByHand === false;
+
+/** For each trip, the span of its vehicle between these two distances from its start. */
+function aroundStarts(fleet: Fleet, trips: SheetTrip[], fromMs: number, untilMs: number): VehicleSpan[] {
+  return trips.flatMap(({ fields: { plate = '', startsAt } }) => {
+    if (!startsAt) return [];
+    const at = (ms: number): string => new Date(epochMs(startsAt) + ms).toISOString();
+    const span = { startsAt: at(fromMs), endsAt: at(untilMs) };
+    return fleet.get(plate)?.ids.map((vehicleId) => ({ vehicleId, ...span })) ?? [];
+  });
+}
 
 async function reportsByKey(
   { services }: Importer,
   fleet: Fleet,
   trips: SheetTrip[],
 ): Promise<Map<string, EtdsReport[]>> {
-  const firstMinutes = trips.flatMap(({ fields: { plate = '', startsAt } }) => {
-    if (!startsAt) return [];
-    const endsAt = new Date(epochMs(startsAt) + MINUTE_MS).toISOString();
-    return fleet.get(plate)?.ids.map((vehicleId) => ({ vehicleId, startsAt, endsAt })) ?? [];
-  });
+  const firstMinutes = aroundStarts(fleet, trips, 0, MINUTE_MS);
   const byKey = new Map<string, EtdsReport[]>();
   for (const report of await reportsStartingIn(services.db, firstMinutes)) {
     const key = tripKey(report.payload);
@@ -69,6 +77,19 @@ function compare(trip: SheetTrip, reports: EtdsReport[]): JudgedTrip | null {
   return report ? { ...trip, report, verdict: same ? 'saved' : 'changed' } : null;
 }
 
+/** A loading code files a trip at the minute of loading, which is never the minute in the plan. */
+function compareWithShipments(trip: SheetTrip, shipped: EtdsReport[]): Pick<JudgedTrip, 'report' | 'resemblesShipment'> {
+  const { plate, startsAt = '', endsAt = '' } = trip.fields;
+  const alike = shipped.filter(
+    ({ payload }) =>
+      payload.plate === plate &&
+      Math.abs(epochMs(payload.startsAt) - epochMs(startsAt)) <= LOOKALIKE_REACH_MS &&
+      payload.loads.some((load) => load.shipmentId && trip.rows.some((row) => onSameLane(load, row.load))),
+  ).filter((report) => !isWithdrawn(report));
+  const report = alike.find(({ payload }) => shareHours(payload, { startsAt, endsAt }));
+  return { report, resemblesShipment: alike.length > 0 };
+}
+
 async function judgeSlice(
   importer: Importer,
   fleet: Fleet,
@@ -84,13 +105,16 @@ async function judgeSlice(
   const known = await knownFingerprints(services.db, carrierId, trips.map(fingerprintOf));
   // Another import may have saved the very same trips between those two reads.
   const latest = known.size > 0 ? await reportsByKey(importer, fleet, trips) : reports;
+  const nearby = aroundStarts(fleet, trips, -LOOKALIKE_REACH_MS, LOOKALIKE_REACH_MS);
+  const shipped = await reportsStartingIn(services.db, nearby, { withShipment: true });
 
   const inputs = new Map<JudgedTrip, ReportInput>();
   const judged = await pacedMap(trips, (trip): JudgedTrip => {
     const compared = compare(trip, latest.get(tripKey(trip.fields)) ?? []);
     if (compared) return compared;
     if (known.has(fingerprintOf(trip))) return { ...trip, verdict: 'changed' };
-    const unproven: JudgedTrip = { ...trip, verdict: 'invalid' };
+    const unproven: JudgedTrip = { ...trip, ...compareWithShipments(trip, shipped), verdict: 'invalid' };
+    if (unproven.report) return { ...unproven, verdict: 'changed' };
     const input = checkTrip(trip, fleet.get(trip.fields.plate ?? '')?.activeId, language);
     if (input) inputs.set(unproven, input);
     return unproven;

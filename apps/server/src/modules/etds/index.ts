@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@freight-match/core';
 import type { Module } from '../../services';
 import { accountClosed, accountPurged, roleChanging } from '../accounts';
-import { shipmentCancelled, shipmentLoaded } from '../shipments';
+import { shipmentCancelled, shipmentLoaded, shipmentStarted } from '../shipments';
 import { vehicleRemoved } from '../vehicles';
 import { serveAccounts } from './account-routes';
 import { forgetForeignCodeLists, refreshWithAnyAccount } from './code-lists';
@@ -11,14 +11,15 @@ import { districtsOf } from './districts';
 import { queueChanged } from './events';
 import { createQueue } from './queue';
 import { serveReports } from './report-routes';
-import { reportAutomatically, withdrawShipment } from './shipment-reports';
+import { followDeparture, reportAutomatically, withdrawShipment } from './shipment-reports';
 
 export { cachedCodeLists, codeListsFor } from './code-lists';
 export { readDistricts, resolveEnd } from './districts';
+export { LOOKALIKE_REACH_MS, onSameLane, shareHours } from './lookalikes';
 export { prepareReports, type Preparation } from './prepare';
 export { knownFingerprints, listReports, type Reader } from './queries';
 export { saveReports, type NewReport } from './reports';
-export { showReport, type ReportRow } from './rows';
+export { isNotWithdrawn, showReport, type ReportRow } from './rows';
 
 export const etdsModule: Module = async (services, host) => {
   const leftOver = districtsOf(services)?.leftOver;
@@ -36,6 +37,7 @@ export const etdsModule: Module = async (services, host) => {
   host.every('refresh-etds-code-lists', HOUR_MS, () => refreshWithAnyAccount(services));
 
   host.on(shipmentLoaded, ({ shipment }, tx) => reportAutomatically(tx, services, shipment));
+  host.on(shipmentStarted, (change, tx) => followDeparture(tx, services, change));
   host.on(shipmentCancelled, ({ shipment }, tx) => withdrawShipment(tx, shipment));
   host.on(vehicleRemoved, ({ vehicle }, tx) => removeCrew(tx, vehicle.ownerId, vehicle.id));
   host.on(roleChanging, ({ userId }, tx) => stopReporting(tx, userId));

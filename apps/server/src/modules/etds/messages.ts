@@ -54,6 +54,14 @@ export const reportIncomplete: Message = {
   },
 };
 
+export const maybeReported: Message = {
+  type: 'report_incomplete',
+  text: {
+    tr: 'Bu aracın aynı güzergâhta bir bildirimi olduğu için yenisi gönderilmedi. Sefere başlamadan önce aynı yük olup olmadığını belirtin.',
+    en: 'This vehicle has a report on the same route, so no new one was sent. Before starting, say whether it is the same load.',
+  },
+};
+
 export type Trouble = 'delayed' | 'rejected' | 'failed';
 
 const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {

@@ -13,7 +13,7 @@ import type { Config } from '../../config';
 import type { Database, Db } from '../../db';
 import { mapPage, newestFirst, notFound } from '../../http';
 import { findAccount, queueBlockOf } from './connection';
-import { showReport, type ReportRow } from './rows';
+import { isNotWithdrawn, showReport, type ReportRow } from './rows';
 
 const REPORTS_REMEMBERED = 300;
 const MOST_DUPLICATES = 5;
@@ -86,7 +86,6 @@ export async function knownFingerprints(
   return new Set(rows.flatMap(({ fingerprint }) => fingerprint ?? []));
 }
 
-/** A trip filed by hand counts too: reporting it here would file it twice. */
 export async function likelyDuplicates(
   reader: Reader,
   trip: { vehicleId: string; startsAt: string; endsAt: string; exceptId?: string },
@@ -96,7 +95,7 @@ export async function likelyDuplicates(
     .where('startsAt', '<', new Date(trip.endsAt))
     .where('endsAt', '>', new Date(trip.startsAt))
     .where('id', 'is distinct from', trip.exceptId ?? null)
-    .where(sql<boolean>`coalesce((cancellation ->> 'filedByHand')::boolean, true)`)
+    .where(isNotWithdrawn)
     .orderBy('id', 'desc')
     .limit(MOST_DUPLICATES)
     .execute();

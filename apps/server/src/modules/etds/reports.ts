@@ -113,12 +113,14 @@ export const lockOwnReport = (tx: Tx, carrierId: string, id: string): Promise<Re
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
 
-export function requireAllowed(report: ReportRow, action: ReportAction): void {
-  if (reportAllows(report, action)) return;
-  throw new Refusal(409, 'report_moved_on', {
+export const reportMovedOn = (): Refusal =>
+  new Refusal(409, 'report_moved_on', {
     tr: 'Bildirimin durumu değişti; bu işlem artık yapılamaz.',
     en: "The report's status has changed, so this can no longer be done.",
   });
+
+export function requireAllowed(report: ReportRow, action: ReportAction): void {
+  if (!reportAllows(report, action)) throw reportMovedOn();
 }
 
 /** An edit replaces the whole trip, so one made from an older version would undo what came since. */
@@ -155,10 +157,28 @@ function startOver(tx: Tx, report: ReportRow, change: ReportChange = {}): Promis
   });
 }
 
+async function relinkShipments(tx: Tx, reportId: string, trip: StoredTrip): Promise<void> {
+  await tx.db.deleteFrom('etdsShipments').where('reportId', '=', reportId).execute();
+  await linkShipments(tx, reportId, trip);
+}
+
 export async function replaceTrip(tx: Tx, report: ReportRow, trip: StoredTrip): Promise<void> {
-  await tx.db.deleteFrom('etdsShipments').where('reportId', '=', report.id).execute();
-  await linkShipments(tx, report.id, trip);
+  await relinkShipments(tx, report.id, trip);
   await startOver(tx, report, tripColumns(trip));
+}
+
+/** The ministry knows nothing of shipments, so nothing is sent. */
+export async function nameShipment(
+  tx: Tx,
+  report: ReportRow,
+  loadId: string,
+  shipmentId: string,
+): Promise<void> {
+  const { payload, revision } = report;
+  const loads = payload.loads.map((load) => (load.id === loadId ? { ...load, shipmentId } : load));
+  const trip = { ...payload, loads };
+  await relinkShipments(tx, report.id, trip);
+  await update(tx, report, { ...tripColumns(trip), revision: revision + 1 });
 }
 
 /** A waiting report keeps its place in the five retries. One that had ended gets five more. */

@@ -7,12 +7,15 @@ import {
   type Language,
   type QueueBlock,
 } from '@freight-match/core';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db';
 import type { StoredParty, StoredTrip } from '../../db/tables/etds';
 import { idOf } from './ministry-record';
 
 export type ReportRow = Selectable<Database['etdsReports']>;
+
+/** A trip that was filed by hand counts too: reporting it here would file it twice. */
+export const isNotWithdrawn = sql<boolean>`coalesce((cancellation ->> 'filedByHand')::boolean, true)`;
 
 type TripColumns = Pick<ReportRow, 'vehicleId' | 'startsAt' | 'endsAt' | 'searchText'> & {
   payload: string;

@@ -15,6 +15,7 @@ import {
   type ShipmentReport,
 } from '@freight-match/core';
 import type { Db } from '../../db';
+import type { LoadRow } from '../loads';
 import type { ShipmentRow } from '../shipments';
 import { cachedCodeLists } from './code-lists';
 import { findCrew, storedCrew } from './crews';
@@ -79,6 +80,20 @@ function departureOf(shipment: ShipmentRow, pickupFrom: Date, now: Date): Date {
   return shipment.startedAt ?? shipment.loadedAt ?? (pickupFrom > now ? pickupFrom : now);
 }
 
+export function spanOf(
+  shipment: ShipmentRow,
+  { pickupFrom, vehicleType }: Pick<LoadRow, 'pickupFrom' | 'vehicleType'>,
+  now: Date,
+): Pick<ReportInput, 'startsAt' | 'endsAt'> {
+  const start = departureOf(shipment, pickupFrom, now);
+  const minutes = Math.max(
+    SHORTEST_TRIP_MINUTES,
+    minutesWithRests(shipment.durationMin, vehicleType),
+  );
+  const end = new Date(start.getTime() + minutes * MINUTE_MS);
+  return { startsAt: start.toISOString(), endsAt: end.toISOString() };
+}
+
 export async function draftOf(
   { db, now }: Reading,
   shipment: ShipmentRow,
@@ -103,14 +118,7 @@ export async function draftOf(
   const driverName = driverIdNo === usual?.driverIdNo ? usual?.driverName : null;
   const crew = driverIdNo ? storedCrew({ ...usual, driverName, ...given, driverIdNo }) : null;
 
-  const start = departureOf(shipment, load.pickupFrom, now);
-  const minutes = Math.max(
-    SHORTEST_TRIP_MINUTES,
-    minutesWithRests(shipment.durationMin, load.vehicleType),
-  );
-  const startsAt = start.toISOString();
-  const endsAt = new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
-
+  const { startsAt, endsAt } = spanOf(shipment, load, now);
   const { recipient } = load;
   const receiverName = given.receiverName ?? recipient?.name ?? null;
   const recipientNumber = recipient?.taxOrIdNo;

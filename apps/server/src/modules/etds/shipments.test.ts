@@ -6,6 +6,7 @@ import {
   offerRoutes,
   reportAssistanceRoutes,
   reportRoutes,
+  reportSheetRoutes,
   shipmentReportRoutes,
   shipmentRoutes,
   type RouteInput,
@@ -13,6 +14,7 @@ import {
 } from '@freight-match/core';
 import { describe, expect, it } from 'vitest';
 import { startReporting } from '../../../test/etds';
+import { csvOf, gridOf, uploadOf } from '../../../test/sheets';
 import { accountPurged } from '../accounts';
 
 const OWNER_NUMBER = '10000000214';
@@ -102,6 +104,26 @@ describe('automatic reporting', () => {
       body: {},
     });
     expect(report?.payload.startsAt).toBe(server.clock.in(0));
+  });
+
+  it.each([
+    ['leaves the trip as it is when the truck leaves soon after loading', 0.5, '01/03/2027', 1],
+    ['moves the end of the trip when the truck leaves the next morning', 22, '02/03/2027', 2],
+  ])('%s', async (_, hours, day, attempts) => {
+    const { server, carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const shipment = await assign();
+    await enterCode(shipment);
+    await send();
+    server.clock.advance(hours * HOUR_MS);
+    await carrier.call(shipmentRoutes.start, { params: shipment });
+    await send();
+    expect((await stateOf(shipment)).report).toMatchObject({ status: 'accepted', attempts });
+    expect(filed()).toMatchObject([
+      {
+        fields: { baslangicTarihi: '01/03/2027', bitisTarihi: day },
+        loads: [{ fields: { bosaltmaTarihi: day } }],
+      },
+    ]);
   });
 
   it('tells the carrier of each load that cannot be sent, also when it joins a trip', async () => {
@@ -225,6 +247,105 @@ describe('automatic reporting', () => {
     }
     await send();
     expect([loadCounts, filed()]).toEqual([[2, 1], []]);
+  });
+});
+
+describe('a marketplace load that was typed or imported too', () => {
+  const itsOwn = { sender: { name: 'Yılmaz', taxOrIdNo: OWNER_NUMBER }, weightKg: 4000 };
+
+  it('is not filed again by its loading code, and the rest of the run joins its trip', async () => {
+    const { carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const [shipment, second] = [await assign(), await assign({ weightKg: 2500 })];
+    const typed = await carrier.save({ loads: [carrier.load(itsOwn)] });
+    await send();
+    await enterCode(shipment);
+    expect((await stateOf(shipment)).report).toMatchObject({
+      id: typed.id,
+      status: 'accepted',
+      shipmentId: shipment.id,
+    });
+    await enterCode(second);
+    await send();
+    expect(filed()).toMatchObject([{ loads: [{}, {}] }]);
+  });
+
+  it('is not filed after its carrier has filed it by hand', async () => {
+    const { carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const shipment = await assign();
+    const typed = await carrier.save({ loads: [carrier.load(itsOwn)] });
+    await carrier.call(reportRoutes.fileByHand, { params: typed });
+    await enterCode(shipment);
+    await send();
+    expect((await stateOf(shipment)).report).toMatchObject({ id: typed.id, status: 'cancelled' });
+    expect(filed()).toEqual([]);
+  });
+
+  it.each([
+    ['another weight', { weightKg: 4200 }, 1],
+    ['another sender', { sender: { name: 'Yılmaz', taxOrIdNo: '0012345672' } }, 1],
+    ['another district', { origin: { provinceCode: 41, district: 'Dilovası' } }, 1],
+    ['a start next morning', {}, 20],
+  ])('with %s is neither taken for it nor filed, until the carrier says', async (_, load, hours) => {
+    const { server, carrier, assign, enterCode, stateOf } = await startMarketplace();
+    const shipment = await assign();
+    const typed = await carrier.save({
+      startsAt: server.clock.in(hours * HOUR_MS),
+      endsAt: server.clock.in((hours + 8) * HOUR_MS),
+      loads: [carrier.load({ ...itsOwn, ...load })],
+    });
+    await enterCode(shipment);
+    expect(await stateOf(shipment)).toMatchObject({
+      report: null,
+      lookalike: { report: { id: typed.id }, loadId: typed.payload.loads[0]?.id },
+    });
+    expect((await carrier.call(notificationRoutes.list)).items[0]).toMatchObject({
+      shipmentId: shipment.id,
+      text: { en: expect.stringContaining('whether it is the same load') },
+    });
+    expect(
+      await carrier.refused(shipmentReportRoutes.file, { params: shipment, body: {} }),
+    ).toMatchObject({ status: 409, code: 'maybe_reported' });
+  });
+
+  it.each([
+    ['the same load', true, 1],
+    ['another load', false, 2],
+  ])('is filed once when the carrier says that it is %s', async (_, isSame, trips) => {
+    const { carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const shipment = await assign();
+    const typed = await carrier.save();
+    await enterCode(shipment);
+    const body = { sameAsLoadId: isSame ? typed.payload.loads[0]?.id : null };
+    await carrier.call(shipmentReportRoutes.file, { params: shipment, body });
+    await send();
+    expect((await stateOf(shipment)).report?.status).toBe('accepted');
+    expect(filed()).toMatchObject(Array(trips).fill({ loads: [{}] }));
+  });
+
+  it('is not sought among cancelled reports, other lanes and trips that are over', async () => {
+    const { server, carrier, assign, enterCode, stateOf } = await startMarketplace();
+    const load = carrier.load(itsOwn);
+    await carrier.call(reportRoutes.cancel, { params: await carrier.save({ loads: [load] }) });
+    await carrier.save({ loads: [{ ...load, origin: load.destination, destination: load.origin }] });
+    const earlier = { startsAt: server.clock.in(-9 * HOUR_MS), endsAt: server.clock.in(-HOUR_MS) };
+    await carrier.save({ ...earlier, loads: [load] });
+    const shipment = await assign();
+    await enterCode(shipment);
+    expect((await stateOf(shipment)).report?.source).toBe('shipment');
+  });
+
+  it('is not imported after its loading code has filed it', async () => {
+    const { carrier, assign, enterCode, stateOf } = await startMarketplace();
+    const shipment = await assign();
+    await enterCode(shipment);
+    const on = (day: string) => ({ 'Başlangıç tarihi': day, 'Bitiş tarihi': day });
+    const plan = csvOf(gridOf(on('01.03.2027'), on('02.03.2027'), on('03.03.2027')));
+    const { trips } = await carrier.call(reportSheetRoutes.preview, { body: uploadOf(plan) });
+    expect(trips).toMatchObject([
+      { rows: [3], verdict: 'new', warnings: ['shipment'] },
+      { rows: [4], verdict: 'new', warnings: [] },
+      { rows: [2], verdict: 'changed', report: { id: (await stateOf(shipment)).report?.id } },
+    ]);
   });
 });
 

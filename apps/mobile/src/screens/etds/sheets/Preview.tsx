@@ -4,6 +4,7 @@ import {
   formatPlate,
   formatMoment,
   formatWindow,
+  testMark,
   townLabel,
   tripVerdict,
   type PreviewedTrip,
@@ -176,6 +177,11 @@ function TripCard({ trip }: { trip: PreviewedTrip }): ReactNode {
       ))}
       <Row wrap>
         <Tag label={rowsLabel} />
+        {report?.test && report.status === 'accepted' && (
+          <Text variant="chip" color="warning">
+            {testMark[language]}
+          </Text>
+        )}
       </Row>
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={t(`sheets.warnings.${warning}`)} />
