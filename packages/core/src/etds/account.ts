@@ -35,6 +35,8 @@ export const etdsAccount = z.object({
   /** How many reports are queued or being sent, and how many were rejected or have failed. */
   waiting: z.int(),
   needingAttention: z.int(),
+  /** How many of the waiting ones have had a try that came to nothing. */
+  delayed: z.int(),
 });
 export type EtdsAccount = z.output<typeof etdsAccount>;
 

@@ -114,7 +114,8 @@ export const reportActions = {
   edit: ['queued', 'sending', 'accepted', 'rejected', 'failed'],
   resend: ['queued', 'sending', 'rejected', 'failed'],
   cancel: ['queued', 'sending', 'accepted', 'rejected', 'failed'],
-  fileByHand: ['queued', 'sending', 'rejected', 'failed'],
+  // A retry may be accepted while the carrier is typing on e-Devlet.
+  fileByHand: ['queued', 'sending', 'accepted', 'rejected', 'failed'],
 } as const satisfies Record<string, readonly ReportStatus[]>;
 export type ReportAction = keyof typeof reportActions;
 

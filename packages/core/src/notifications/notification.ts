@@ -34,6 +34,7 @@ export const notificationKinds = {
   report_delayed: kind('reports', 'U-ETDS bildirimi gönderilemedi', 'U-ETDS report not sent yet'),
   report_rejected: kind('reports', 'U-ETDS bildirimi reddedildi', 'U-ETDS report rejected'),
   report_failed: kind('reports', 'U-ETDS bildirimi yapılamadı', 'U-ETDS report failed'),
+  report_sent: kind('reports', 'Geciken U-ETDS bildirimi iletildi', 'Late U-ETDS report sent'),
   report_incomplete: kind('reports', 'U-ETDS için bilgi eksik', 'U-ETDS report needs details'),
   etds_account: kind('reports', 'U-ETDS hesabınız reddedildi', 'U-ETDS refused your account'),
 };

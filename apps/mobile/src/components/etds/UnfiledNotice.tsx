@@ -10,8 +10,9 @@ export function UnfiledNotice(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useQuery(etdsAccountRoutes.get, {}).data;
-  const view = account?.blockedBy && account.waiting > 0 ? 'waiting' : 'needingAttention';
-  const count = account?.[view];
+  const stuck = account?.blockedBy ? account.waiting : account?.delayed;
+  const view = stuck ? 'waiting' : 'needingAttention';
+  const count = stuck || account?.needingAttention;
   if (!count) return null;
   return (
     <Notice tone="danger" title={t(`etds.unfiled.${view}`, { count })} testID="unfiled-reports">

@@ -197,6 +197,7 @@ export const etds: typeof tr = {
   },
   byHand: {
     label: 'I filed it myself',
+    too: 'I filed it on e-Devlet too',
     title: 'Did you file this trip on e-Devlet?',
     message: 'The retries stop, and any copy that we sent is cancelled.',
     replacesFiling:

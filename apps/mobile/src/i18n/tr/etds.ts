@@ -185,6 +185,7 @@ export const etds = {
   },
   byHand: {
     label: 'Kendim bildirdim',
+    too: 'e-Devlet’ten de bildirdim',
     title: 'Seferi e-Devlet’ten bildirdiniz mi?',
     message: 'Denemeler durur; bizim gönderdiğimiz bir kopya varsa iptal edilir.',
     replacesFiling:

@@ -33,6 +33,11 @@ export async function readAccount(
         .countAll<number>()
         .filterWhere('status', 'in', ['rejected', 'failed'])
         .as('needingAttention'),
+      fn
+        .countAll<number>()
+        .filterWhere('status', 'in', ['queued', 'sending'])
+        .filterWhere('setbacks', '>', 0)
+        .as('delayed'),
     ])
     .where('carrierId', '=', carrierId)
     .where('status', 'not in', ['accepted', 'cancelled'])

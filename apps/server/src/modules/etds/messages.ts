@@ -2,6 +2,7 @@
 import {
   formatMoment,
   formatPlate,
+  testMark,
   type Moment,
   type QueueBlock,
   type Text,
@@ -22,13 +23,13 @@ export const asItCame = (words: string): Text => ({ tr: words, en: words });
 
 export const noAnswer = (cause: string | null): Text =>
   joined(
-    { tr: 'U-ETDS’ten kesin bir yanıt alınamadı.', en: 'U-ETDS gave no clear answer.' },
+    { tr: 'U-ETDS’den kesin bir yanıt alınamadı.', en: 'U-ETDS gave no clear answer.' },
     ...(cause ? [asItCame(`(${cause})`)] : []),
   );
 
 const blockReasons: Record<QueueBlock, Text> = {
   not_connected: {
-    tr: 'Bu sunucu U-ETDS’e bağlı olmadığı için bildiriminiz gönderilmedi.',
+    tr: 'Bu sunucu U-ETDS’ye bağlı olmadığı için bildiriminiz gönderilmedi.',
     en: 'This server is not connected to U-ETDS, so your report has not been sent.',
   },
   no_account: {
@@ -49,7 +50,7 @@ export const queueIsBlocked = (block: QueueBlock): Message => ({
 export const reportIncomplete: Message = {
   type: 'report_incomplete',
   text: {
-    tr: 'Bu taşıma henüz U-ETDS’e bildirilmedi. Sefere başlamadan önce eksik bilgileri tamamlayın.',
+    tr: 'Bu taşıma henüz U-ETDS’ye bildirilmedi. Sefere başlamadan önce eksik bilgileri tamamlayın.',
     en: 'This shipment has not been reported to U-ETDS yet. Add the missing details before starting.',
   },
 };
@@ -101,7 +102,7 @@ const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
   },
   cancel: {
     delayed: {
-      tr: 'U-ETDS’te henüz iptal edilemedi; denemeyi sürdürüyoruz.',
+      tr: 'U-ETDS’de henüz iptal edilemedi; denemeyi sürdürüyoruz.',
       en: 'is not cancelled at U-ETDS yet; we keep trying.',
     },
     rejected: {
@@ -115,14 +116,33 @@ const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
   },
 };
 
-export function reportTrouble(
+interface Trip {
+  plate: string;
+  startsAt: Moment;
+}
+
+const tripName = ({ plate, startsAt }: Trip): Text => ({
+  tr: `${formatPlate(plate)} plakalı aracın ${formatMoment(startsAt, 'tr')} seferi`,
+  en: `The trip of ${formatPlate(plate)} on ${formatMoment(startsAt, 'en')}`,
+});
+
+export const reportTrouble = (
   purpose: keyof typeof troubles,
   trouble: Trouble,
-  { plate, startsAt }: { plate: string; startsAt: Moment },
-): Message {
-  const trip = {
-    tr: `${formatPlate(plate)} plakalı aracın ${formatMoment(startsAt, 'tr')} seferi`,
-    en: `The trip of ${formatPlate(plate)} on ${formatMoment(startsAt, 'en')}`,
-  };
-  return { type: `report_${trouble}`, text: joined(trip, troubles[purpose][trouble]) };
-}
+  trip: Trip,
+): Message => ({
+  type: `report_${trouble}`,
+  text: joined(tripName(trip), troubles[purpose][trouble]),
+});
+
+const filedAfterAll: Text = {
+  tr: 'artık bildirildi; e-Devlet’ten bildirmenize gerek kalmadı.',
+  en: 'is filed now, so there is no need to file it on e-Devlet.',
+};
+const takenAsTest = joined({ tr: 'test servisine ulaştı', en: 'reached the test service' }, testMark);
+
+/** Takes back the advice to file by hand, which would now file the trip twice. */
+export const sentAfterAll = (trip: Trip, test: boolean): Message => ({
+  type: 'report_sent',
+  text: joined(tripName(trip), test ? takenAsTest : filedAfterAll),
+});

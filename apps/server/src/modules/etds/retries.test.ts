@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, notificationRoutes, reportRoutes } from '@freight-match/core';
+import { DAY_MS, etdsAccountRoutes, MINUTE_MS, notificationRoutes, reportRoutes } from '@freight-match/core';
 import {
   createUetdsClient,
   sampleLoad,
@@ -76,6 +76,30 @@ describe('retries', () => {
     await carrier.call(reportRoutes.resend, { params: saved });
     await send();
     expect((await carrier.reread(saved)).status).toBe('accepted');
+  });
+
+  it('takes back the advice to file by hand once a retry is accepted, and gives way if that came too late', async () => {
+    const { server, standIn, addCarrier, send, filed } = await startReporting();
+    const carrier = await addCarrier();
+    standIn.setSwitches({ fault: 'unavailable', times: 1 });
+    const saved = await carrier.save();
+    expect(await carrier.call(etdsAccountRoutes.get)).toMatchObject({ waiting: 1, delayed: 0 });
+    await send();
+    expect(await carrier.call(etdsAccountRoutes.get)).toMatchObject({ waiting: 1, delayed: 1 });
+    server.clock.advance(MINUTE_MS);
+    await send();
+    expect((await carrier.call(notificationRoutes.list)).items).toMatchObject([
+      { type: 'report_sent', reportId: saved.id, text: { en: expect.stringContaining('(TEST,') } },
+      { type: 'report_delayed' },
+    ]);
+
+    await carrier.call(reportRoutes.fileByHand, { params: saved });
+    await send();
+    expect(await carrier.reread(saved)).toMatchObject({
+      status: 'cancelled',
+      cancellation: { filedByHand: true },
+    });
+    expect(filed()).toEqual([]);
   });
 
   it("does not let one slow carrier hold up another's reports", async () => {

@@ -3,7 +3,7 @@ import { MINUTE_MS, REPORT_RETRY_WAITS_MS, type ReportAttempt } from '@freight-m
 import type { Setback } from '@freight-match/uetds';
 import type { LoadError, MinistryRecord } from '../../db/tables/etds';
 import type { Message } from '../notifications';
-import { asItCame, noAnswer, reportTrouble, type Trouble } from './messages';
+import { asItCame, noAnswer, reportTrouble, sentAfterAll, type Trouble } from './messages';
 import { idOf, mayGainCopies } from './ministry-record';
 import type { ReportRow } from './rows';
 
@@ -103,6 +103,10 @@ function afterTry(current: ReportRow, attempt: Attempt, now: Date): Settlement {
   if (!setback)
     return {
       next: { ...finished, status: report.cancellation ? 'cancelled' : 'accepted', error: null },
+      message:
+        report.setbacks > 0 && !report.cancellation
+          ? sentAfterAll(report.payload, record.test)
+          : undefined,
     };
 
   const words = asItCame(setback.message ?? `U-ETDS ${setback.code ?? ''}`.trim());

@@ -6,11 +6,13 @@ import {
 } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import Landmark from 'lucide-react-native/icons/landmark';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
+import { usePressAction } from '../../../components/use-press-action';
 import { Button, Menu, MenuItem, Stack } from '../../../ui';
 
 /** The ways to get an unfinished report filed, the likeliest first. */
@@ -61,6 +63,16 @@ export function MoreActions({ report }: { report: EtdsReport }): ReactNode {
   const navigation = useNavigation();
   const { id, status, payload } = report;
   const isEditable = reportAllows(report, 'edit');
+  const giveWay = usePressAction({
+    route: reportRoutes.fileByHand,
+    input: { params: { id } },
+    question: {
+      title: t('etds.byHand.title'),
+      message: t('etds.byHand.replacesFiling'),
+      confirmLabel: t('etds.byHand.label'),
+      danger: true,
+    },
+  });
   return (
     <Menu>
       {isEditable && status !== 'rejected' && (
@@ -85,6 +97,9 @@ export function MoreActions({ report }: { report: EtdsReport }): ReactNode {
         testID="copy-report"
         onPress={() => navigation.navigate('ReportLoad', { copyOf: id })}
       />
+      {status === 'accepted' && (
+        <MenuItem icon={Landmark} label={t('etds.byHand.too')} testID="file-by-hand" onPress={giveWay.press} />
+      )}
     </Menu>
   );
 }
