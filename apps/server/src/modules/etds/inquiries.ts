@@ -15,6 +15,7 @@ import type { Services } from '../../services';
 import { findVehicle } from '../vehicles';
 import { credentialsOf, findAccount, isTest, promptConnection } from './connection';
 import { asItCame, noAnswer } from './messages';
+import { maskForeignNumbers } from './rows';
 
 type Finding = [verdict: ReportAdvice['verdict'], text: Text];
 
@@ -118,7 +119,7 @@ export async function fetchPdf(
     });
   const result = await createUetdsClient(connection).tripPdf(reference);
   if (result.outcome !== 'accepted')
-    throw new Refusal(409, 'pdf_unavailable', noAnswer(result.message));
+    throw new Refusal(409, 'pdf_unavailable', noAnswer(result.message && maskForeignNumbers(result.message)));
   return {
     bytes: result.value,
     contentType: 'application/pdf',

@@ -43,13 +43,17 @@ export function tripColumns(trip: StoredTrip): TripColumns {
   };
 }
 
-const partiesOf = (trip: StoredTrip): StoredParty[] =>
-  trip.loads.flatMap(({ sender, receiver }) => [sender, receiver]);
+const typedNumbers = ({ driverIdNo, secondDriverIdNo, loads }: StoredTrip): (string | null)[] => [
+  driverIdNo,
+  secondDriverIdNo,
+  ...loads
+    .flatMap(({ sender, receiver }) => [sender, receiver])
+    .flatMap((party) => (party.suppliedBy ? [] : party.taxOrIdNo)),
+];
 
 /** The ministry may quote numbers. Any that the carrier did not type could be another party's. */
-export function maskForeignNumbers(words: string, trip: StoredTrip): string {
-  const typed = partiesOf(trip).flatMap((party) => (party.suppliedBy ? [] : party.taxOrIdNo));
-  const own = new Set([trip.driverIdNo, trip.secondDriverIdNo, ...typed]);
+export function maskForeignNumbers(words: string, trip?: StoredTrip): string {
+  const own = new Set(trip && typedNumbers(trip));
   return words.replace(/(?<!\d)\d{10,11}(?!\d)/g, (number) =>
     own.has(number) ? number : maskIdNo(number),
   );

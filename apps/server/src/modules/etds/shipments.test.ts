@@ -23,7 +23,7 @@ const RECIPIENT_NUMBER = '1234567890';
 type LoadChanges = Partial<RouteInput<typeof loadRoutes.post>['body']>;
 
 async function startMarketplace({ automatic = true, usualDriver = true } = {}) {
-  const reporting = await startReporting();
+  const reporting = await startReporting({ logLevel: 'debug' });
   const { server } = reporting;
   const carrier = await reporting.addCarrier();
   const owner = await server.signUp('cargo', {
@@ -371,22 +371,24 @@ describe('a report that names a shipment', () => {
   });
 
   it("never shows the other party's numbers, and keeps them through an edit", async () => {
-    const { carrier, standIn, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const { server, carrier, standIn, assign, enterCode, stateOf, send, filed } = await startMarketplace();
     const shipment = await assign();
-    standIn.setSwitches({
-      fault: 'refuse_load',
-      times: 1,
-      message: `${OWNER_NUMBER} / ${RECIPIENT_NUMBER} hatalı`,
-    });
+    const message = `${OWNER_NUMBER} / ${RECIPIENT_NUMBER} hatalı`;
+    standIn.setSwitches({ fault: 'refuse_load', times: 1, message });
     await enterCode(shipment);
     await send();
     const state = await stateOf(shipment);
     const report = state.report!;
     expect(report.error).toBe('10•••••••14 / 12••••••90 hatalı');
+    const { vehicleId, startsAt, endsAt } = report.payload;
     const shown = [
       state,
       await carrier.call(reportAssistanceRoutes.remembered),
       await carrier.call(notificationRoutes.list),
+      await carrier.call(reportRoutes.list),
+      await carrier.call(reportAssistanceRoutes.duplicates, { query: { vehicleId, startsAt, endsAt } }),
+      await (await carrier.call(reportSheetRoutes.export, { query: { format: 'csv' } })).text(),
+      server.logs,
     ];
     expect(JSON.stringify(shown)).not.toMatch(new RegExp(`${OWNER_NUMBER}|${RECIPIENT_NUMBER}`));
     expect((await carrier.call(reportRoutes.list, { query: { q: OWNER_NUMBER } })).items).toEqual(
@@ -396,6 +398,9 @@ describe('a report that names a shipment', () => {
     await carrier.call(reportRoutes.edit, { params: report, body: report.payload });
     await send();
     expect(filed()[0]?.loads).toMatchObject([{ fields: { gonderenVergiNo: OWNER_NUMBER } }]);
+
+    standIn.setSwitches({ fault: 'reject', operation: 'seferRaporuV3', message });
+    expect((await carrier.refused(reportRoutes.pdf, { params: report })).message).toContain(report.error);
   });
 
   it('loses a purged cargo owner, and goes altogether with its purged carrier', async () => {
