@@ -25,6 +25,7 @@ export const missingDetail = z.enum([
   'receiverName',
   'receiverTaxOrIdNo',
   'goodsKindId',
+  'perishableKindId',
   'dangerous',
 ]);
 export type MissingDetail = z.output<typeof missingDetail>;

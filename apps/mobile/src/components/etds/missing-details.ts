@@ -21,11 +21,13 @@ export interface TypedDetails extends TypedGoods {
   receiverTaxOrIdNo: string;
 }
 
+const goodsDetails: MissingDetail[] = ['goodsKindId', 'perishableKindId', 'dangerous'];
+
 export const lacksGoods = (missing: readonly MissingDetail[]): boolean =>
-  missing.includes('goodsKindId') || missing.includes('dangerous');
+  goodsDetails.some((detail) => missing.includes(detail));
 
 export const detailsToType = ({ missing, draft }: ShipmentReport): TypedDetails => ({
-  ...goodsToType(missing.includes('dangerous') ? { goodsKindId: draft.goodsKindId } : {}),
+  ...goodsToType(lacksGoods(missing) && !missing.includes('goodsKindId') ? { goodsKindId: draft.goodsKindId } : {}),
   goodsNote: lacksGoods(missing) ? draft.goodsNote : '',
   driverIdNo: '',
   driverName: '',

@@ -148,6 +148,7 @@ export const etds: typeof tr = {
       receiverName: 'the receiver’s name',
       receiverTaxOrIdNo: 'the receiver’s tax or ID number',
       goodsKindId: 'the kind of goods',
+      perishableKindId: 'the kind of perishable food',
       dangerous: 'the dangerous-goods details',
     },
     unreported: 'This load is not reported yet',

@@ -136,6 +136,7 @@ export const etds = {
       receiverName: 'alıcının adı',
       receiverTaxOrIdNo: 'alıcının vergi ya da kimlik numarası',
       goodsKindId: 'yük cinsi',
+      perishableKindId: 'bozulabilir gıda türü',
       dangerous: 'tehlikeli madde bilgileri',
     },
     unreported: 'Bu yük henüz bildirilmedi',

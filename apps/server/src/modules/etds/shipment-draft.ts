@@ -111,7 +111,7 @@ export async function draftOf(
     .where('id', '=', shipment.cargoOwnerId)
     .executeTakeFirstOrThrow();
   const run = await reportOfRun({ db, now }, shipment, load.loadType);
-  const { goodsKinds } = await cachedCodeLists(db);
+  const { goodsKinds, perishableKinds } = await cachedCodeLists(db);
 
   const usual = run?.payload ?? (await findCrew(db, vehicleId));
   const { driverIdNo = usual?.driverIdNo } = given;
@@ -147,6 +147,7 @@ export async function draftOf(
     receiverName: !receiverName,
     receiverTaxOrIdNo: !known.receiver.taxOrIdNo,
     goodsKindId: goodsKinds.length > 0 && !kind && !given.goodsKindId,
+    perishableKindId: kind?.perishable === true && perishableKinds.length > 0 && !given.perishableKindId,
     dangerous: kind?.dangerous === true && !given.dangerous,
   };
   const missing = missingDetail.options.filter((detail) => lacks[detail]);

@@ -1,4 +1,5 @@
 import {
+  codeListRoutes,
   etdsAccountRoutes,
   HOUR_MS,
   loadRoutes,
@@ -232,6 +233,18 @@ describe('automatic reporting', () => {
     expect((await carrier.call(etdsAccountRoutes.crews)).items).toMatchObject([
       { driverIdNo: '12345678950' },
     ]);
+  });
+
+  it('asks which food a perishable load is, as Report Load does', async () => {
+    const { carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const { goodsKinds, perishableKinds } = await carrier.call(codeListRoutes.all);
+    const shipment = await assign({ goodsKindId: goodsKinds.find((kind) => kind.perishable)?.id });
+    await enterCode(shipment);
+    expect(await stateOf(shipment)).toMatchObject({ report: null, missing: ['perishableKindId'] });
+    const body = { perishableKindId: perishableKinds[1]?.id };
+    await carrier.call(shipmentReportRoutes.file, { params: shipment, body });
+    await send();
+    expect(filed()[0]?.loads[0]?.fields.bozulabilirGidaYukCinsId).toBe('402');
   });
 
   it('takes a cancelled shipment off its trip, and cancels a trip that is left empty', async () => {
