@@ -1,5 +1,5 @@
 import { MINUTE_MS, reportInput } from '@freight-match/core';
-import type { StandInFault } from '@freight-match/uetds';
+import type { Operation, StandInFault } from '@freight-match/uetds';
 import fc from 'fast-check';
 import type { KyselyPlugin } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -15,6 +15,7 @@ const SEED = 4;
 // Each carrier adds eight calls at once. With many, a slow machine makes healthy calls time out.
 const CARRIERS = 4;
 const REPORTS_EACH = 250;
+const MOST_LOADS = 3;
 const TIMEOUT_MS = 1000;
 const STEP_MS = 5 * MINUTE_MS;
 
@@ -75,22 +76,24 @@ function mortalWorker(services: Services, mayDie: () => void): () => Promise<voi
 
 // Its time limit only ends a hang: a busy machine takes several times as long as a quiet one.
 it('files 1,000 reports once each, or fails them aloud, through every kind of fault', async () => {
-  const met = new Set<Mishap | 'death' | undefined>();
+  const met = new Set<Mishap | `death of ${number}` | undefined>();
   const nextMishap = draws(mishaps);
   const nextDies = draws([
     [false, 60],
     [true, 1],
   ]);
   let isCalm = true;
+  const lateCalls: Operation[] = [];
   let late: { sentAt: number; land: () => void }[] = [];
 
   const { server, standIn, addCarrier, filed } = await startReporting(
     { uetdsTimeoutMs: TIMEOUT_MS, rateLimitScale: 100 },
     {
-      intercept: async () => {
+      intercept: async ({ operation }) => {
         const mishap = isCalm ? undefined : nextMishap();
         met.add(mishap);
         if (mishap !== 'late') return mishap;
+        lateCalls.push(operation);
         await new Promise<void>((land) =>
           late.push({ sentAt: server.clock.now().getTime(), land }),
         );
@@ -103,7 +106,7 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
     const carrier = await addCarrier();
     const inputs = Array.from({ length: REPORTS_EACH }, (_, index) =>
       reportInput.parse(
-        carrier.trip({ loads: Array.from({ length: 1 + (index % 3) }, () => carrier.load()) }),
+        carrier.trip({ loads: Array.from({ length: 1 + (index % MOST_LOADS) }, () => carrier.load()) }),
       ),
     );
     const checked = await prepareReports(services, carrier.id, inputs);
@@ -112,10 +115,10 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
   }
 
   isCalm = false;
-  const workers = [1, 2].map(() =>
+  const workers = [1, 2].map((worker) =>
     mortalWorker(services, () => {
       if (!nextDies()) return;
-      met.add('death');
+      met.add(`death of ${worker}`);
       throw new Death();
     }),
   );
@@ -139,9 +142,10 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
   const reports = await db.selectFrom('etdsReports').selectAll().execute();
   const accepted = reports.filter(({ status }) => status === 'accepted');
   const failed = reports.filter(({ status }) => status === 'failed');
-  expect(met.size).toBe(mishaps.length + 1);
+  expect(met.size).toBe(mishaps.length + workers.length);
   expect(accepted.length + failed.length).toBe(CARRIERS * REPORTS_EACH);
   expect(accepted.length).toBeGreaterThan(failed.length);
+  expect(failed.length).toBeGreaterThan(0);
 
   const held = filed();
   const numbers = held.flatMap((trip) => [
@@ -157,6 +161,16 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
     );
   }
 
+  // Cancelling copies afterwards would satisfy all of the above. Only a late call may cause one.
+  const stored = standIn.trips();
+  const copies = (all: unknown[]): number => all.length - new Set(all).size;
+  const lateOf = (name: Operation): number => lateCalls.filter((each) => each === name).length;
+  const tripCopies = copies(stored.map(({ fields }) => fields.firmaSeferNo));
+  const loadCopies = copies(stored.flatMap((trip) => trip.loads.map(({ fields }) => fields.firmaYukNo)));
+  expect(tripCopies).toBeLessThanOrEqual(lateOf('yeniSeferEkleV3'));
+  expect(loadCopies).toBeLessThanOrEqual(lateOf('sefereYukEkleV3') * MOST_LOADS);
+  expect(tripCopies + loadCopies).toBeGreaterThan(0);
+
   const notices = await db
     .selectFrom('notifications')
     .select(['userId', 'subject'])
@@ -166,6 +180,6 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
     failed.map(({ carrierId, id }) => `${carrierId} ${id}`).sort(),
   );
   console.info(
-    `${accepted.length} accepted, ${failed.length} failed, ${standIn.trips().length - held.length} late trips cancelled`,
+    `${accepted.length} accepted, ${failed.length} failed, ${tripCopies} late trips and ${loadCopies} late loads cancelled`,
   );
 }, 900_000);
