@@ -18,14 +18,14 @@ export async function connect({ call }: Person) {
   return username;
 }
 
-export async function saveReport({ call }: Person, vehicleId: string): Promise<EtdsReport> {
+export async function saveReport({ call }: Person, vehicleId: string, startsAt = `${tomorrow}T12:00:00+03:00`): Promise<EtdsReport> {
   const { items: kinds } = await call(codeListRoutes.goodsKinds, {});
   return call(reportRoutes.save, {
     body: {
       vehicleId,
       driverIdNo: '12345678950',
       driverName: 'Hasan Yıldız',
-      startsAt: `${tomorrow}T12:00:00+03:00`,
+      startsAt,
       endsAt: `${tomorrow}T18:00:00+03:00`,
       loads: [
         {

@@ -11,7 +11,7 @@ import { expect, expectAccessible, type Person } from '../harness';
 import { addVehicle, openLoad, shownLoad } from '../loads/steps';
 import { enterCode, gebze, standAt } from '../trips/deal';
 import { test } from './fixture';
-import { connect, pick } from './form-steps';
+import { connect, pick, saveReport } from './form-steps';
 
 const DRIVER = '10000000146';
 const OWNER_NUMBER = '10000000214';
@@ -158,3 +158,26 @@ test('a shipment asks for just what its report lacks, above Start trip', async (
   expect(trips(standIn)).toMatchObject([{ loads: [{ fields: filled }] }]);
   expect((await call(etdsAccountRoutes.crews, {})).items).toMatchObject([{ driverIdNo: DRIVER }]);
 });
+
+for (const [answer, tripCount] of [['same-load', 1], ['other-load', 2]] as const)
+  test(`a shipment that resembles a typed report asks first, and takes ${answer}`, async ({ person, standIn }) => {
+    const [owner, carrier] = [await person('cargo'), await person('carrier')];
+    const { byId, call } = carrier;
+    const { vehicleId, win, trips } = await startCarrier(carrier);
+    await call(etdsAccountRoutes.setAutomatic, { body: { automatic: true } });
+    await call(etdsAccountRoutes.saveCrew, { params: { id: vehicleId }, body: { driverIdNo: DRIVER } });
+    const { payload } = await saveReport(carrier, vehicleId, new Date().toISOString());
+    const posted = await partialLoad(owner, {
+      recipient: { name: 'Başkent Depo Ltd.', taxOrIdNo: RECEIVER_NUMBER },
+      goodsKindId: payload.loads[0]?.goodsKindId,
+    });
+    const load = await win(owner, posted.id);
+    await load();
+
+    await expect(byId('lookalike')).toContainText('12.000 kg');
+    await expectAccessible(carrier.page);
+    await byId(answer).click();
+    if (answer === 'other-load') await byId('report-shipment').click();
+    await expect(byId('report-status')).toHaveText('Kabul edildi');
+    expect(trips(standIn)).toHaveLength(tripCount);
+  });
