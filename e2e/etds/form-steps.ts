@@ -18,7 +18,11 @@ export async function connect({ call }: Person) {
   return username;
 }
 
-export async function saveReport({ call }: Person, vehicleId: string, startsAt = `${tomorrow}T12:00:00+03:00`): Promise<EtdsReport> {
+export async function saveReport(
+  { call }: Person,
+  vehicleId: string,
+  startsAt = `${tomorrow}T12:00:00+03:00`,
+): Promise<EtdsReport> {
   const { items: kinds } = await call(codeListRoutes.goodsKinds, {});
   return call(reportRoutes.save, {
     body: {

@@ -159,13 +159,22 @@ test('a shipment asks for just what its report lacks, above Start trip', async (
   expect((await call(etdsAccountRoutes.crews, {})).items).toMatchObject([{ driverIdNo: DRIVER }]);
 });
 
-for (const [answer, tripCount] of [['same-load', 1], ['other-load', 2]] as const)
-  test(`a shipment that resembles a typed report asks first, and takes ${answer}`, async ({ person, standIn }) => {
+for (const [answer, tripCount] of [
+  ['same-load', 1],
+  ['other-load', 2],
+] as const)
+  test(`a shipment that resembles a typed report asks first, and takes ${answer}`, async ({
+    person,
+    standIn,
+  }) => {
     const [owner, carrier] = [await person('cargo'), await person('carrier')];
     const { byId, call } = carrier;
     const { vehicleId, win, trips } = await startCarrier(carrier);
     await call(etdsAccountRoutes.setAutomatic, { body: { automatic: true } });
-    await call(etdsAccountRoutes.saveCrew, { params: { id: vehicleId }, body: { driverIdNo: DRIVER } });
+    await call(etdsAccountRoutes.saveCrew, {
+      params: { id: vehicleId },
+      body: { driverIdNo: DRIVER },
+    });
     const { payload } = await saveReport(carrier, vehicleId, new Date().toISOString());
     const posted = await partialLoad(owner, {
       recipient: { name: 'Başkent Depo Ltd.', taxOrIdNo: RECEIVER_NUMBER },

@@ -40,7 +40,12 @@ export function LookalikeQuestion(props: LookalikeQuestionProps): ReactNode {
         route={shipmentReportRoutes.file}
         input={{ params: { id: shipmentId }, body: { sameAsLoadId: loadId } }}
       />
-      <Button variant="second" label={t('etds.lookalike.other')} testID="other-load" onPress={onOther} />
+      <Button
+        variant="second"
+        label={t('etds.lookalike.other')}
+        testID="other-load"
+        onPress={onOther}
+      />
     </>
   );
 }

@@ -79,7 +79,9 @@ export function MissingDetailsForm(props: {
         label={t('etds.shipment.file')}
         testID="report-shipment"
         busy={filing.isBusy}
-        onPress={form.handleSubmit((body) => filing.run({ params: { id }, body: { ...body, sameAsLoadId } }))}
+        onPress={form.handleSubmit((body) =>
+          filing.run({ params: { id }, body: { ...body, sameAsLoadId } }),
+        )}
       />
     </>
   );

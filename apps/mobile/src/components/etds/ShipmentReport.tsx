@@ -100,7 +100,11 @@ function Unreported({ shipmentId, state }: { shipmentId: string; state: ReportSt
   const [ruledOut, setRuledOut] = useState<string>();
   if (lookalike && lookalike.loadId !== ruledOut)
     return (
-      <LookalikeQuestion {...lookalike} shipmentId={shipmentId} onOther={() => setRuledOut(lookalike.loadId)} />
+      <LookalikeQuestion
+        {...lookalike}
+        shipmentId={shipmentId}
+        onOther={() => setRuledOut(lookalike.loadId)}
+      />
     );
 
   const title = t('etds.shipment.unreported');

@@ -27,7 +27,11 @@ export const lacksGoods = (missing: readonly MissingDetail[]): boolean =>
   goodsDetails.some((detail) => missing.includes(detail));
 
 export const detailsToType = ({ missing, draft }: ShipmentReport): TypedDetails => ({
-  ...goodsToType(lacksGoods(missing) && !missing.includes('goodsKindId') ? { goodsKindId: draft.goodsKindId } : {}),
+  ...goodsToType(
+    lacksGoods(missing) && !missing.includes('goodsKindId')
+      ? { goodsKindId: draft.goodsKindId }
+      : {},
+  ),
   goodsNote: lacksGoods(missing) ? draft.goodsNote : '',
   driverIdNo: '',
   driverName: '',

@@ -39,7 +39,8 @@ export const sheets: typeof tr = {
   },
   warnings: {
     overlaps: 'This vehicle has another report for the same hours.',
-    shipment: 'A load that this vehicle took in the app is reported on the same route. If this is that load, delete its row.',
+    shipment:
+      'A load that this vehicle took in the app is reported on the same route. If this is that load, delete its row.',
     started: 'The start time has passed.',
   },
   rows: 'Row {{rows}}',

@@ -37,7 +37,8 @@ export const sheets = {
   },
   warnings: {
     overlaps: 'Bu aracın aynı saatlerde başka bir bildirimi var.',
-    shipment: 'Bu aracın aynı güzergâhta, uygulamadan alınmış ve bildirilmiş bir yükü var. Aynı yükse satırı dosyadan silin.',
+    shipment:
+      'Bu aracın aynı güzergâhta, uygulamadan alınmış ve bildirilmiş bir yükü var. Aynı yükse satırı dosyadan silin.',
     started: 'Başlangıç saati geçmiş.',
   },
   rows: 'Satır {{rows}}',

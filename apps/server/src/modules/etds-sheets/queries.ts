@@ -37,7 +37,11 @@ const tableOf = (spans: VehicleSpan[]): RawBuilder<unknown> => sql`
   ) with ordinality as span (vehicle_id, starts_at, ends_at, place)`;
 
 /** As the carrier sees them, so that a file cannot be used to guess a masked number. */
-export async function reportsStartingIn(db: Db, spans: VehicleSpan[], { withShipment = false } = {}): Promise<EtdsReport[]> {
+export async function reportsStartingIn(
+  db: Db,
+  spans: VehicleSpan[],
+  { withShipment = false } = {},
+): Promise<EtdsReport[]> {
   const hasShipment = sql`exists (select from etds_shipments where report_id = etds_reports.id)`;
   const { rows } = await sql<ReportRow>`
     select report.* from ${tableOf(spans)}, lateral (

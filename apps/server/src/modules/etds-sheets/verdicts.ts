@@ -8,7 +8,15 @@ import {
   type TripVerdict,
 } from '@freight-match/core';
 import type { Services } from '../../services';
-import { codeListsFor, knownFingerprints, LOOKALIKE_REACH_MS, onSameLane, prepareReports, shareHours, type NewReport } from '../etds';
+import {
+  codeListsFor,
+  knownFingerprints,
+  LOOKALIKE_REACH_MS,
+  onSameLane,
+  prepareReports,
+  shareHours,
+  type NewReport,
+} from '../etds';
 import { pacedMap, slicesOf } from './pacing';
 import { fleetOf, reportsStartingIn, type Fleet, type VehicleSpan } from './queries';
 import { rowReader } from './reading';
@@ -41,7 +49,12 @@ export interface JudgedTrip extends SheetTrip {
 const isWithdrawn = ({ cancellation }: EtdsReport): boolean => cancellation?.filedByHand === false;
 
 /** For each trip, the span of its vehicle between these two distances from its start. */
-function aroundStarts(fleet: Fleet, trips: SheetTrip[], fromMs: number, untilMs: number): VehicleSpan[] {
+function aroundStarts(
+  fleet: Fleet,
+  trips: SheetTrip[],
+  fromMs: number,
+  untilMs: number,
+): VehicleSpan[] {
   return trips.flatMap(({ fields: { plate = '', startsAt } }) => {
     if (!startsAt) return [];
     const at = (ms: number): string => new Date(epochMs(startsAt) + ms).toISOString();
@@ -78,14 +91,21 @@ function compare(trip: SheetTrip, reports: EtdsReport[]): JudgedTrip | null {
 }
 
 /** A loading code files a trip at the minute of loading, which is never the minute in the plan. */
-function compareWithShipments(trip: SheetTrip, shipped: EtdsReport[]): Pick<JudgedTrip, 'report' | 'resemblesShipment'> {
+function compareWithShipments(
+  trip: SheetTrip,
+  shipped: EtdsReport[],
+): Pick<JudgedTrip, 'report' | 'resemblesShipment'> {
   const { plate, startsAt = '', endsAt = '' } = trip.fields;
-  const alike = shipped.filter(
-    ({ payload }) =>
-      payload.plate === plate &&
-      Math.abs(epochMs(payload.startsAt) - epochMs(startsAt)) <= LOOKALIKE_REACH_MS &&
-      payload.loads.some((load) => load.shipmentId && trip.rows.some((row) => onSameLane(load, row.load))),
-  ).filter((report) => !isWithdrawn(report));
+  const alike = shipped
+    .filter(
+      ({ payload }) =>
+        payload.plate === plate &&
+        Math.abs(epochMs(payload.startsAt) - epochMs(startsAt)) <= LOOKALIKE_REACH_MS &&
+        payload.loads.some(
+          (load) => load.shipmentId && trip.rows.some((row) => onSameLane(load, row.load)),
+        ),
+    )
+    .filter((report) => !isWithdrawn(report));
   const report = alike.find(({ payload }) => shareHours(payload, { startsAt, endsAt }));
   return { report, resemblesShipment: alike.length > 0 };
 }
@@ -113,7 +133,11 @@ async function judgeSlice(
     const compared = compare(trip, latest.get(tripKey(trip.fields)) ?? []);
     if (compared) return compared;
     if (known.has(fingerprintOf(trip))) return { ...trip, verdict: 'changed' };
-    const unproven: JudgedTrip = { ...trip, ...compareWithShipments(trip, shipped), verdict: 'invalid' };
+    const unproven: JudgedTrip = {
+      ...trip,
+      ...compareWithShipments(trip, shipped),
+      verdict: 'invalid',
+    };
     if (unproven.report) return { ...unproven, verdict: 'changed' };
     const input = checkTrip(trip, fleet.get(trip.fields.plate ?? '')?.activeId, language);
     if (input) inputs.set(unproven, input);

@@ -106,7 +106,9 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
     const carrier = await addCarrier();
     const inputs = Array.from({ length: REPORTS_EACH }, (_, index) =>
       reportInput.parse(
-        carrier.trip({ loads: Array.from({ length: 1 + (index % MOST_LOADS) }, () => carrier.load()) }),
+        carrier.trip({
+          loads: Array.from({ length: 1 + (index % MOST_LOADS) }, () => carrier.load()),
+        }),
       ),
     );
     const checked = await prepareReports(services, carrier.id, inputs);
@@ -166,7 +168,9 @@ it('files 1,000 reports once each, or fails them aloud, through every kind of fa
   const copies = (all: unknown[]): number => all.length - new Set(all).size;
   const lateOf = (name: Operation): number => lateCalls.filter((each) => each === name).length;
   const tripCopies = copies(stored.map(({ fields }) => fields.firmaSeferNo));
-  const loadCopies = copies(stored.flatMap((trip) => trip.loads.map(({ fields }) => fields.firmaYukNo)));
+  const loadCopies = copies(
+    stored.flatMap((trip) => trip.loads.map(({ fields }) => fields.firmaYukNo)),
+  );
   expect(tripCopies).toBeLessThanOrEqual(lateOf('yeniSeferEkleV3'));
   expect(loadCopies).toBeLessThanOrEqual(lateOf('sefereYukEkleV3') * MOST_LOADS);
   expect(tripCopies + loadCopies).toBeGreaterThan(0);

@@ -119,7 +119,11 @@ export async function fetchPdf(
     });
   const result = await createUetdsClient(connection).tripPdf(reference);
   if (result.outcome !== 'accepted')
-    throw new Refusal(409, 'pdf_unavailable', noAnswer(result.message && maskForeignNumbers(result.message)));
+    throw new Refusal(
+      409,
+      'pdf_unavailable',
+      noAnswer(result.message && maskForeignNumbers(result.message)),
+    );
   return {
     bytes: result.value,
     contentType: 'application/pdf',

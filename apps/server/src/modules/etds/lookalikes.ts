@@ -1,5 +1,12 @@
 // A typed or imported report names no shipment, so a marketplace load in it is known by its looks.
-import { DAY_MS, epochMs, maskIdNo, overlaps, type Span, type ShipmentReport } from '@freight-match/core';
+import {
+  DAY_MS,
+  epochMs,
+  maskIdNo,
+  overlaps,
+  type Span,
+  type ShipmentReport,
+} from '@freight-match/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db';
 import type { StoredLoad } from '../../db/tables/etds';
@@ -25,7 +32,10 @@ export const onSameLane = (a: Lane, b: Lane): boolean =>
   a.origin?.provinceCode === b.origin?.provinceCode &&
   a.destination?.provinceCode === b.destination?.provinceCode;
 
-const asSpan = ({ startsAt, endsAt }: Hours): Span => ({ from: epochMs(startsAt), until: epochMs(endsAt) });
+const asSpan = ({ startsAt, endsAt }: Hours): Span => ({
+  from: epochMs(startsAt),
+  until: epochMs(endsAt),
+});
 
 export const shareHours = (a: Hours, b: Hours): boolean => overlaps(asSpan(a), asSpan(b));
 
@@ -43,7 +53,9 @@ export async function findLookalike(
   known: Known,
 ): Promise<Lookalike | undefined> {
   const start = epochMs(known.startsAt);
-  const [origin, destination] = [known.origin, known.destination].map(({ provinceCode }) => ({ provinceCode }));
+  const [origin, destination] = [known.origin, known.destination].map(({ provinceCode }) => ({
+    provinceCode,
+  }));
   const withSuchLoad = JSON.stringify({ loads: [{ shipmentId: null, origin, destination }] });
   const reports = await db
     .selectFrom('etdsReports')

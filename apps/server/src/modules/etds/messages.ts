@@ -139,7 +139,10 @@ const filedAfterAll: Text = {
   tr: 'artık bildirildi; e-Devlet’ten bildirmenize gerek kalmadı.',
   en: 'is filed now, so there is no need to file it on e-Devlet.',
 };
-const takenAsTest = joined({ tr: 'test servisine ulaştı', en: 'reached the test service' }, testMark);
+const takenAsTest = joined(
+  { tr: 'test servisine ulaştı', en: 'reached the test service' },
+  testMark,
+);
 
 /** Takes back the advice to file by hand, which would now file the trip twice. */
 export const sentAfterAll = (trip: Trip, test: boolean): Message => ({

@@ -1,4 +1,10 @@
-import { DAY_MS, etdsAccountRoutes, MINUTE_MS, notificationRoutes, reportRoutes } from '@freight-match/core';
+import {
+  DAY_MS,
+  etdsAccountRoutes,
+  MINUTE_MS,
+  notificationRoutes,
+  reportRoutes,
+} from '@freight-match/core';
 import {
   createUetdsClient,
   sampleLoad,

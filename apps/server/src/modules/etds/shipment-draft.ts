@@ -147,7 +147,8 @@ export async function draftOf(
     receiverName: !receiverName,
     receiverTaxOrIdNo: !known.receiver.taxOrIdNo,
     goodsKindId: goodsKinds.length > 0 && !kind && !given.goodsKindId,
-    perishableKindId: kind?.perishable === true && perishableKinds.length > 0 && !given.perishableKindId,
+    perishableKindId:
+      kind?.perishable === true && perishableKinds.length > 0 && !given.perishableKindId,
     dangerous: kind?.dangerous === true && !given.dangerous,
   };
   const missing = missingDetail.options.filter((detail) => lacks[detail]);

@@ -1,4 +1,10 @@
-import { epochMs, HOUR_MS, type ShipmentDetails, type ShipmentReport, type Text } from '@freight-match/core';
+import {
+  epochMs,
+  HOUR_MS,
+  type ShipmentDetails,
+  type ShipmentReport,
+  type Text,
+} from '@freight-match/core';
 import type { Db } from '../../db';
 import type { StoredTrip } from '../../db/tables/etds';
 import { Refusal } from '../../http';
@@ -11,7 +17,15 @@ import { findLookalike, type Lookalike } from './lookalikes';
 import { maybeReported, reportIncomplete } from './messages';
 import { orRefuse, prepareReport } from './prepare';
 import { readReport, type Reader } from './queries';
-import { cancel, lockOwnReport, nameShipment, replaceTrip, reportMovedOn, saveReports, warnIfBlocked } from './reports';
+import {
+  cancel,
+  lockOwnReport,
+  nameShipment,
+  replaceTrip,
+  reportMovedOn,
+  saveReports,
+  warnIfBlocked,
+} from './reports';
 import type { ReportRow } from './rows';
 import { draftOf, spanOf, type Draft } from './shipment-draft';
 

@@ -298,27 +298,30 @@ describe('a marketplace load that was typed or imported too', () => {
     ['another sender', { sender: { name: 'Yılmaz', taxOrIdNo: '0012345672' } }, 1],
     ['another district', { origin: { provinceCode: 41, district: 'Dilovası' } }, 1],
     ['a start next morning', {}, 20],
-  ])('with %s is neither taken for it nor filed, until the carrier says', async (_, load, hours) => {
-    const { server, carrier, assign, enterCode, stateOf } = await startMarketplace();
-    const shipment = await assign();
-    const typed = await carrier.save({
-      startsAt: server.clock.in(hours * HOUR_MS),
-      endsAt: server.clock.in((hours + 8) * HOUR_MS),
-      loads: [carrier.load({ ...itsOwn, ...load })],
-    });
-    await enterCode(shipment);
-    expect(await stateOf(shipment)).toMatchObject({
-      report: null,
-      lookalike: { report: { id: typed.id }, loadId: typed.payload.loads[0]?.id },
-    });
-    expect((await carrier.call(notificationRoutes.list)).items[0]).toMatchObject({
-      shipmentId: shipment.id,
-      text: { en: expect.stringContaining('whether it is the same load') },
-    });
-    expect(
-      await carrier.refused(shipmentReportRoutes.file, { params: shipment, body: {} }),
-    ).toMatchObject({ status: 409, code: 'maybe_reported' });
-  });
+  ])(
+    'with %s is neither taken for it nor filed, until the carrier says',
+    async (_, load, hours) => {
+      const { server, carrier, assign, enterCode, stateOf } = await startMarketplace();
+      const shipment = await assign();
+      const typed = await carrier.save({
+        startsAt: server.clock.in(hours * HOUR_MS),
+        endsAt: server.clock.in((hours + 8) * HOUR_MS),
+        loads: [carrier.load({ ...itsOwn, ...load })],
+      });
+      await enterCode(shipment);
+      expect(await stateOf(shipment)).toMatchObject({
+        report: null,
+        lookalike: { report: { id: typed.id }, loadId: typed.payload.loads[0]?.id },
+      });
+      expect((await carrier.call(notificationRoutes.list)).items[0]).toMatchObject({
+        shipmentId: shipment.id,
+        text: { en: expect.stringContaining('whether it is the same load') },
+      });
+      expect(
+        await carrier.refused(shipmentReportRoutes.file, { params: shipment, body: {} }),
+      ).toMatchObject({ status: 409, code: 'maybe_reported' });
+    },
+  );
 
   it.each([
     ['the same load', true, 1],
@@ -339,7 +342,9 @@ describe('a marketplace load that was typed or imported too', () => {
     const { server, carrier, assign, enterCode, stateOf } = await startMarketplace();
     const load = carrier.load(itsOwn);
     await carrier.call(reportRoutes.cancel, { params: await carrier.save({ loads: [load] }) });
-    await carrier.save({ loads: [{ ...load, origin: load.destination, destination: load.origin }] });
+    await carrier.save({
+      loads: [{ ...load, origin: load.destination, destination: load.origin }],
+    });
     const earlier = { startsAt: server.clock.in(-9 * HOUR_MS), endsAt: server.clock.in(-HOUR_MS) };
     await carrier.save({ ...earlier, loads: [load] });
     const shipment = await assign();
@@ -384,7 +389,8 @@ describe('a report that names a shipment', () => {
   });
 
   it("never shows the other party's numbers, and keeps them through an edit", async () => {
-    const { server, carrier, standIn, assign, enterCode, stateOf, send, filed } = await startMarketplace();
+    const { server, carrier, standIn, assign, enterCode, stateOf, send, filed } =
+      await startMarketplace();
     const shipment = await assign();
     const message = `${OWNER_NUMBER} / ${RECIPIENT_NUMBER} hatalı`;
     standIn.setSwitches({ fault: 'refuse_load', times: 1, message });
@@ -399,7 +405,9 @@ describe('a report that names a shipment', () => {
       await carrier.call(reportAssistanceRoutes.remembered),
       await carrier.call(notificationRoutes.list),
       await carrier.call(reportRoutes.list),
-      await carrier.call(reportAssistanceRoutes.duplicates, { query: { vehicleId, startsAt, endsAt } }),
+      await carrier.call(reportAssistanceRoutes.duplicates, {
+        query: { vehicleId, startsAt, endsAt },
+      }),
       await (await carrier.call(reportSheetRoutes.export, { query: { format: 'csv' } })).text(),
       server.logs,
     ];
@@ -413,7 +421,9 @@ describe('a report that names a shipment', () => {
     expect(filed()[0]?.loads).toMatchObject([{ fields: { gonderenVergiNo: OWNER_NUMBER } }]);
 
     standIn.setSwitches({ fault: 'reject', operation: 'seferRaporuV3', message });
-    expect((await carrier.refused(reportRoutes.pdf, { params: report })).message).toContain(report.error);
+    expect((await carrier.refused(reportRoutes.pdf, { params: report })).message).toContain(
+      report.error,
+    );
   });
 
   it('loses a purged cargo owner, and goes altogether with its purged carrier', async () => {

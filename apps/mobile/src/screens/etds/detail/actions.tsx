@@ -98,7 +98,12 @@ export function MoreActions({ report }: { report: EtdsReport }): ReactNode {
         onPress={() => navigation.navigate('ReportLoad', { copyOf: id })}
       />
       {status === 'accepted' && (
-        <MenuItem icon={Landmark} label={t('etds.byHand.too')} testID="file-by-hand" onPress={giveWay.press} />
+        <MenuItem
+          icon={Landmark}
+          label={t('etds.byHand.too')}
+          testID="file-by-hand"
+          onPress={giveWay.press}
+        />
       )}
     </Menu>
   );
