@@ -14,6 +14,8 @@ export const inviteSteps = {
   see: { from: ['sent'], to: 'seen' },
   decline: { from: ['sent', 'seen'], to: 'declined' },
   offer: { from: ['sent', 'seen', 'declined'], to: 'offered' },
+  /** The offer was withdrawn, and another may follow. */
+  retract: { from: ['offered'], to: 'seen' },
   expire: { from: ['sent', 'seen'], to: 'expired' },
   /** A reopened load starts afresh, so that the carriers whose offers lost can be asked again. */
   reopen: { from: ['offered'], to: 'expired' },

@@ -29,6 +29,7 @@ export interface Supply {
   freeVolumeM3: number | null;
   destinationProvinceCodes: readonly number[];
   postedAt: Moment;
+  repostedAt: Moment | null;
   statedAt: Moment;
   vehicle: FitVehicle;
 }
@@ -66,6 +67,10 @@ export interface Match extends Room {
 export const loadTypesOf = (choice: LoadChoice): LoadType[] =>
   choice === 'both' ? ['full', 'partial'] : [choice];
 
+/** Whether the carrier already had a booking when they said where and when the vehicle is free. */
+export const postedAfter = ({ postedAt, repostedAt }: Supply, acceptedAt: Moment): boolean =>
+  epochMs(repostedAt ?? postedAt) > epochMs(acceptedAt);
+
 type When = Pick<Demand, 'date' | 'trip'>;
 
 /** The time for which a vehicle is wanted, and the holds that count against it. */
@@ -75,15 +80,15 @@ interface Slot {
   holds: Hold[];
 }
 
-function slotOf({ vehicle, postedAt }: Supply, when: When): Slot {
+function slotOf(supply: Supply, when: When): Slot {
   const trip = when.trip ?? { pickupTo: daySpan(when.date).from, durationMin: DAY_MS / MINUTE_MS };
   const span = spanOfLoad(trip);
   // A carrier who posts for the day on which a known trip ends is after the return load.
   const counts = (hold: Hold): boolean =>
     when.trip !== undefined ||
-    epochMs(hold.acceptedAt) >= epochMs(postedAt) ||
+    !postedAfter(supply, hold.acceptedAt) ||
     spanOfHold(hold).until > span.until;
-  return { trip, span, holds: holdsDuring(vehicle.holds, span).filter(counts) };
+  return { trip, span, holds: holdsDuring(supply.vehicle.holds, span).filter(counts) };
 }
 
 function roomIn(supply: Supply, { span, holds }: Slot): Room {

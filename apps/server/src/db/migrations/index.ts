@@ -14,6 +14,7 @@ import * as photos from './011-photos';
 import * as mirrors from './012-mirrors';
 import * as etdsSweepsLast from './013-etds-sweeps-last';
 import * as longHistories from './014-long-histories';
+import * as changedPosts from './015-changed-posts';
 
 /** Listed by hand, since the bundle has no folder to scan. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '012-mirrors': mirrors,
   '013-etds-sweeps-last': etdsSweepsLast,
   '014-long-histories': longHistories,
+  '015-changed-posts': changedPosts,
 };

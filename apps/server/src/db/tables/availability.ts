@@ -1,4 +1,11 @@
-import type { InviteStatus, LoadChoice, Point, PostStatus, SearchTerms } from '@freight-match/core';
+import type {
+  InviteStatus,
+  LoadChoice,
+  Point,
+  PostStatus,
+  SearchTerms,
+  Supply,
+} from '@freight-match/core';
 import type { JSONColumnType } from 'kysely';
 
 export interface AvailabilityTables {
@@ -22,9 +29,12 @@ export interface AvailabilityTables {
     freeVolumeM3: number | null;
     destinationProvinceCodes: number[];
     postedAt: Date;
+    repostedAt: Date | null;
     statedAt: Date;
     /** Set until the saved searches and open loads of that moment have been told of it. */
     alertsDueAt: Date | null;
+    /** While alerts are due for a change: the post and its vehicle as they were before it. */
+    formerSupply: JSONColumnType<Supply | null, string | null, string | null>;
   };
   savedSearches: {
     id: string;

@@ -13,6 +13,7 @@ import {
   vehicleTypeNames,
   type Demand,
   type Match,
+  type Supply,
   type Text,
 } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
@@ -30,8 +31,8 @@ const ROUNDING_KM = 1;
 /** Few enough that a request never waits long behind one query or transaction. */
 const ALERTS_AT_ONCE = 20;
 
-/** It is news only to those who were already watching at that moment. */
-type DuePost = OpenPost & { alertsDueAt: Date };
+/** It is news only to those who were already watching at that moment, and did not find it before. */
+type DuePost = OpenPost & { alertsDueAt: Date; formerSupply: Supply | null };
 
 interface Watcher {
   userId: string;
@@ -153,7 +154,8 @@ async function alertOf(
   const matched = [];
   for (const watcher of watchers) {
     const match = matchOf(post, watcher.demand);
-    if (match) matched.push({ ...watcher, match });
+    if (match && !(post.formerSupply && matchOf(post.formerSupply, watcher.demand)))
+      matched.push({ ...watcher, match });
     // A direction may cost the router some milliseconds, and requests must not wait for them all.
     await setImmediate();
   }
@@ -174,24 +176,51 @@ export async function sendNextAlerts(
   const reading = { db: services.db, now: services.clock() };
   const due = await reading.db
     .selectFrom('availability')
-    .select(['id', 'alertsDueAt'])
+    .select(['id', 'alertsDueAt', 'formerSupply'])
     .where('alertsDueAt', 'is not', null)
     .orderBy('alertsDueAt')
     .limit(1)
     .executeTakeFirst();
   if (!due?.alertsDueAt) return false;
 
-  const { id, alertsDueAt } = due;
+  const { id, alertsDueAt, formerSupply } = due;
   for (const post of await openPosts(reading, [id]))
-    await alertOf(services, reading, await openLoads(), { ...post, alertsDueAt });
+    await alertOf(services, reading, await openLoads(), { ...post, alertsDueAt, formerSupply });
   await reading.db
     .updateTable('availability')
-    .set({ alertsDueAt: null })
+    .set({ alertsDueAt: null, formerSupply: null })
     .where('id', '=', id)
     // A post that was edited meanwhile stays due.
     .where('alertsDueAt', '=', alertsDueAt)
     .execute();
   return true;
+}
+
+/** A change may bring posts into searches that they missed. They are given as they were before it. */
+export async function alertOfChanges({ db, now }: Tx, before: OpenPost[]): Promise<void> {
+  for (const post of before)
+    await db
+      .updateTable('availability')
+      .set({
+        alertsDueAt: now,
+        // Alerts that are still due from an earlier change go out with these.
+        formerSupply: sql`case when alerts_due_at is null
+          then ${JSON.stringify(post)}::jsonb else former_supply end`,
+      })
+      .where('id', '=', post.id)
+      .execute();
+}
+
+/** Keeps a load from being told of the vehicle that has just given it up. */
+export async function withholdAlert(
+  { db }: Tx,
+  { loadId, vehicleId }: { loadId: string; vehicleId: string },
+): Promise<void> {
+  await db
+    .insertInto('vehicleAlerts')
+    .values({ loadId, vehicleId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function forgetAlertsOf({ db }: Tx, loadId: string): Promise<void> {

@@ -13,13 +13,13 @@ import { mirror } from '../../mirror';
 import type { Host, Job, Module, Services, Tx } from '../../services';
 import { accountClosed, accountPurged, roleChanging } from '../accounts';
 import { loadClosed, loadReopened, mirrorOpenLoads } from '../loads';
-import { offerMade } from '../offers';
+import { offerMade, offerWithdrawn } from '../offers';
 import { shipmentAssigned, shipmentCancelled, shipmentDelivered } from '../shipments';
 import { vehicleRemoved, vehicleSaved, type Reading } from '../vehicles';
 import { forgetAlertsOf, sendNextAlerts } from './alerts';
 import { demandOfLoad, demandOfQuery, openLoadOf, refusePastDay } from './demand';
 import { outlookOf } from './fleet';
-import { answerInvites, listInvites, stepInvites } from './invites';
+import { answerInvites, expireUnfitInvites, listInvites, stepInvites } from './invites';
 import { allowanceOf, invitableLoads, sendInvites } from './inviting';
 import { listedRows } from './listings';
 import { PostIndex } from './post-index';
@@ -29,7 +29,8 @@ import { countVehicles, searchVehicles, type Searching } from './search';
 import {
   endPostsLeftBehind,
   expirePast,
-  followBookings,
+  followBooking,
+  followRelease,
   followVehicle,
   forgetUser,
   withdrawPostsOf,
@@ -134,7 +135,8 @@ function serveInvites(services: Services, host: Host): void {
 function followEvents(host: Host, alerts: Job): void {
   host.on(vehicleSaved, async ({ vehicle, previous }, tx) => {
     if (!previous) return;
-    await followVehicle(tx, vehicle.id);
+    await followVehicle(tx, previous);
+    await expireUnfitInvites(tx, { vehicleId: vehicle.id });
     tx.afterCommit(alerts.wake);
   });
   host.on(vehicleRemoved, async ({ vehicle }, tx) => {
@@ -145,6 +147,10 @@ function followEvents(host: Host, alerts: Job): void {
   host.on(offerMade, ({ offer }, tx) =>
     stepInvites(tx, 'offer', { loadId: offer.loadId, carrierId: offer.carrierId }),
   );
+  host.on(offerWithdrawn, async ({ offer: { loadId, carrierId } }, tx) => {
+    await stepInvites(tx, 'retract', { loadId, carrierId });
+    await expireUnfitInvites(tx, { loadId, carrierId });
+  });
   host.on(loadClosed, async ({ load }, tx) => {
     await stepInvites(tx, 'expire', { loadId: load.id });
     await forgetAlertsOf(tx, load.id);
@@ -152,11 +158,20 @@ function followEvents(host: Host, alerts: Job): void {
   host.on(loadReopened, ({ load }, tx) => stepInvites(tx, 'reopen', { loadId: load.id }));
 
   host.on(shipmentDelivered, (change, tx) => endPostsLeftBehind(tx, change));
+  host.on(shipmentAssigned, async (change, tx) => {
+    await followBooking(tx, change);
+    await expireUnfitInvites(tx, { vehicleId: change.shipment.vehicleId });
+  });
+  for (const event of [shipmentCancelled, shipmentDelivered])
+    host.on(event, async (change, tx) => {
+      await followRelease(tx, change);
+      tx.afterCommit(alerts.wake);
+    });
   for (const event of [shipmentAssigned, shipmentCancelled, shipmentDelivered])
-    host.on(event, async ({ shipment }, tx) => {
-      await followBookings(tx, shipment.vehicleId);
+    host.on(event, ({ shipment }, tx) => {
       tx.changed({ companyId: shipment.companyId }, 'availability');
       tx.changed({ userId: shipment.carrierId }, 'availability');
+      return undefined;
     });
 
   for (const event of [accountClosed, accountPurged, roleChanging])

@@ -9,15 +9,21 @@ import {
   offerRoutes,
   savedSearchRoutes,
   shipmentRoutes,
+  vehicleRoutes,
   type Availability,
   type Load,
+  type Vehicle,
 } from '@freight-match/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { collect, startServer, type Person, type TestServer } from '../../../test';
 import {
+  addTruck,
+  book,
+  deliver,
   offerOf,
   pickupOn,
   postCargo,
+  postOf,
   postTruck,
   TOMORROW,
   towns,
@@ -42,6 +48,9 @@ const statuses = async ({ id }: Load) =>
   (await owner.call(inviteRoutes.list, { params: { id } })).items.map(({ status }) => status);
 
 const inbox = async (person: Person) => (await person.call(notificationRoutes.list)).items;
+
+const editVehicle = (vehicle: Vehicle, change: Partial<Vehicle>) =>
+  carrier.call(vehicleRoutes.edit, { params: vehicle, body: { ...vehicle, ...change } });
 
 describe('an invite', () => {
   test('reaches the carrier once, and its owner follows it live to the offer', async () => {
@@ -72,6 +81,39 @@ describe('an invite', () => {
     await owner.call(inviteRoutes.send, inviting(load, post));
     expect(await statuses(load)).toEqual(['offered']);
     expect(await inbox(carrier)).toEqual([]);
+  });
+
+  test('no longer reads as offered once the offer is withdrawn', async () => {
+    const [post, load] = [await postTruck(carrier), await postCargo(owner)];
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    const offer = await carrier.call(offerRoutes.make, offerOf(load, post.vehicleId));
+    await carrier.call(offerRoutes.withdraw, { params: offer });
+    expect(await statuses(load)).toEqual(['seen']);
+  });
+
+  test('expires when a booking leaves its vehicle no room, whether or not it had offered', async () => {
+    const post = await postTruck(carrier);
+    const loads = [
+      await postCargo(owner),
+      await postCargo(owner),
+      await postCargo(owner, { weightKg: 4000 }),
+    ] as const;
+    for (const load of loads) await owner.call(inviteRoutes.send, inviting(load, post));
+    await carrier.call(offerRoutes.make, offerOf(loads[0], post.vehicleId));
+
+    const rival = await server.signUp('cargo');
+    await book({ owner: rival, carrier }, post.vehicleId, { weightKg: 20_000 });
+    expect(await Promise.all(loads.map(statuses))).toEqual([['expired'], ['expired'], ['sent']]);
+  });
+
+  test('expires when its vehicle is edited so that it does not fit', async () => {
+    const [vehicle, load] = [await addTruck(carrier), await postCargo(owner)];
+    const post = await carrier.call(availabilityRoutes.post, postOf(vehicle));
+    await owner.call(inviteRoutes.send, inviting(load, post));
+    await editVehicle(vehicle, { capacityKg: 9000 });
+    expect(await statuses(load)).toEqual(['sent']);
+    await editVehicle(vehicle, { type: 'lorry' });
+    expect(await statuses(load)).toEqual(['expired']);
   });
 
   test('expires with its load, and can be sent again when the load reopens', async () => {
@@ -162,6 +204,59 @@ describe('alerts', () => {
       { type: 'vehicle_match', availabilityId: post.id, searchId: search.id },
     ]);
   });
+
+  async function alertsOf(person: Person) {
+    await server.runJobs('vehicle-alerts');
+    server.clock.advance(MINUTE_MS);
+    return (await inbox(person)).filter(({ type }) => type === 'vehicle_match');
+  }
+
+  test('an edit is news only to the searches that did not find the vehicle before', async () => {
+    const vehicle = await addTruck(carrier);
+    const post = await carrier.call(availabilityRoutes.post, postOf(vehicle));
+    await alertsOf(owner);
+    const save = (change: object) =>
+      owner.call(savedSearchRoutes.save, { body: { ...terms, ...change } });
+    await save({});
+    const [nextDay, cooled] = [
+      await save({ date: '2027-03-03' }),
+      await save({ bodies: ['frigo'] }),
+    ];
+
+    const longer = { ...post, dateTo: '2027-03-03' };
+    await carrier.call(availabilityRoutes.edit, { params: post, body: longer });
+    await carrier.call(availabilityRoutes.edit, {
+      params: post,
+      body: { ...longer, radiusKm: 50 },
+    });
+    expect(await alertsOf(owner)).toMatchObject([{ searchId: nextDay.id }]);
+    await editVehicle(vehicle, { body: 'frigo' });
+    expect(await alertsOf(owner)).toMatchObject([
+      { searchId: cooled.id },
+      { searchId: nextDay.id },
+    ]);
+  });
+
+  test.each(['cancellation', 'delivery'])(
+    'the room that a %s gives back is news to those who needed it',
+    async (ending) => {
+      const [post, rival] = [await postTruck(carrier), await server.signUp('cargo')];
+      const deal = { owner: rival, carrier };
+      const shipment = await book(deal, post.vehicleId, {
+        weightKg: 20_000,
+        destination: towns.izmit,
+      });
+      await alertsOf(owner);
+      const waiting = await postCargo(owner);
+      await postCargo(owner, { weightKg: 4000 });
+
+      if (ending === 'delivery') await deliver(deal, shipment);
+      else await carrier.call(shipmentRoutes.cancel, { params: shipment });
+      expect(await alertsOf(owner)).toMatchObject([{ loadId: waiting.id }]);
+      // A reopened load is not offered the vehicle that gave it up.
+      expect(await alertsOf(rival)).toEqual([]);
+    },
+  );
 
   test('a deleted search and a cancelled load hear nothing', async () => {
     const search = await owner.call(savedSearchRoutes.save, { body: terms });

@@ -2,16 +2,18 @@
 import {
   inviteSteps,
   MAX_PAGE_SIZE,
+  misfits,
   type Invite,
   type InviteStep,
   type Page,
   type PageQuery,
 } from '@freight-match/core';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Db } from '../../db';
 import { mapPage, newestFirst, notFound } from '../../http';
 import type { Caller, Tx } from '../../services';
 import { findLoad } from '../loads';
+import { holdsColumn, toHolds } from '../vehicles';
 import { forStrangers, providerFields, type Provider } from './supply';
 
 type InviteRow = Selectable<Database['invites']> & Provider;
@@ -47,11 +49,13 @@ export async function listInvites(
   return mapPage(await newestFirst(invites, 'invites.id', query), toInvite);
 }
 
+type WhichInvites = Partial<Pick<InviteRow, 'loadId' | 'carrierId' | 'vehicleId'>>;
+
 /** Moves the invites that can take the step, and leaves the others as they are. */
 export async function stepInvites(
   tx: Tx,
   step: InviteStep,
-  which: Partial<Pick<InviteRow, 'loadId' | 'carrierId' | 'vehicleId'>>,
+  which: WhichInvites | Pick<InviteRow, 'id'>,
 ): Promise<void> {
   const { from, to } = inviteSteps[step];
   const moved = await tx.db
@@ -64,6 +68,28 @@ export async function stepInvites(
   for (const { companyId, carrierId } of moved) {
     tx.changed({ companyId }, 'invites');
     tx.changed({ userId: carrierId }, 'invites');
+  }
+}
+
+/** An owner should not wait for a vehicle that was booked or edited so that it cannot offer. */
+export async function expireUnfitInvites(tx: Tx, which: WhichInvites): Promise<void> {
+  const unanswered = await tx.db
+    .selectFrom('invites')
+    .innerJoin('loads', 'loads.id', 'loadId')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
+    .select(['invites.id', 'type', 'body', 'capacityKg', 'vehicles.volumeM3 as capacityM3'])
+    .select(['loadType', 'weightKg', 'loads.volumeM3', 'vehicleType', 'bodies'])
+    .select(['pickupTo', 'durationMin', holdsColumn('vehicles.id')])
+    .where((eb) => eb.and(which))
+    // Written out, so that the planner can use the partial index that states the same.
+    .where(sql<boolean>`invites.status in ('sent', 'seen')`)
+    // Two acceptances may each want the other's invites, and must not wait for one another.
+    .forNoKeyUpdate('invites')
+    .skipLocked()
+    .execute();
+  for (const { id, type, body, capacityKg, capacityM3, holds, ...load } of unanswered) {
+    const vehicle = { type, body, capacityKg, volumeM3: capacityM3, holds: toHolds(holds, tx.now) };
+    if (misfits(vehicle, load).length > 0) await stepInvites(tx, 'expire', { id });
   }
 }
 

@@ -119,6 +119,31 @@ describe('posting', () => {
     expect(await freeAfter({ radiusKm: 50 })).toBe(2000);
     expect(await freeAfter({ freeCapacityKg: 12_000 })).toBe(12_000);
   });
+
+  test('a post that is moved to the drop of a booked trip is for the return load', async () => {
+    const post = await postTruck(carrier);
+    await book({ owner, carrier }, post.vehicleId, { loadType: 'full' });
+    server.clock.advance(MINUTE_MS);
+    const edit = (change: object) =>
+      carrier.call(availabilityRoutes.edit, { params: post, body: { ...post, ...change } });
+
+    await edit({ radiusKm: 50, dateTo: '2027-03-04' });
+    expect((await findVehicles(owner)).items).toEqual([]);
+    await edit({ areaCenter: towns.ankara });
+    expect((await findVehicles(owner, towns.ankara)).items).toMatchObject([
+      { freeCapacityKg: 24_000, canTake: ['full', 'partial'] },
+    ]);
+  });
+
+  test('a post that is moved to other days after a booking outlasts its delivery', async () => {
+    const post = await postTruck(carrier);
+    const shipment = await book({ owner, carrier }, post.vehicleId);
+    server.clock.advance(MINUTE_MS);
+    const backHome = { ...post, date: '2027-03-05', dateTo: null };
+    await carrier.call(availabilityRoutes.edit, { params: post, body: backHome });
+    await deliver({ owner, carrier }, shipment);
+    expect(await statusOf(post.id)).toBe('open');
+  });
 });
 
 describe('a post ends', () => {

@@ -2,6 +2,7 @@ import {
   datesFault,
   dayOf,
   formatPlate,
+  pointText,
   roomFault,
   roundPoint,
   type Availability,
@@ -22,12 +23,13 @@ import { noteChanges } from '../../mirror';
 import type { Tx } from '../../services';
 import { outsideTurkey } from '../places';
 import { findVehicle, lockVehicle, type Reading } from '../vehicles';
-import { isOpenPost } from './supply';
+import { alertOfChanges } from './alerts';
+import { isOpenPost, openPosts } from './supply';
 
 type PostRow = Selectable<Database['availability']>;
 type StatedColumns = Omit<
   Database['availability'],
-  'id' | 'vehicleId' | 'ownerId' | 'status' | 'exactCenter' | 'postedAt' | 'statedAt'
+  'id' | 'vehicleId' | 'ownerId' | 'status' | 'exactCenter' | 'formerSupply' | `${string}At`
 > & { exactCenter: string };
 
 const toAvailability = (row: PostRow, now: Date): Availability => ({
@@ -95,7 +97,6 @@ async function statedColumns(
     freeCapacityKg: stated.freeCapacityKg,
     freeVolumeM3: stated.freeVolumeM3 ?? null,
     destinationProvinceCodes: [...new Set(stated.destinationProvinceCodes)],
-    alertsDueAt: tx.now,
   };
 }
 
@@ -118,6 +119,7 @@ export async function postVehicle(
       status: 'open',
       postedAt: tx.now,
       statedAt: tx.now,
+      alertsDueAt: tx.now,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -171,7 +173,7 @@ export async function postsOfVehicle(
 async function changeOpenPost(
   tx: Tx,
   post: Availability,
-  change: Partial<StatedColumns & Pick<PostRow, 'status' | 'statedAt'>>,
+  change: Partial<StatedColumns & Pick<PostRow, 'status' | 'repostedAt' | 'statedAt'>>,
 ): Promise<Availability> {
   const row = await tx.db
     .updateTable('availability')
@@ -200,10 +202,22 @@ export async function editPost(
   const underWay = change.date === post.date && post.date < today;
   const stated = underWay ? { ...change, date: today } : change;
   const columns = await statedColumns(tx, geo, { id, vehicle }, stated);
+  // A vehicle has one post for a day, so moving that post is how its carrier asks for a return load.
+  const reposted =
+    pointText(columns) !== pointText(roundPoint(post.areaCenter)) ||
+    columns.date > post.dateTo ||
+    columns.dateTo < post.date;
   // Bookings since the room was stated stay taken off it, unless the carrier states it anew.
   const restated =
-    columns.freeCapacityKg !== post.freeCapacityKg || columns.freeVolumeM3 !== post.freeVolumeM3;
-  return changeOpenPost(tx, post, { ...columns, ...(restated && { statedAt: tx.now }) });
+    reposted ||
+    columns.freeCapacityKg !== post.freeCapacityKg ||
+    columns.freeVolumeM3 !== post.freeVolumeM3;
+  await alertOfChanges(tx, await openPosts(tx, [id]));
+  return changeOpenPost(tx, post, {
+    ...columns,
+    ...(reposted && { repostedAt: tx.now }),
+    ...(restated && { statedAt: tx.now }),
+  });
 }
 
 export async function withdrawPost(tx: Tx, ownerId: string, id: string): Promise<Availability> {

@@ -115,6 +115,13 @@ test('near misses come apart, each with its one reason', async () => {
   });
 });
 
+test('a near miss is found behind many nearer posts that miss on two things', async () => {
+  const twiceOff = { date: '2027-03-03', freeCapacityKg: 7600 };
+  await Promise.all(Array.from({ length: 30 }, () => postTruck(carrier, twiceOff)));
+  const { id } = await postTruck(carrier, { areaCenter: towns.izmit, radiusKm: 32 });
+  expect((await findVehicles(owner, { weightKg: 8000 })).nearMisses).toMatchObject([{ id }]);
+});
+
 test('a vehicle with two posts in a long pickup window fits once', async () => {
   const vehicle = await addTruck(carrier);
   const posts = [];

@@ -27,7 +27,8 @@ import { openPosts, openPostsOf, toFoundVehicle, type OpenPost } from './supply'
 /** A first batch has this many to spare, for the candidates that the rules turn down. */
 const SPARE_SHARE = 0.2;
 const LARGEST_BATCH = 400;
-const NEAR_MISS_CANDIDATES = 25;
+/** Near misses are looked for among the nearest candidates: at first a few, and at most these. */
+const NEAR_MISS_CANDIDATES = { first: 25, most: 175 };
 
 const cursor = z.tuple([z.number(), id]);
 
@@ -59,11 +60,13 @@ async function oneEach(reading: Reading, demand: Demand, found: Found[]): Promis
   );
 }
 
+interface Candidate {
+  post: OpenPost;
+  key: number;
+}
+
 /** The posts at these positions, in their order, without any that have just ended. */
-async function postsAt(
-  reading: Reading,
-  positions: Position[],
-): Promise<{ post: OpenPost; key: number }[]> {
+async function postsAt(reading: Reading, positions: Position[]): Promise<Candidate[]> {
   const posts = await openPosts(
     reading,
     positions.map(([, id]) => id),
@@ -75,6 +78,23 @@ async function postsAt(
   });
 }
 
+interface Batch {
+  candidates: Candidate[];
+  /** Where the next batch starts, if there may be one. */
+  end: Position | undefined;
+}
+
+/** The posts that might match, in order, in ever larger batches. */
+async function* batchesOf(searching: Searching, first: Lookup): AsyncGenerator<Batch> {
+  for (let lookup = first; ;) {
+    const positions = await searching.index.next(lookup);
+    const end = positions[lookup.size - 1];
+    yield { candidates: await postsAt(searching, positions), end };
+    if (!end) return;
+    lookup = { ...lookup, after: end, size: Math.min(lookup.size * 2, LARGEST_BATCH) };
+  }
+}
+
 /** Reads on until nothing unread could come before the last of the first `count` matches. */
 async function firstMatches(
   searching: Searching,
@@ -83,9 +103,8 @@ async function firstMatches(
 ): Promise<Found[]> {
   const size = Math.ceil(count * (1 + SPARE_SHARE));
   const found: Found[] = [];
-  for (let lookup: Lookup = { demand, order, pageEnd, size }; ;) {
-    const batch = await searching.index.next(lookup);
-    const matches = (await postsAt(searching, batch)).flatMap(({ post, key }) => {
+  for await (const { candidates, end } of batchesOf(searching, { demand, order, pageEnd, size })) {
+    const matches = candidates.flatMap(({ post, key }) => {
       const match = matchOf(post, demand);
       if (!match) return [];
       const position: Position = [orders[order].keyOfMatch?.(match) ?? key, post.id];
@@ -94,11 +113,10 @@ async function firstMatches(
     found.push(...(await oneEach(searching, demand, matches)));
     found.sort((a, b) => comparePositions(a.position, b.position));
 
-    const [lastRead, lastWanted] = [batch[lookup.size - 1], found[count - 1]];
-    if (!lastRead || (lastWanted && comparePositions(lastWanted.position, lastRead) <= 0))
-      return found.slice(0, count);
-    lookup = { ...lookup, after: lastRead, size: Math.min(lookup.size * 2, LARGEST_BATCH) };
+    const lastWanted = found[count - 1];
+    if (end && lastWanted && comparePositions(lastWanted.position, end) <= 0) break;
   }
+  return found.slice(0, count);
 }
 
 async function nearMisses(
@@ -114,20 +132,25 @@ async function nearMisses(
     dateTo: addDays(demand.dateTo, NEAR_MISS_DAYS),
     weightKg: demand.weightKg && nearMissWeight(demand.weightKg),
   };
-  const nearest = await searching.index.next({
+  const nearest = batchesOf(searching, {
     demand: loosened,
     slackKm: NEAR_MISS_KM,
     order: 'nearest',
-    size: NEAR_MISS_CANDIDATES,
+    size: NEAR_MISS_CANDIDATES.first,
   });
 
   const shown = new Set(fits.map(({ post }) => post.vehicleId));
   const misses: NearVehicle[] = [];
-  for (const { post } of await postsAt(searching, nearest)) {
-    const miss = !shown.has(post.vehicleId) && nearMissOf(post, demand, today);
-    if (!miss) continue;
-    shown.add(post.vehicleId);
-    misses.push({ ...toFoundVehicle(post, miss), shortfall: miss.shortfall });
+  let read = 0;
+  for await (const { candidates } of nearest) {
+    for (const { post } of candidates) {
+      const miss = !shown.has(post.vehicleId) && nearMissOf(post, demand, today);
+      if (!miss) continue;
+      shown.add(post.vehicleId);
+      misses.push({ ...toFoundVehicle(post, miss), shortfall: miss.shortfall });
+    }
+    read += candidates.length;
+    if (misses.length >= MAX_NEAR_MISSES || read >= NEAR_MISS_CANDIDATES.most) break;
   }
   return misses.slice(0, MAX_NEAR_MISSES);
 }

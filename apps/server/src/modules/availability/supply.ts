@@ -23,6 +23,7 @@ const postFields = [
   'freeVolumeM3',
   'destinationProvinceCodes',
   'postedAt',
+  'repostedAt',
   'statedAt',
 ] as const;
 

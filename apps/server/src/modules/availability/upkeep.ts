@@ -1,29 +1,32 @@
 // How posts follow what happens to their days, their vehicles and their owners.
-import { dayOf, greatCircleKm } from '@freight-match/core';
-import { sql, type Expression, type SqlBool, type Updateable } from 'kysely';
-import type { Database } from '../../db';
+import {
+  dayOf,
+  greatCircleKm,
+  postedAfter,
+  type PostStatus,
+  type Vehicle,
+} from '@freight-match/core';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { noteChanges } from '../../mirror';
 import type { Services, Tx } from '../../services';
 import type { ShipmentChange } from '../shipments';
+import { toHolds } from '../vehicles';
+import { alertOfChanges, withholdAlert } from './alerts';
 import { isOpenPost, openPostsOf } from './supply';
 
 const EXPIRY_BATCH = 2000;
 
-/** Gives how many it changed. */
-async function changeOpenPosts(
-  tx: Tx,
-  which: Expression<SqlBool>,
-  change: Updateable<Database['availability']>,
-): Promise<number> {
-  const changed = await tx.db
+/** Gives how many it ended. */
+async function endPosts(tx: Tx, which: Expression<SqlBool>, status: PostStatus): Promise<number> {
+  const ended = await tx.db
     .updateTable('availability')
-    .set(change)
+    .set({ status })
     .where(isOpenPost)
     .where(which)
     .returning('id')
     .execute();
-  await noteChanges(tx, 'availability', changed);
-  return changed.length;
+  await noteChanges(tx, 'availability', ended);
+  return ended.length;
 }
 
 const ofVehicle = (id: string): Expression<SqlBool> => sql`vehicle_id = ${id}`;
@@ -34,28 +37,52 @@ export async function expirePast({ db, clock, transact }: Services): Promise<voi
     select id from availability where ${isOpenPost} and date_to < ${today}
     limit ${EXPIRY_BATCH} for no key update skip locked
   ))`;
-  const expireBatch = (tx: Tx): Promise<number> =>
-    changeOpenPosts(tx, batch, { status: 'expired' });
+  const expireBatch = (tx: Tx): Promise<number> => endPosts(tx, batch, 'expired');
   while ((await transact(expireBatch)) === EXPIRY_BATCH);
   await db.deleteFrom('savedSearches').where('date', '<', today).execute();
 }
 
 /** An edited vehicle may suit searches that it did not. */
-export const followVehicle = (tx: Tx, vehicleId: string): Promise<number> =>
-  changeOpenPosts(tx, ofVehicle(vehicleId), { alertsDueAt: tx.now });
+export async function followVehicle(tx: Tx, previous: Vehicle): Promise<void> {
+  const posts = await openPostsOf(tx, [previous.id]);
+  await alertOfChanges(
+    tx,
+    posts.map((post) => ({ ...post, vehicle: previous })),
+  );
+  await noteChanges(tx, 'availability', posts);
+}
 
 export const withdrawPostsOf = (tx: Tx, vehicleId: string): Promise<number> =>
-  changeOpenPosts(tx, ofVehicle(vehicleId), { status: 'withdrawn' });
+  endPosts(tx, ofVehicle(vehicleId), 'withdrawn');
 
 /** The index knows which vehicles are booked. */
-export async function followBookings(tx: Tx, vehicleId: string): Promise<void> {
-  const posts = await tx.db
-    .selectFrom('availability')
-    .select('id')
-    .where(isOpenPost)
-    .where(ofVehicle(vehicleId))
-    .execute();
-  await noteChanges(tx, 'availability', posts);
+export async function followBooking(tx: Tx, { shipment }: ShipmentChange): Promise<void> {
+  await noteChanges(tx, 'availability', await openPostsOf(tx, [shipment.vehicleId]));
+}
+
+/** A cancellation or a delivery gives back room that others may be waiting for. */
+export async function followRelease(tx: Tx, { shipment, load }: ShipmentChange): Promise<void> {
+  const { loadType, weightKg, volumeM3, durationMin } = load;
+  const ended = toHolds(
+    [
+      {
+        loadType,
+        weightKg,
+        volumeM3,
+        durationMin,
+        shipmentId: shipment.id,
+        pickupTo: load.pickupTo.toISOString(),
+        acceptedAt: shipment.createdAt.toISOString(),
+        loadedAt: shipment.loadedAt?.toISOString() ?? null,
+      },
+    ],
+    tx.now,
+  );
+  const before = await openPostsOf(tx, [shipment.vehicleId]);
+  for (const { vehicle } of before) vehicle.holds = [...vehicle.holds, ...ended];
+  await alertOfChanges(tx, before);
+  await noteChanges(tx, 'availability', before);
+  if (load.status === 'open') await withholdAlert(tx, shipment);
 }
 
 /** A post from before the booking says where the vehicle was, which the delivery has disproved. */
@@ -65,11 +92,11 @@ export async function endPostsLeftBehind(
 ): Promise<void> {
   const left = (await openPostsOf(tx, [shipment.vehicleId])).filter(
     (post) =>
-      post.postedAt <= shipment.createdAt &&
+      !postedAfter(post, shipment.createdAt) &&
       greatCircleKm(post.areaCenter, load.destination) > post.radiusKm,
   );
   if (left.length === 0) return;
-  await changeOpenPosts(tx, sql`id = any(${left.map(({ id }) => id)})`, { status: 'moved' });
+  await endPosts(tx, sql`id = any(${left.map(({ id }) => id)})`, 'moved');
 }
 
 /** Nothing here is a record that the other party keeps, so all of it goes at once. */

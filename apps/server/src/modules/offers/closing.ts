@@ -12,7 +12,7 @@ import { Refusal } from '../../http';
 import type { Tx } from '../../services';
 import { aboutLoad, loadColumns, loadOf, type LoadRow } from '../loads';
 import { notify, notifyEach } from '../notifications';
-import type { OfferRow } from './events';
+import { offerWithdrawn, type OfferRow } from './events';
 
 type WhichOffers = ExpressionOrFactory<Database, 'offers', SqlBool>;
 
@@ -69,7 +69,8 @@ export async function withdrawOffers(
   cause: 'carrier' | 'misfit',
 ): Promise<number> {
   const withdrawn = await settleOffers(tx, 'withdrawn', which);
-  for (const { id: offerId, loadId, carrierId } of withdrawn) {
+  for (const offer of withdrawn) {
+    const { id: offerId, loadId, carrierId } = offer;
     const load = await loadOf(tx.db, { loadId });
     const text = aboutLoad(
       load,
@@ -83,6 +84,7 @@ export async function withdrawOffers(
     const message = { type: 'offer_withdrawn', loadId, offerId, text } as const;
     await notify(tx, { companyId: load.companyId }, message);
     if (cause === 'misfit') await notify(tx, { userId: carrierId }, message);
+    await tx.emit(offerWithdrawn, { offer });
     tx.changed({ companyId: load.companyId }, 'offers');
   }
   return withdrawn.length;

@@ -6,3 +6,4 @@ import type { LoadRow } from '../loads';
 export type OfferRow = Selectable<Database['offers']>;
 
 export const offerMade = defineEvent<{ offer: OfferRow; load: LoadRow }>('offerMade');
+export const offerWithdrawn = defineEvent<{ offer: OfferRow }>('offerWithdrawn');
