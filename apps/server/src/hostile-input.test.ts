@@ -4,11 +4,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { START, visit } from '../test';
 import { contentsReader } from '../test/contents';
 import { contractRoutes } from '../test/contract';
-import { hostile, samplesIn, spoilersFor, type Samples } from '../test/hostile-input';
+import { fuzz, hostile, samplesIn, spoilersFor, type Samples } from '../test/hostile-input';
 import { rehearse, type Example, type Rehearsal } from '../test/tour/rehearsal';
 
-const SEED = Number(process.env.FUZZ_SEED ?? 2027);
-const RUNS = Number(process.env.FUZZ_RUNS ?? 30);
 const PATIENCE_MS = 20_000;
 
 let rehearsal: Rehearsal;
@@ -100,8 +98,7 @@ test.each([...contractRoutes])(
       right = await rehearsal.leadUpTo(route);
       before = await readContents();
     });
-    const numRuns = (route.body ?? route.query) ? RUNS : RUNS / 6;
-    await fc.assert(property, { seed: SEED, numRuns: Math.ceil(numRuns), endOnFailure: true });
+    await fuzz(property, (route.body ?? route.query) ? 1 : 1 / 6);
 
     const reply = await send(route, right);
     expect(reply.ok, await reply.text()).toBe(true);

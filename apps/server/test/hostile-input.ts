@@ -7,6 +7,13 @@ type Schema = z.core.JSONSchema.JSONSchema;
 /** Believable values, by the name of their field, or under `uuid`, `date` and `date-time`. */
 export type Samples = Record<string, unknown[]>;
 
+const SEED = Number(process.env.FUZZ_SEED ?? 2027);
+const RUNS = Number(process.env.FUZZ_RUNS ?? 30);
+
+/** Runs a property `FUZZ_RUNS` times its weight, from `FUZZ_SEED`. */
+export const fuzz = <T>(property: fc.IRawProperty<T>, weight = 1) =>
+  fc.assert(property, { seed: SEED, numRuns: Math.ceil(RUNS * weight), endOnFailure: true });
+
 const hostileText = fc.constantFrom(
   '',
   ' ',
@@ -50,6 +57,27 @@ export const hostile = fc.oneof(
   fc.constantFrom(null, true, [], {}, [[]], { length: 1e9 }, Array(1001).fill(0)),
   fc.jsonValue({ maxDepth: 2 }),
 );
+
+const slip = fc.record({
+  nth: fc.noBias(fc.nat()),
+  dropped: fc.nat(2),
+  added: fc.oneof(
+    {
+      weight: 5,
+      arbitrary: fc.string({ unit: fc.constantFrom(...'01359.,:;/-+= eTZİı'), maxLength: 3 }),
+    },
+    hostileText,
+  ),
+});
+
+/** One of these texts with a slip or two, which gets further into a parser than noise does. */
+export const mistyped = (...texts: string[]): fc.Arbitrary<string> =>
+  fc.tuple(fc.constantFrom(...texts), fc.array(slip, { maxLength: 2 })).map(([text, slips]) => {
+    const letters = [...text];
+    for (const { nth, dropped, added } of slips)
+      letters.splice(nth % (letters.length + 1), dropped, added);
+    return letters.join('');
+  });
 
 function believable(schema: Schema, name: string, samples: Samples): fc.Arbitrary<unknown> {
   const inner = (part: unknown, partName = name) => mostlyRight(part as Schema, partName, samples);
