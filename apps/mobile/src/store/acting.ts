@@ -2,7 +2,7 @@ import type { Route, RouteInput, RouteResult } from '@freight-match/core';
 import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { toast } from '../ui/toast';
-import { isFinal, type Failure, type Outcome } from '../api/failure';
+import type { Failure, Outcome } from '../api/failure';
 import { server } from './server';
 
 export interface ActionOptions {
@@ -17,7 +17,6 @@ export interface Action<R extends Route> {
   /** Never rejects. */
   run: (input: RouteInput<R>) => Promise<Outcome<RouteResult<R>>>;
   isBusy: boolean;
-
   error: Failure | undefined;
 }
 
@@ -35,22 +34,25 @@ export function useAction<R extends Route>(route: R, options: ActionOptions = {}
     latest.current = options;
   });
 
-  // An input keeps its key until the server has answered it, so a retry creates nothing twice.
-  const unanswered = useRef(new Map<unknown, string>());
+  // An input keeps its key until it succeeds, so a retry creates nothing twice. A refusal does not
+  // show that an earlier try came to nothing: it may only say "too fast".
+  const unsettled = useRef(new Map<unknown, string>());
 
   const run = useCallback(
     async (input: RouteInput<R>): Promise<Outcome<RouteResult<R>>> => {
       const body: unknown = input.body;
       const identity = body instanceof FormData ? body : JSON.stringify(input);
-      const key = unanswered.current.get(identity) ?? nanoid();
-      unanswered.current.set(identity, key);
+      const key = unsettled.current.get(identity) ?? nanoid();
+      unsettled.current.set(identity, key);
 
       const { timeoutMs } = latest.current;
       const idempotencyKey = route.creates ? key : undefined;
       const reply = await send({ route, input, options: { idempotencyKey, timeoutMs } });
       const failure = reply.error as Failure | undefined;
-      if (!failure || isFinal(failure)) unanswered.current.delete(identity);
-      if (!failure) return { ok: true, data: reply.data as RouteResult<R> };
+      if (!failure) {
+        unsettled.current.delete(identity);
+        return { ok: true, data: reply.data as RouteResult<R> };
+      }
       report(failure, latest.current);
       return { ok: false, error: failure };
     },

@@ -54,12 +54,23 @@ async function readChunk(key: string | undefined): Promise<Chunk | null> {
   return chunk ? { key, shipmentIds: chunk.shipmentIds, fixes: chunk.fixes.map(unpack) } : null;
 }
 
-const writeChunk = ({ key, shipmentIds, fixes }: Chunk): Promise<void> =>
-  store(key, fixes.length > 0 ? { shipmentIds, fixes: fixes.map(pack) } : null);
+/** By key, so that counting a long queue after each fix need not read it all again. */
+const lengths = new Map<string, number>();
 
+async function writeChunk({ key, shipmentIds, fixes }: Chunk): Promise<void> {
+  await store(key, fixes.length > 0 ? { shipmentIds, fixes: fixes.map(pack) } : null);
+  lengths.set(key, fixes.length);
+}
+
+/** Must be called in turn. */
 export async function countWaiting(userId: string): Promise<number> {
-  const chunks = await Promise.all((await chunkKeys(userId)).map(readStored<StoredChunk>));
-  return chunks.reduce((count, chunk) => count + (chunk?.fixes.length ?? 0), 0);
+  let count = 0;
+  for (const key of await chunkKeys(userId)) {
+    const length = lengths.get(key) ?? (await readChunk(key))?.fixes.length ?? 0;
+    lengths.set(key, length);
+    count += length;
+  }
+  return count;
 }
 
 /** Must be called in turn. */

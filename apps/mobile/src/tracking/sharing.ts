@@ -10,6 +10,7 @@ import { readDriver, readTrips, writeDriver, writeTrips } from './trips';
 import { uploadWaiting } from './uploader';
 
 const uploads = new Mutex();
+let tripsBegun = 0;
 
 async function startUpdates(): Promise<void> {
   const access = await locator.access();
@@ -21,12 +22,12 @@ async function startUpdates(): Promise<void> {
       () => true,
       () => false,
     ));
-  showStatus({ isOn });
+  showStatus({ aliveAt: isOn ? Date.now() : null });
 }
 
 async function stopUpdates(): Promise<void> {
   await locator.stopUpdates();
-  showStatus({ isOn: false });
+  showStatus({ aliveAt: null });
 }
 
 /** Stops whatever is no longer needed, and shows the driver what is stored. Call it in turn. */
@@ -52,7 +53,11 @@ async function uploadForDriver(): Promise<void> {
   // A locked iPhone may refuse to give the token, which is not the same as having none.
   const token = await tokenStore.read().catch(() => undefined);
   if (token === null) await inTurn(stopUpdates);
-  if (userId && token) await endTrips(userId, await uploadWaiting(userId, token));
+  if (!userId || !token) return;
+  const begunBefore = tripsBegun;
+  const over = await uploadWaiting(userId, token);
+  // A slow "no trip" may be from before a second Start trip. If it holds, the next upload says so.
+  await endTrips(userId, tripsBegun === begunBefore ? over : []);
 }
 
 /** Uploads what waits, and stops the updates if nobody is signed in or every trip is over. */
@@ -73,6 +78,7 @@ export async function record(locations: DeviceLocation[]): Promise<void> {
     if (kept.length === 0) return false;
     await append(userId, trips.shipmentIds, kept);
     await writeTrips(userId, { ...trips, lastKept: kept.at(-1) ?? null });
+    showStatus({ aliveAt: Date.now() });
     await takeStock();
     return true;
   });
@@ -91,6 +97,7 @@ export async function resumeSharing(userId: string): Promise<void> {
 
 /** Makes this phone report for a shipment in transit, beside any others aboard. */
 export async function beginTrip(userId: string, shipmentId: string): Promise<void> {
+  tripsBegun++;
   await inTurn(async () => {
     const { shipmentIds } = await readTrips(userId);
     // With no last fix the next one is kept, so the new shipment's marker appears at once.

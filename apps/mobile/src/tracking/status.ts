@@ -3,7 +3,8 @@ export interface Sharing {
   userId: string | null;
   /** The shipments that this phone reports for. */
   shipmentIds: string[];
-  isOn: boolean;
+  /** When the updates started or last gave a fix. Null while they are stopped. */
+  aliveAt: number | null;
   /** Fixes that the server has not yet answered. */
   waiting: number;
 }
@@ -11,7 +12,7 @@ export interface Sharing {
 export const notSharing: Sharing = {
   userId: null,
   shipmentIds: [],
-  isOn: false,
+  aliveAt: null,
   waiting: 0,
 };
 
