@@ -42,7 +42,15 @@ export const company = z.object({
 });
 export type Company = z.output<typeof company>;
 
-const companyRecords = ['company', 'loads', 'offers', 'shipments', 'tracking', 'invites'] as const;
+const companyRecords = [
+  'me',
+  'company',
+  'loads',
+  'offers',
+  'shipments',
+  'tracking',
+  'invites',
+] as const;
 
 export const companyRoutes = {
   get: route({

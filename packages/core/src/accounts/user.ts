@@ -26,6 +26,8 @@ export const user = z.object({
   email: z.string(),
   phone: z.string(),
   companyName: z.string().nullable(),
+  /** The team whose records a cargo owner sees. */
+  companyId: id.nullable(),
   taxOrIdNo: z.string(),
   pushToken: z.string().nullable(),
   mutedNotifications: z.array(notificationGroup),

@@ -15,6 +15,7 @@ import * as mirrors from './012-mirrors';
 import * as etdsSweepsLast from './013-etds-sweeps-last';
 import * as longHistories from './014-long-histories';
 import * as changedPosts from './015-changed-posts';
+import * as emptiedCompanies from './016-emptied-companies';
 
 /** Listed by hand, since the bundle has no folder to scan. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '013-etds-sweeps-last': etdsSweepsLast,
   '014-long-histories': longHistories,
   '015-changed-posts': changedPosts,
+  '016-emptied-companies': emptiedCompanies,
 };

@@ -25,6 +25,7 @@ export interface AccountsTables {
     invitationExpiresAt: Date | null;
     /** Set while it is empty. Its history returns to this user, or is erased with them. */
     lastMemberId: string | null;
+    emptiedAt: Date | null;
     createdAt: Date;
   };
   /** Made at Role Setup, with the id of its account. */

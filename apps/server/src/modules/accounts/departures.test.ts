@@ -1,5 +1,6 @@
 import {
   companyRoutes,
+  HOUR_MS,
   loadRoutes,
   profileRoutes,
   shipmentRoutes,
@@ -17,7 +18,7 @@ async function start() {
     await server.signUp('cargo'),
     await server.signUp('carrier'),
   ];
-  return { owner, colleague, carrier, now: server.clock.now };
+  return { server, owner, colleague, carrier, now: server.clock.now };
 }
 
 test('a removed colleague loses the shipments, the codes and the open socket at once', async () => {
@@ -61,6 +62,20 @@ test("a joiner's history stays out of the team's sight, and returns when they le
   expect(await colleague.call(loadRoutes.get, { params: { id: open.id } })).toMatchObject({
     status: 'cancelled',
   });
+});
+
+test("a team's last member finds its history again after a spell as a carrier", async () => {
+  const people = await start();
+  const { server, owner, colleague } = people;
+  const { shipment } = await delivered(people);
+  await admit(owner, colleague);
+  await owner.call(companyRoutes.leave);
+  server.clock.advance(HOUR_MS);
+
+  await colleague.call(profileRoutes.update, { body: { role: 'carrier' } });
+  await colleague.call(profileRoutes.update, { body: { role: 'cargo' } });
+
+  expect((await colleague.call(shipmentRoutes.list)).items).toMatchObject([{ id: shipment.id }]);
 });
 
 test('during a shipment neither side changes role, and its owner joins no team', async () => {

@@ -18,7 +18,7 @@ export async function depart(tx: Tx, standing: Standing): Promise<Departure> {
   if (members[0] === userId)
     await tx.db
       .updateTable('companies')
-      .set({ ...NO_INVITATION, lastMemberId: lastMember ? userId : null })
+      .set({ ...NO_INVITATION, ...(lastMember && { lastMemberId: userId, emptiedAt: tx.now }) })
       .where('id', '=', companyId)
       .execute();
   tx.changed({ companyId }, 'company');
@@ -29,12 +29,13 @@ export async function depart(tx: Tx, standing: Standing): Promise<Departure> {
 export async function companyOfOne(tx: Tx, userId: string): Promise<string> {
   const own = await tx.db
     .updateTable('companies')
-    .set({ lastMemberId: null })
+    .set({ lastMemberId: null, emptiedAt: null })
     .where('id', '=', (eb) =>
       eb
         .selectFrom('companies')
         .select('id')
         .where('lastMemberId', '=', userId)
+        .orderBy('emptiedAt', (order) => order.desc().nullsLast())
         .orderBy('id', 'desc')
         .limit(1),
     )

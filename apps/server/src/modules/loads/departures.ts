@@ -36,22 +36,10 @@ export async function handOverLoads(tx: Tx, leaver: Leaver): Promise<void> {
   tx.changed({ companyId }, 'loads');
 }
 
-/** Leaves only the towns, dates, weight and price of the loads that no company needs any more. */
-export async function eraseLoads(tx: Tx, { userId, companyId }: Leaver): Promise<void> {
-  const orphans = await selectLoads(tx.db)
-    .where((eb) => eb('ownerId', '=', userId).or('companyId', '=', companyId))
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('users')
-            .select('users.id')
-            .whereRef('users.companyId', '=', 'loads.companyId')
-            .where('deletionRequestedAt', 'is', null),
-        ),
-      ),
-    )
-    .execute();
+/** Leaves only the towns, dates, weight and price of the loads of a company that nobody can return to. */
+export async function eraseLoads(tx: Tx, { companyId, lastMember }: Departure): Promise<void> {
+  if (!lastMember) return;
+  const orphans = await selectLoads(tx.db).where('companyId', '=', companyId).execute();
   for (const { id, origin, destination } of orphans)
     await tx.db
       .updateTable('loads')

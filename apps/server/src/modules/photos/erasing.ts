@@ -29,7 +29,10 @@ export async function eraseVehiclePhoto(tx: Tx, vehicleId: string): Promise<void
 }
 
 /** Erases what the user uploaded, and what former colleagues put on the loads erased with them. */
-export async function erasePhotosOf(tx: Tx, { userId, companyId }: Departure): Promise<void> {
+export async function erasePhotosOf(
+  tx: Tx,
+  { userId, companyId, lastMember }: Departure,
+): Promise<void> {
   const uses = tx.db
     .selectFrom('loadPhotos')
     .innerJoin('loads', 'loads.id', 'loadPhotos.loadId')
@@ -47,10 +50,7 @@ export async function erasePhotosOf(tx: Tx, { userId, companyId }: Departure): P
       .execute();
   await tx.db.deleteFrom('photos').where('uploaderId', '=', userId).execute();
 
-  // The loads module hears of the purge first, and has by now emptied the loads that it erased.
-  const onErasedLoads = uses
-    .select('photoId')
-    .where((eb) => eb('loads.ownerId', '=', userId).or('loads.companyId', '=', companyId))
-    .where(sql<boolean>`cardinality(loads.photo_urls) = 0`);
+  if (!lastMember) return;
+  const onErasedLoads = uses.select('photoId').where('loads.companyId', '=', companyId);
   await tx.db.deleteFrom('photos').where('id', 'in', onErasedLoads).execute();
 }

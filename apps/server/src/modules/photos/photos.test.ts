@@ -12,18 +12,11 @@ import {
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { startServer, type Person, type TestServer, type Visitor } from '../../../test';
+import { admit } from '../../../test/accounts';
+import { picture, uploadPhoto as upload } from '../../../test/photos';
+import { uploadOf } from '../../../test/sheets';
 
-const picture = (width = 64, height = 48) =>
-  sharp({ create: { width, height, channels: 3, background: 'red' } });
-
-function form(bytes: Buffer | string): { body: FormData } {
-  const body = new FormData();
-  body.append('file', new Blob([Buffer.from(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
-  return { body };
-}
-
-const upload = async (person: Person, bytes?: Buffer): Promise<string> =>
-  (await person.call(photoRoutes.upload, form(bytes ?? (await picture().jpeg().toBuffer())))).url;
+const form = (bytes: Buffer | string) => ({ body: uploadOf(Buffer.from(bytes)) });
 
 const statuses = (url: string, ...visitors: Visitor[]): Promise<number[]> =>
   Promise.all(visitors.map(async (visitor) => (await visitor.fetch(url)).status));
@@ -48,13 +41,6 @@ const loadWith = (server: TestServer, photoUrls: string[]) => ({
 const truckWith = (photoUrl: string | null) => ({
   body: { plate: '34 ABC 123', type: 'truck' as const, capacityKg: 24000, photoUrl },
 });
-
-async function colleagueOf(server: TestServer, founder: Person): Promise<Person> {
-  const colleague = await server.signUp('cargo');
-  const { invitation } = await founder.call(companyRoutes.invite);
-  await colleague.call(companyRoutes.join, { body: { code: invitation!.code } });
-  return colleague;
-}
 
 describe('an upload', () => {
   it('is turned upright and shrunk, and loses its EXIF and GPS', async () => {
@@ -157,7 +143,7 @@ describe('a load’s photo', () => {
   it('goes with the load when a colleague posts it again, and not with one who is removed', async () => {
     const server = await startServer();
     const founder = await server.signUp('cargo');
-    const colleague = await colleagueOf(server, founder);
+    const colleague = await admit(founder, await server.signUp('cargo'));
     const url = await upload(colleague);
     await colleague.call(loadRoutes.post, loadWith(server, [url]));
     await founder.call(loadRoutes.post, loadWith(server, [url]));
@@ -213,7 +199,7 @@ describe('the purge of an account', () => {
   it('erases its photos and takes them off the loads that the company keeps', async () => {
     const server = await startServer();
     const founder = await server.signUp('cargo');
-    const colleague = await colleagueOf(server, founder);
+    const colleague = await admit(founder, await server.signUp('cargo'));
     const [theirs, kept] = [await upload(colleague), await upload(founder)];
     await colleague.call(loadRoutes.post, loadWith(server, [theirs]));
     const { id } = await founder.call(loadRoutes.post, loadWith(server, [theirs, kept]));
@@ -226,7 +212,7 @@ describe('the purge of an account', () => {
   it('leaves no photo of a company that has ended, or of a carrier', async () => {
     const server = await startServer();
     const [founder, carrier] = [await server.signUp('cargo'), await server.signUp('carrier')];
-    const colleague = await colleagueOf(server, founder);
+    const colleague = await admit(founder, await server.signUp('cargo'));
     await colleague.call(loadRoutes.post, loadWith(server, [await upload(colleague)]));
     await colleague.call(companyRoutes.leave);
     await carrier.call(vehicleRoutes.add, truckWith(await upload(carrier)));
