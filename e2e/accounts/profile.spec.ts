@@ -1,7 +1,8 @@
-import { DAY_MS, dayOf, offerRoutes, sessionRoutes } from '@freight-match/core';
+import { companyRoutes, DAY_MS, dayOf, offerRoutes, sessionRoutes } from '@freight-match/core';
+import { admit } from '../../apps/server/test/accounts';
 import { signUpAt } from '../../apps/server/test/person';
 import { postTruck, towns } from '../../apps/server/test/availability';
-import { offered } from '../../apps/server/test/journey';
+import { offered, underWay } from '../../apps/server/test/journey';
 import { expect, expectAccessible } from '../harness';
 import { signIn, test } from './visitor';
 
@@ -42,6 +43,8 @@ test('whoever changes the password stays signed in', async ({ member }) => {
   await byId('new-password').fill('yepyeni-şifre');
   await byId('submit').click();
   await expect(byId('current-password-error')).toHaveText('Şu anki şifreniz bu değil.');
+  await byId('back').click();
+  await byId('confirm-no').click();
   await byId('current-password').fill(account.password);
   await byId('submit').click();
   await expect(byId('toast')).toContainText('Şifreniz değişti');
@@ -80,6 +83,39 @@ test('a colleague joins by a code, and when removed loses the open shipment and 
   await expect.poll(stored).not.toContain(carrier.user.phone);
   await colleague.byId('back').click();
   await expect(colleague.byId('home-empty')).toBeVisible();
+});
+
+test('a removed colleague is told, and keeps no copy of a shipment that they had opened', async ({
+  member,
+  server,
+}) => {
+  const [owner, carrier] = [
+    await signUpAt(server.url, 'cargo'),
+    await signUpAt(server.url, 'carrier'),
+  ];
+  const { shipment } = await underWay({ owner, carrier, now: () => new Date() });
+  const { page, open, byId, account } = await admit(owner, await member('cargo'));
+  const stored = () => page.evaluate('JSON.stringify(localStorage)');
+  await open(`shipments/${shipment.id}`);
+  await expect(byId('delivery-code')).toHaveText(shipment.deliveryCode!);
+  await expect.poll(stored).toContain('/shipments/:id(');
+  await open('home');
+  await expect(byId(`shipment-card-${shipment.id}`)).toBeVisible();
+
+  await owner.call(companyRoutes.removeMember, { params: { id: account.id } });
+
+  await expect(byId('home-empty')).toBeVisible();
+  await expect(byId('toast')).toContainText('Ekibiniz değişti');
+  await expect.poll(stored).not.toContain(shipment.id);
+});
+
+test('the export is offered before a deletion, also when the reports cannot be counted', async ({
+  member,
+}) => {
+  const { page, open, byId } = await member('carrier');
+  await page.route('**/etdsreports*', (route) => route.fulfill({ status: 503 }));
+  await open('profile/delete');
+  await expect(byId('export-reports')).toBeVisible();
 });
 
 test('a deletion signs the user out and hides them from searches', async ({ member, server }) => {

@@ -28,9 +28,13 @@ test('a new account picks the cargo role and reaches the empty cargo Home', asyn
   await expect(byId('phone-error')).toBeVisible();
   await expect(byId('tax-or-id-no-error')).toBeVisible();
   await expectAccessible(page);
+  await byId('sign-out').click();
+  await byId('confirm-no').click();
   await byId('phone').fill('0532 111 22 33');
+  await byId('phone').press('Enter');
+  await expect(byId('company-name')).toBeFocused();
   await byId('tax-or-id-no').fill('10000000146');
-  await byId('submit').click();
+  await byId('tax-or-id-no').press('Enter');
 
   await expect(byId('home-empty')).toContainText('Henüz yük yok');
   await page.reload();

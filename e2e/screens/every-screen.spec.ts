@@ -1,7 +1,7 @@
 import { languages, type Language } from '@freight-match/core';
 import { test as base } from '../etds/fixture';
 import { accessibilityFaults, expect, type Browser } from '../harness';
-import { layoutFaults, textFaults } from './faults';
+import { CONTROLS, layoutFaults, textFaults, thumbFaults } from './faults';
 import { audiencesOf, namespaces, screens, type Audience } from './registry';
 import { visitsTo } from './visits';
 import { createWorld, origin, type World } from './world';
@@ -9,6 +9,8 @@ import { createWorld, origin, type World } from './world';
 /** Tall, so that lists draw all their rows. */
 const NARROW = { width: 320, height: 1600 };
 const WIDE = { width: 1280, height: 900 };
+/** The status bar and the home bar of an iPhone. */
+const BARS = { top: 47, bottom: 34 };
 
 const test = base.extend<object, { world: World }>({
   world: [
@@ -34,7 +36,8 @@ async function settle({ page, byId }: Browser) {
 /** axe is slow, so it sees the phone's layout in one language and the desk's in the other. */
 async function faultsOf({ page }: Browser, language: Language, shotName: string) {
   const faults = [
-    ...(await page.evaluate(layoutFaults)),
+    ...(await page.evaluate(layoutFaults, CONTROLS)),
+    ...(await page.evaluate(thumbFaults, { controls: CONTROLS, bars: BARS })),
     ...(await page.evaluate(textFaults, namespaces)),
   ];
   if (process.env.SHOTS)
@@ -56,6 +59,8 @@ for (const [who, audiences] of Object.entries(groups))
         const browser = await newBrowser(world.tokens[audience]);
         const { page, open, byId } = browser;
         await page.setViewportSize(NARROW);
+        const devTools = await page.context().newCDPSession(page);
+        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: BARS });
         await page.emulateMedia({ reducedMotion: 'reduce' });
         await page.context().grantPermissions(['geolocation']);
         await page.context().setGeolocation({ latitude: origin.lat, longitude: origin.lng });

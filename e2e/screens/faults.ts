@@ -1,11 +1,12 @@
 // What axe does not look for. These functions run inside the page, so each stands alone.
 
+export const CONTROLS =
+  'button, a, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
+
 /** Text and controls that leave the window, are cut off by a box, or spill out of their own. */
-export function layoutFaults(): string[] {
+export function layoutFaults(controls: string): string[] {
   const SLACK_PX = 1;
   const LONGEST_WHOLE_WORD = 14;
-  const CONTROL =
-    'button, a, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
   const faults = new Set<string>();
 
   function checkPlace(rect: DOMRect, start: Element | null, what: string) {
@@ -13,7 +14,7 @@ export function layoutFaults(): string[] {
       const { overflowX, overflowY, textOverflow, borderLeftWidth } = getComputedStyle(box);
       const isStrip = overflowX === 'auto' && overflowY === 'hidden';
       if (isStrip || textOverflow === 'ellipsis') return;
-      const hasEdge = overflowX !== 'visible' || borderLeftWidth !== '0px' || box.matches(CONTROL);
+      const hasEdge = overflowX !== 'visible' || borderLeftWidth !== '0px' || box.matches(controls);
       const { left, right } = box.getBoundingClientRect();
       if (hasEdge && (rect.left < left - SLACK_PX || rect.right > right + SLACK_PX))
         return void faults.add(`Outside its box: ${what}`);
@@ -23,7 +24,7 @@ export function layoutFaults(): string[] {
   const isShown = (element: Element) =>
     element.checkVisibility({ opacityProperty: true }) && !element.closest('noscript, svg');
 
-  for (const control of [...document.querySelectorAll(CONTROL)].filter(isShown))
+  for (const control of [...document.querySelectorAll(controls)].filter(isShown))
     checkPlace(control.getBoundingClientRect(), control.parentElement, `${control.ariaLabel}`);
 
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -43,6 +44,35 @@ export function layoutFaults(): string[] {
     }
   }
   return [...faults];
+}
+
+/** Controls too small for a thumb, or stuck under the status bar or the home bar. */
+export function thumbFaults({
+  controls,
+  bars,
+}: {
+  controls: string;
+  bars: { top: number; bottom: number };
+}): string[] {
+  const THUMB_PX = 44;
+  const scrolls = (box: Element | null): boolean =>
+    box !== null &&
+    ((/auto|scroll/.test(getComputedStyle(box).overflowY) && box.scrollHeight > box.clientHeight) ||
+      scrolls(box.parentElement));
+
+  return [...document.querySelectorAll(controls)]
+    .filter((control) => control.checkVisibility())
+    .flatMap((control) => {
+      const { width, height, top, bottom } = control.getBoundingClientRect();
+      const isUnderHomeBar = top < innerHeight && bottom > innerHeight - bars.bottom;
+      const faults = {
+        'Too small': Math.round(Math.min(width, height)) < THUMB_PX,
+        'Under a bar': (top < bars.top || isUnderHomeBar) && !scrolls(control),
+      };
+      return Object.entries(faults)
+        .filter(([, isSo]) => isSo)
+        .map(([fault]) => `${fault}: ${control.ariaLabel ?? control.textContent}`);
+    });
 }
 
 /** Keys shown in place of their text, blanks left unfilled, and values that were never there. */

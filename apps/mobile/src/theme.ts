@@ -168,6 +168,9 @@ export const shadow = {
   floating: '0 8px 28px rgba(0, 0, 0, 0.18)',
 } as const;
 
+/** A `boxShadow` that outlines a box without moving anything. */
+export const ring = (color: string): string => `0 0 0 ${stroke.thin}px ${color}`;
+
 export const motionMs = { sheet: 220, splash: 320, camera: 600 } as const;
 
 // One family a weight: Android ignores `fontWeight` on a bundled font.

@@ -20,9 +20,13 @@ interface LoadCardProps {
 
 /** "Gebze → Çankaya · 18 palet seramik" */
 export const loadCaption = ({ origin, destination, description }: Load): string =>
-  origin.provinceCode === destination.provinceCode
-    ? description
-    : `${townName(origin)} → ${townName(destination)} · ${description}`;
+  [
+    origin.provinceCode !== destination.provinceCode &&
+      `${townName(origin)} → ${townName(destination)}`,
+    description,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 /** A load in a list. Pressing it opens Load Detail. */
 export function LoadCard({ load, selected, children, ...start }: LoadCardProps): ReactNode {

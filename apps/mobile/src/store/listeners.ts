@@ -83,11 +83,21 @@ startListening({
   },
 });
 
-// No answer may outlive the user or the role that it was given to.
+// A copy saved by an earlier version of the app names no team.
+const changedTeam = (before: User | null, now: User | null): boolean =>
+  Boolean(before?.companyId && now?.companyId && before.companyId !== now.companyId);
+
+// No answer may outlive the user, the role or the team that it was given to.
 startListening({
-  predicate: (_, { session: now }, { session: before }) =>
-    before.user !== null && (now.user?.id !== before.user.id || now.user.role !== before.user.role),
-  effect: (_, { dispatch }) => {
+  predicate: (_, { session: { user: now } }, { session: { user: before } }) =>
+    before !== null &&
+    (now?.id !== before.id || now.role !== before.role || changedTeam(before, now)),
+  effect: (_, listener) => {
+    const { dispatch } = listener;
+    if (changedTeam(listener.getOriginalState().session.user, listener.getState().session.user))
+      toast.info(i18n.t('accounts.company.changed'), {
+        text: i18n.t('accounts.company.changedText'),
+      });
     dispatch(saved.actions.restored({}));
     dispatch(server.util.resetApiState());
   },

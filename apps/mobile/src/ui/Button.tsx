@@ -11,7 +11,7 @@ import { Touchable, type Named } from './Touchable';
 
 const variants = {
   main: { fill: 'action', active: 'actionPressed', outline: 'clear', text: 'onDark' },
-  second: { fill: 'page', active: 'soft', outline: 'ink', text: 'ink' },
+  second: { fill: 'page', active: 'pressed', outline: 'ink', text: 'ink' },
   soft: { fill: 'soft', active: 'pressed', outline: 'clear', text: 'ink' },
   danger: { fill: 'actionTint', active: 'actionTintPressed', outline: 'clear', text: 'error' },
 } as const satisfies Record<string, Record<string, Color>>;

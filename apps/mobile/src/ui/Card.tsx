@@ -35,5 +35,5 @@ export const cardStyles = StyleSheet.create({
   soft: { borderRadius: radius.feature, backgroundColor: colors.soft },
   dark: { borderRadius: radius.feature, backgroundColor: colors.ink },
   selected: { borderColor: colors.ink },
-  active: { backgroundColor: colors.inset },
+  active: { borderColor: colors.ink, backgroundColor: colors.inset },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadow, space } from '../theme';
 
 interface LayerProps {
@@ -47,8 +48,9 @@ interface DialogProps {
 
 /** A panel in the middle of a Layer. */
 export function Dialog({ maxWidth, onClose, children }: DialogProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={styles.centre}>
+    <View style={[styles.centre, { paddingVertical: Math.max(top, bottom, space.xxl) }]}>
       <Scrim onPress={onClose} />
       <View style={[styles.panel, { maxWidth }]}>{children}</View>
     </View>

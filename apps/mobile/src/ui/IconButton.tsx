@@ -8,10 +8,10 @@ import { Touchable, type Named } from './Touchable';
 
 const variants = {
   soft: { fill: 'soft', active: 'pressed', icon: 'ink' },
-  plain: { fill: 'clear', active: 'soft', icon: 'secondary' },
+  plain: { fill: 'clear', active: 'pressed', icon: 'secondary' },
   main: { fill: 'action', active: 'actionPressed', icon: 'onDark' },
   danger: { fill: 'actionTint', active: 'actionTintPressed', icon: 'error' },
-  floating: { fill: 'page', active: 'soft', icon: 'ink' },
+  floating: { fill: 'page', active: 'pressed', icon: 'ink' },
 } as const satisfies Record<string, Record<string, Color>>;
 
 interface IconButtonProps extends Named {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextStyle, ViewStyle } from 'react-native';
-import { colors, radius, size, space, stroke, typography } from '../theme';
+import { colors, radius, ring, size, space, stroke, typography } from '../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import type { Named } from './Touchable';
@@ -44,7 +44,7 @@ export function Labelled({
 
 export const focusedBox = (outline: string): ViewStyle => ({
   borderColor: outline,
-  boxShadow: `0 0 0 ${stroke.thin}px ${outline}`,
+  boxShadow: ring(outline),
 });
 
 /** The outlined box that every field shares. */

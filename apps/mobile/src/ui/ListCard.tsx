@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../theme';
+import { colors, radius, ring, space } from '../theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
@@ -104,6 +104,6 @@ export function ListCard(props: ListCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   target: { borderRadius: radius.card },
-  active: { backgroundColor: colors.inset },
+  active: { backgroundColor: colors.inset, boxShadow: ring(colors.ink) },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

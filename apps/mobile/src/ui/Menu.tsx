@@ -77,5 +77,5 @@ export function MenuItem(props: MenuItemProps): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: size.logo, paddingHorizontal: space.lg, paddingVertical: space.sm },
   target: { borderRadius: radius.card },
-  active: { backgroundColor: colors.inset },
+  active: { backgroundColor: colors.pressed },
 });

@@ -22,7 +22,7 @@ export function Shortcut({ icon, tint, caption, ...control }: ShortcutProps): Re
     <Touchable
       {...control}
       style={[cardStyles.outlined, { flexGrow: 1 }]}
-      activeStyle={cardStyles.selected}
+      activeStyle={cardStyles.active}
     >
       <Stack padding="lg" justify={wide ? 'between' : 'start'} style={{ flexGrow: 1 }}>
         <IconTile icon={icon} tint={tint} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme';
+import { useBottomInset } from './Page';
 import { Row } from './Stack';
 import { useLayout } from './use-layout';
 
@@ -15,11 +16,12 @@ interface SplitProps {
 /** A list beside its map or detail. For a Screen with `scroll={false}` and `width="wide"`. */
 export function Split({ list, detail, show = 'list' }: SplitProps): ReactNode {
   const { wide } = useLayout();
+  const paddingBottom = useBottomInset() + (wide ? space.xxl : space.md);
   return (
     <Row gap="xxl" align="stretch" grow>
       {(wide || show === 'list') && <View style={wide ? styles.list : styles.fill}>{list}</View>}
       {(wide || show === 'detail') && (
-        <View style={[styles.fill, { paddingBottom: wide ? space.xxl : space.md }]}>{detail}</View>
+        <View style={[styles.fill, { paddingBottom }]}>{detail}</View>
       )}
     </Row>
   );

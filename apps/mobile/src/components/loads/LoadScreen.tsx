@@ -2,6 +2,7 @@ import {
   formatAgo,
   formatKg,
   formatM3,
+  formatPhone,
   formatTry,
   formatWindow,
   laneLabel,
@@ -125,7 +126,10 @@ export function LoadFacts({ load }: { load: LoadDetail }): ReactNode {
         },
         { label: t('loads.facts.origin'), value: whereIs(load.origin) },
         { label: t('loads.facts.destination'), value: whereIs(load.destination) },
-        { label: t('loads.facts.recipient'), value: lines(recipient?.name, recipient?.phone) },
+        {
+          label: t('loads.facts.recipient'),
+          value: lines(recipient?.name, recipient?.phone && formatPhone(recipient.phone)),
+        },
         {
           label: t('loads.facts.owner'),
           value: load.ownerId === userId ? null : lines(owner.companyName, owner.name),

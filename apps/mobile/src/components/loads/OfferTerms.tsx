@@ -28,7 +28,7 @@ export function OfferTerms({ offer, children }: { offer: Offer; children?: React
           icon={vehicleIcons[vehicle.type]}
           label={vehicleKind(vehicle.type, [vehicle.body], language)}
         />
-        <Tag label={vehicle.maskedPlate} />
+        {vehicle.maskedPlate !== '' && <Tag label={vehicle.maskedPlate} />}
       </Row>
       {note ? (
         <Card tone="inset" padding="md">

@@ -103,6 +103,8 @@ export const accounts: typeof tr = {
     founder: 'Founder',
     joined: 'Joined {{day}}',
     onlyFounder: 'Only the founder can invite and remove members.',
+    changed: 'Your team has changed',
+    changedText: 'The earlier loads and shipments are no longer in your lists.',
     invite: {
       action: 'Invite a colleague',
       code: 'Invitation code',
@@ -119,7 +121,6 @@ export const accounts: typeof tr = {
       message:
         'Your open loads are cancelled and your saved searches removed. You cannot join during a shipment.',
       action: 'Join the team',
-      done: 'You have joined the team',
     },
     remove: {
       label: 'Remove {{name}} from the team',

@@ -101,6 +101,8 @@ export const accounts = {
     founder: 'Kurucu',
     joined: 'Katılım: {{day}}',
     onlyFounder: 'Yalnızca kurucu üye ekleyip çıkarabilir.',
+    changed: 'Ekibiniz değişti',
+    changedText: 'Önceki yükler ve sevkiyatlar artık listelerinizde görünmez.',
     invite: {
       action: 'Ekip arkadaşı davet et',
       code: 'Davet kodu',
@@ -117,13 +119,12 @@ export const accounts = {
       message:
         'Açık yük ilanlarınız iptal edilir, kayıtlı aramalarınız silinir. Süren bir sevkiyatınız varken katılamazsınız.',
       action: 'Ekibe katıl',
-      done: 'Ekibe katıldınız',
     },
     remove: {
       label: '{{name}} ekipten çıkarılsın',
       question: '{{name}} ekipten çıkarılsın mı?',
       message:
-        'Yüklere ve sevkiyatlara erişimi hemen biter. Kullanılmamış yükleme ve teslimat kodları yenilenir; yenilerini ilgililere iletin.',
+        'Yüklere ve sevkiyatlara erişimi hemen biter. Kullanılmamış yükleme ve teslim kodları yenilenir; yenilerini ilgililere iletin.',
       action: 'Ekipten çıkar',
     },
     leave: {
@@ -175,7 +176,7 @@ export const accounts = {
     atOnceText:
       'Oturumlarınız kapanır. Profiliniz, ilanlarınız ve teklifleriniz kaldırılır. Henüz yüklenmemiş sevkiyatlar iptal edilir ve karşı tarafa bildirilir.',
     later: '{{days}} gün içinde',
-    laterText: 'Kimlik bilgileriniz, fotoğraflarınız, konumlarınız ve bildirimleriniz silinir.',
+    laterText: 'Kimlik bilgileriniz, fotoğraflarınız, konumlarınız ve U-ETDS kayıtlarınız silinir.',
     kept: 'Kalanlar',
     keptText:
       'Karşı taraf eski sevkiyatların tarihini, güzergâhını, ağırlığını ve fiyatını “Silinmiş kullanıcı” adıyla görür. Ekibiniz varsa yükler ve sevkiyatlar ekipte kalır.',

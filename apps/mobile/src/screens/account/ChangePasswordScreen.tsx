@@ -1,20 +1,21 @@
 import { passwordRoutes } from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../forms';
+import { useForm, useLeaveGuard } from '../../forms';
 import type { ScreenProps } from '../../navigation/types';
 import { useAction } from '../../store';
 import { Button, Screen, Text, toast } from '../../ui';
-import { PasswordField } from './fields';
+import { goesOnTo, PasswordField } from './fields';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();
   const form = useForm(passwordRoutes.change.body, { currentPassword: '', newPassword: '' });
+  const leave = useLeaveGuard(form.formState.isDirty);
   const change = useAction(passwordRoutes.change, { form });
   const submit = form.handleSubmit(async (body) => {
     if (!(await change.run({ body })).ok) return;
     toast.success(t('accounts.password.changed'));
-    navigation.goBack();
+    leave(() => navigation.goBack());
   });
 
   return (
@@ -37,7 +38,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         name="currentPassword"
         label={t('accounts.fields.currentPassword')}
         testID="current-password"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...goesOnTo(() => form.setFocus('newPassword'))}
       />
       <PasswordField
         control={form.control}

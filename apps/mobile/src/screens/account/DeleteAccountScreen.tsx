@@ -14,8 +14,6 @@ const days = ERASED_WITHIN_DAYS;
 function ExportOffer(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reports = useList(reportRoutes.list, useUser().role === 'carrier' ? {} : skipToken);
-  if (reports.items.length === 0) return null;
   return (
     <Notice title={t('sheets.deletion.title')} text={t('sheets.deletion.text')}>
       <Link
@@ -33,6 +31,8 @@ export function DeleteAccountScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
   const deletion = useAction(profileRoutes.requestDeletion, { silent: true });
+  const reports = useList(reportRoutes.list, useUser().role === 'carrier' ? {} : skipToken);
+  const mayHaveReports = reports.items.length > 0 || reports.error !== undefined;
   const word = t('accounts.deletion.word');
 
   async function deleteAccount(): Promise<void> {
@@ -51,7 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
         <Paragraph title={t('accounts.deletion.kept')} text={t('accounts.deletion.keptText')} />
       </Card>
-      <ExportOffer />
+      {mayHaveReports && <ExportOffer />}
       <Notice
         tone="danger"
         title={t('accounts.deletion.finalTitle')}
@@ -70,7 +70,7 @@ export function DeleteAccountScreen(): ReactNode {
         variant="danger"
         label={t('accounts.deletion.action')}
         testID="delete-account"
-        disabled={fold(typed.trim()) !== fold(word)}
+        disabled={reports.isLoading || fold(typed.trim()) !== fold(word)}
         busy={deletion.isBusy}
         onPress={deleteAccount}
         needsConnection

@@ -39,7 +39,7 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>): R
         />
       }
     >
-      <DetailFields control={form.control} />
+      <DetailFields form={form} onSubmit={submit} />
     </Screen>
   );
 }

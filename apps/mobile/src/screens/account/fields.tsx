@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
-import type { Control, FieldValues, Path } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField, type TextFieldProps } from '../../forms';
+import type { TextInputProps } from 'react-native';
+import { TextField, type Form, type TextFieldProps } from '../../forms';
 import type { Failure } from '../../store';
 import { Notice } from '../../ui';
 
+/** Makes Enter move on while the keyboard stays up. */
+export const goesOnTo = (focusNext: () => void): TextInputProps => ({
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: focusNext,
+});
+
 export function EmailField<Input extends FieldValues, Output>(
-  props: Pick<TextFieldProps<Input, Output>, 'control' | 'name' | 'onSubmitEditing'>,
+  props: Omit<TextFieldProps<Input, Output>, 'label' | 'testID'>,
 ): ReactNode {
   const { t } = useTranslation();
   return (
@@ -39,18 +47,28 @@ export function PasswordField<Input extends FieldValues, Output>({
   );
 }
 
-/** The fields that Role Setup and Profile share. */
+const detailNames = ['name', 'phone', 'companyName', 'taxOrIdNo'] as const;
+
+/** The fields that Role Setup and Profile share. Enter goes on to the next, and sends from the last. */
 export function DetailFields<Input extends FieldValues, Output>({
-  control,
+  form: { control, setFocus },
+  onSubmit,
 }: {
-  control: Control<Input, unknown, Output>;
+  form: Form<Input, Output>;
+  onSubmit: () => unknown;
 }): ReactNode {
   const { t } = useTranslation();
-  const field = (name: 'name' | 'phone' | 'companyName' | 'taxOrIdNo') => ({
-    control,
-    name: name as Path<Input>,
-    label: t(`accounts.fields.${name}`),
-  });
+  function field(
+    name: (typeof detailNames)[number],
+  ): Omit<TextFieldProps<Input, Output>, 'testID'> {
+    const next = detailNames[detailNames.indexOf(name) + 1] as Path<Input> | undefined;
+    return {
+      control,
+      name: name as Path<Input>,
+      label: t(`accounts.fields.${name}`),
+      ...(next ? goesOnTo(() => setFocus(next)) : { onSubmitEditing: () => void onSubmit() }),
+    };
+  }
   return (
     <>
       <TextField {...field('name')} testID="name" autoComplete="name" autoCapitalize="words" />

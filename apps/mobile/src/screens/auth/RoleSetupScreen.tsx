@@ -2,7 +2,7 @@ import { newUser, role, sessionRoutes } from '@freight-match/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../forms';
+import { confirmDiscard, useForm } from '../../forms';
 import { useAction } from '../../store';
 import { resumeSession, signOut } from '../../store/session-tasks';
 import { useAppDispatch } from '../../store/state';
@@ -28,6 +28,11 @@ export function RoleSetupScreen(): ReactNode {
     if (!outcome.ok && outcome.error.status === 409) await dispatch(resumeSession());
   });
 
+  const { isDirty } = form.formState;
+  async function leave(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) await dispatch(signOut());
+  }
+
   return (
     <AuthPage
       testID="role-setup-screen"
@@ -46,7 +51,7 @@ export function RoleSetupScreen(): ReactNode {
           {t(`accounts.roleSetup.${chosen.value}`)}
         </Text>
       </Stack>
-      <DetailFields control={form.control} />
+      <DetailFields form={form} onSubmit={submit} />
       <FailureNotice error={setUp.error} />
       <Button
         label={t('accounts.roleSetup.action')}
@@ -59,7 +64,7 @@ export function RoleSetupScreen(): ReactNode {
         color="secondary"
         label={t('accounts.roleSetup.otherAccount')}
         testID="sign-out"
-        onPress={() => dispatch(signOut())}
+        onPress={leave}
       />
     </AuthPage>
   );

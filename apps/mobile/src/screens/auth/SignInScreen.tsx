@@ -5,7 +5,7 @@ import { useForm } from '../../forms';
 import type { ScreenProps } from '../../navigation/types';
 import { useAction } from '../../store';
 import { Button, Link, Stack } from '../../ui';
-import { EmailField, FailureNotice, PasswordField } from '../account/fields';
+import { EmailField, FailureNotice, goesOnTo, PasswordField } from '../account/fields';
 import { AuthPage } from './AuthPage';
 
 /** Signs in or creates an account. One form serves both, so that switching keeps what was typed. */
@@ -28,7 +28,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <EmailField
         control={form.control}
         name="email"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...goesOnTo(() => form.setFocus('password'))}
       />
       <PasswordField
         control={form.control}

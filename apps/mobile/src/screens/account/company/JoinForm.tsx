@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, useForm } from '../../../forms';
 import { useAction } from '../../../store';
-import { Button, confirm, Section, toast } from '../../../ui';
+import { Button, confirm, Section } from '../../../ui';
 import { FailureNotice } from '../fields';
 
 export function JoinForm(): ReactNode {
@@ -16,7 +16,7 @@ export function JoinForm(): ReactNode {
       message: t('accounts.company.join.message'),
       confirmLabel: t('accounts.company.join.action'),
     });
-    if (agreed && (await join.run({ body })).ok) toast.success(t('accounts.company.join.done'));
+    if (agreed) await join.run({ body });
   });
   return (
     <Section title={t('accounts.company.join.title')}>

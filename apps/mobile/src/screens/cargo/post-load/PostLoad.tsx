@@ -1,5 +1,5 @@
 import { loadRoutes, MAX_LOAD_PHOTOS, type NewLoad } from '@freight-match/core';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { DefaultValues, FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -86,14 +86,15 @@ function Wizard({ start, isFilled, invited }: WizardProps): ReactNode {
 
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
 
+  const isOnTop = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== 'android' || !previous) return;
+    if (Platform.OS !== 'android' || !previous || !isOnTop) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       setPlace({ step: previous, skips: false });
       return true;
     });
     return () => listener.remove();
-  }, [previous]);
+  }, [previous, isOnTop]);
 
   // The form rechecks by itself only after a submit, and steps are checked long before that.
   useEffect(
