@@ -111,6 +111,8 @@ export const availability = z.object({
   freeVolumeM3: z.number().nullable(),
   destinationProvinceCodes: z.array(z.int()),
   postedAt: timestamp,
+  /** When an edit last moved it to another place, or to wholly other days. */
+  repostedAt: timestamp.nullable(),
   /** When the free room was last stated. Bookings from then on are taken off it. */
   statedAt: timestamp,
 });

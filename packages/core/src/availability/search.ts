@@ -45,22 +45,24 @@ export const vehicleSearch = resultsQuery.extend({
 export type VehicleSearch = z.output<typeof vehicleSearch>;
 
 /** A post as strangers see it: the area is rounded, and the free room is what is really left. */
-export const foundVehicle = availability.omit({ status: true, statedAt: true }).extend({
-  distanceKm: z.number(),
-  canTake: z.array(loadType),
-  vehicle: z.object({
-    type: vehicleType,
-    body: vehicleBody.nullable(),
-    capacityKg: z.number(),
-    /** Masked. */
-    plate: z.string(),
-  }),
-  carrier: z.object({
-    name: z.string(),
-    companyName: z.string().nullable(),
-    completedTrips: z.int(),
-  }),
-});
+export const foundVehicle = availability
+  .omit({ status: true, repostedAt: true, statedAt: true })
+  .extend({
+    distanceKm: z.number(),
+    canTake: z.array(loadType),
+    vehicle: z.object({
+      type: vehicleType,
+      body: vehicleBody.nullable(),
+      capacityKg: z.number(),
+      /** Masked. */
+      plate: z.string(),
+    }),
+    carrier: z.object({
+      name: z.string(),
+      companyName: z.string().nullable(),
+      completedTrips: z.int(),
+    }),
+  });
 export type FoundVehicle = z.output<typeof foundVehicle>;
 
 export const nearVehicle = foundVehicle.extend({ shortfall });

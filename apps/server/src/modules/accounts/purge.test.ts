@@ -16,7 +16,6 @@ import {
   shareLinkRoutes,
   shipmentReportRoutes,
   shipmentRoutes,
-  vehicleRoutes,
 } from '@freight-match/core';
 import { expect, test } from 'vitest';
 import { startServer, type Person, type TestServer } from '../../../test';

@@ -38,6 +38,7 @@ const toAvailability = (row: PostRow, now: Date): Availability => ({
   status: row.status === 'open' && row.dateTo < dayOf(now) ? 'expired' : row.status,
   areaCenter: row.exactCenter,
   postedAt: row.postedAt.toISOString(),
+  repostedAt: row.repostedAt?.toISOString() ?? null,
   statedAt: row.statedAt.toISOString(),
 });
 
