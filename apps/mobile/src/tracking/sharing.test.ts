@@ -39,6 +39,8 @@ const halfMinutes = (count: number, from = 0): number[] =>
 const report = (...seconds: number[]): Promise<unknown> =>
   deliverLocations(seconds.map(locationAt));
 
+const running = { aliveAt: expect.any(Number) };
+
 let app: App;
 let server: Receiver;
 
@@ -63,7 +65,7 @@ describe('during a trip', () => {
       foregroundService: { notificationTitle: 'Sefer sürüyor', killServiceOnDestroy: false },
     });
     expect(phone.wakes).toEqual({ minimumInterval: 15 });
-    expect(app.sharingStatus()).toMatchObject({ isOn: true, shipmentIds: ['first'], waiting: 0 });
+    expect(app.sharingStatus()).toMatchObject({ ...running, shipmentIds: ['first'], waiting: 0 });
   });
 
   it("uploads from inside the task, in the server's units", async () => {
@@ -113,10 +115,31 @@ describe('during a trip', () => {
     expect(phone.updates).not.toBeNull();
   });
 
+  it('notes when the last fix came, since nothing else shows that location was switched off', async () => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(NINE);
+    await report(0);
+    now.mockReturnValue(NINE + 600 * SECOND_MS);
+    await app.flush();
+    expect(app.sharingStatus().aliveAt).toBe(NINE);
+  });
+
+  it('is not ended by a slow "no trip" from before the trip was started again', async () => {
+    server.judge = () => ({ status: 'refused', reason: 'after_trip' });
+    let restarting: Promise<void> | undefined;
+    server.meanwhile = async () => {
+      if (restarting) server.judge = () => ({ status: 'accepted' });
+      restarting ??= app.beginTrip('ali', 'first');
+      await new Promise((resolve) => setTimeout(resolve));
+    };
+    await report(0);
+    await restarting;
+    expect(app.sharingStatus()).toMatchObject({ ...running, shipmentIds: ['first'] });
+  });
+
   it('shows that it is off when the permission has been taken away', async () => {
     phone.permissions.background = false;
     await app.resumeSharing('ali');
-    expect(app.sharingStatus()).toMatchObject({ isOn: false, shipmentIds: ['first'] });
+    expect(app.sharingStatus()).toMatchObject({ aliveAt: null, shipmentIds: ['first'] });
   });
 });
 
@@ -143,13 +166,13 @@ describe('the queue', () => {
   ])('after a %i holds %i of 1 fix', async (status, waiting) => {
     server.answer = status;
     await report(0);
-    expect(app.sharingStatus()).toMatchObject({ waiting, isOn: true });
+    expect(app.sharingStatus()).toMatchObject({ waiting, ...running });
   });
 
   it('empties when single fixes are refused', async () => {
     server.judge = () => ({ status: 'refused', reason: 'spike' });
     await report(0, 30);
-    expect(app.sharingStatus()).toMatchObject({ waiting: 0, isOn: true });
+    expect(app.sharingStatus()).toMatchObject({ waiting: 0, ...running });
   });
 
   it('carries 10,000 fixes through a restart, and one that arrives during the upload', async () => {
@@ -184,7 +207,7 @@ describe('the queue', () => {
   it('waits while a locked phone withholds the token', async () => {
     phone.isLocked = true;
     await report(0);
-    expect(app.sharingStatus()).toMatchObject({ waiting: 1, isOn: true });
+    expect(app.sharingStatus()).toMatchObject({ waiting: 1, ...running });
 
     phone.isLocked = false;
     await wakeInBackground();
