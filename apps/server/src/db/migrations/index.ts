@@ -16,6 +16,7 @@ import * as etdsSweepsLast from './013-etds-sweeps-last';
 import * as longHistories from './014-long-histories';
 import * as changedPosts from './015-changed-posts';
 import * as emptiedCompanies from './016-emptied-companies';
+import * as loadsInMemory from './017-loads-in-memory';
 
 /** Listed by hand, since the bundle has no folder to scan. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '014-long-histories': longHistories,
   '015-changed-posts': changedPosts,
   '016-emptied-companies': emptiedCompanies,
+  '017-loads-in-memory': loadsInMemory,
 };

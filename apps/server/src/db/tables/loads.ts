@@ -17,7 +17,7 @@ export interface LoadsTables {
     /** Exact, and so never for strangers. */
     origin: JSONColumnType<Stop>;
     destination: JSONColumnType<Stop>;
-    /** Rounded. Whatever strangers search, sort or see comes from these four and `origin_pos`. */
+    /** Rounded. Whatever strangers search, sort or see comes from these four. */
     originLat: number;
     originLng: number;
     destinationLat: number;

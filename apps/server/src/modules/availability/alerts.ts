@@ -77,10 +77,12 @@ async function watchingLoads(
   post: DuePost,
 ): Promise<Watcher[]> {
   const begins = Math.max(daySpan(post.date).from, now.getTime());
+  const ends = daySpan(post.dateTo).until;
   const inReach = loads
     .needing(post.vehicle.type)
     .near(post.areaCenter, post.radiusKm + ROUNDING_KM)
-    .filter((load) => load.pickupTo > begins && misfits(post.vehicle, load).length === 0);
+    .filter((load) => load.pickupTo > begins && load.pickupFrom < ends)
+    .filter((load) => misfits(post.vehicle, load).length === 0);
 
   // There may be thousands, and the embedded database answers nobody else during a query.
   const watchers: Watcher[] = [];
@@ -90,7 +92,6 @@ async function watchingLoads(
       .where(sql<boolean>`id = any(${ids})`)
       .where(isOpenLoad)
       .where('createdAt', '<=', post.alertsDueAt)
-      .where('pickupFrom', '<', new Date(daySpan(post.dateTo).until))
       .execute())
       watchers.push({
         id: load.id,

@@ -3,6 +3,7 @@ import type { Module } from '../../services';
 import { accountClosed, accountPurged, memberRemoved, roleChanging } from '../accounts';
 import { eraseLoads, handOverLoads } from './departures';
 import { readLoad } from './detail';
+import { mirrorOpenLoads } from './open-loads';
 import { listOwnLoads } from './own-list';
 import { postLoad, routeLoad } from './posting';
 import { searchLoads } from './search';
@@ -18,14 +19,17 @@ export * from './rows';
 export { closeLoads, loadNotOpen, releaseLoad } from './status';
 export * from './views';
 
-export const loadsModule: Module = ({ db, clock, geo, transact }, host) => {
+export const loadsModule: Module = (services, host) => {
+  const { db, clock, geo, transact } = services;
+  const openLoads = mirrorOpenLoads(services, host);
+
   host.handle(loadRoutes.post, async (call) => {
     const routed = await routeLoad(geo, call.body);
     return transact(async (tx) => readLoad(tx, call, await postLoad(tx, call.caller, routed)));
   });
 
-  host.handle(loadRoutes.search, ({ query, language }) =>
-    searchLoads({ db, now: clock() }, query, language),
+  host.handle(loadRoutes.search, async ({ query, language }) =>
+    searchLoads({ db, now: clock() }, await openLoads(), query, language),
   );
 
   host.handle(loadRoutes.own, (call) => listOwnLoads({ db, now: clock() }, call, call.query));

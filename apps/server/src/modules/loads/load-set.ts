@@ -6,6 +6,7 @@ export interface OpenLoad extends FitLoad {
   origin: Point;
   destination: Point;
   routeKm: number;
+  pickupFrom: number;
   pickupTo: number;
 }
 
@@ -52,6 +53,20 @@ export class LoadSet {
       const km = this.chord(start, at) + routeShare * (this.geometry[at + 6] ?? NaN) + onKm;
       const load = km <= limitKm && this.loads[place];
       if (load) limitKm = visit(load, onKm);
+    }
+  }
+
+  /**
+   * Visits each load whose origin is within a straight line of a point, the latest added first.
+   * Each visit gives that line for the loads after it. With no point, all are 0 km away.
+   */
+  around(point: Point | null, km: number, visit: (load: OpenLoad, km: number) => number): void {
+    const centre = point && inSpace(point);
+    let limitKm = km;
+    for (let place = this.loads.length - 1; place >= 0; place--) {
+      const awayKm = centre ? this.chord(centre, place * STRIDE) : 0;
+      const load = awayKm <= limitKm && this.loads[place];
+      if (load) limitKm = visit(load, awayKm);
     }
   }
 

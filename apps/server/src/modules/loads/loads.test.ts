@@ -61,7 +61,7 @@ test('paging through a search gives what a full scan gives, ties included', asyn
 
     const scan = open
       .filter((load) => km(load) <= radius && load.loadType === (loadType ?? load.loadType))
-      .toSorted((a, b) => km(a) - km(b) || a.id.localeCompare(b.id));
+      .toSorted((a, b) => km(a) - km(b) || b.id.localeCompare(a.id));
     expect(found).toEqual(scan.map(({ id }) => id));
   }
 });

@@ -7,11 +7,12 @@ import { loadClosed, loadPosted, loadReopened } from './events';
 import { LoadSet, type OpenLoad } from './load-set';
 import { isOpenLoad } from './rows';
 
-interface OpenLoadRow extends Omit<OpenLoad, 'origin' | 'destination' | 'pickupTo'> {
+interface OpenLoadRow extends Omit<OpenLoad, 'origin' | 'destination' | 'pickupFrom' | 'pickupTo'> {
   originLat: number;
   originLng: number;
   destinationLat: number;
   destinationLng: number;
+  pickupFrom: Date;
   pickupTo: Date;
 }
 
@@ -21,7 +22,7 @@ const openLoadRows = (db: Db): SelectQueryBuilder<Database, 'loads', OpenLoadRow
     .where(isOpenLoad)
     .select(['id', 'originLat', 'originLng', 'destinationLat', 'destinationLng', 'routeKm'])
     .select(['vehicleType', 'loadType', 'weightKg', 'volumeM3', 'bodies'])
-    .select(['pickupTo', 'durationMin']);
+    .select(['pickupFrom', 'pickupTo', 'durationMin']);
 
 /** The open loads by the vehicle that they need. It may hold some whose window has just ended. */
 export class OpenLoads implements Copy<OpenLoadRow> {
@@ -43,6 +44,7 @@ export class OpenLoads implements Copy<OpenLoadRow> {
       weightKg: row.weightKg,
       volumeM3: row.volumeM3,
       bodies: row.bodies,
+      pickupFrom: row.pickupFrom.getTime(),
       pickupTo: row.pickupTo.getTime(),
       durationMin: row.durationMin,
     });
