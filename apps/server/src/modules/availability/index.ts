@@ -14,7 +14,12 @@ import type { Host, Job, Module, Services, Tx } from '../../services';
 import { accountClosed, accountPurged, roleChanging } from '../accounts';
 import { loadClosed, loadReopened, mirrorOpenLoads } from '../loads';
 import { offerMade, offerWithdrawn } from '../offers';
-import { shipmentAssigned, shipmentCancelled, shipmentDelivered } from '../shipments';
+import {
+  shipmentAssigned,
+  shipmentCancelled,
+  shipmentDelivered,
+  shipmentLoaded,
+} from '../shipments';
 import { vehicleRemoved, vehicleSaved, type Reading } from '../vehicles';
 import { forgetAlertsOf, sendNextAlerts } from './alerts';
 import { demandOfLoad, demandOfQuery, openLoadOf, refusePastDay } from './demand';
@@ -30,6 +35,7 @@ import {
   endPostsLeftBehind,
   expirePast,
   followBooking,
+  followLoading,
   followRelease,
   followVehicle,
   forgetUser,
@@ -162,12 +168,12 @@ function followEvents(host: Host, alerts: Job): void {
     await followBooking(tx, change);
     await expireUnfitInvites(tx, { vehicleId: change.shipment.vehicleId });
   });
-  for (const event of [shipmentCancelled, shipmentDelivered])
+  for (const event of [shipmentLoaded, shipmentCancelled, shipmentDelivered])
     host.on(event, async (change, tx) => {
-      await followRelease(tx, change);
+      await (event === shipmentLoaded ? followLoading : followRelease)(tx, change);
       tx.afterCommit(alerts.wake);
     });
-  for (const event of [shipmentAssigned, shipmentCancelled, shipmentDelivered])
+  for (const event of [shipmentAssigned, shipmentLoaded, shipmentCancelled, shipmentDelivered])
     host.on(event, ({ shipment }, tx) => {
       tx.changed({ companyId: shipment.companyId }, 'availability');
       tx.changed({ userId: shipment.carrierId }, 'availability');

@@ -237,8 +237,8 @@ describe('alerts', () => {
     ]);
   });
 
-  test.each(['cancellation', 'delivery'])(
-    'the room that a %s gives back is news to those who needed it',
+  test.each(['a cancellation', 'a delivery', 'loading a day early'])(
+    'the room that %s gives back is news to those who needed it',
     async (ending) => {
       const [post, rival] = [await postTruck(carrier), await server.signUp('cargo')];
       const deal = { owner: rival, carrier };
@@ -250,8 +250,10 @@ describe('alerts', () => {
       const waiting = await postCargo(owner);
       await postCargo(owner, { weightKg: 4000 });
 
-      if (ending === 'delivery') await deliver(deal, shipment);
-      else await carrier.call(shipmentRoutes.cancel, { params: shipment });
+      if (ending === 'a delivery') server.clock.set(Date.parse(waiting.pickupTo) - 10 * MINUTE_MS);
+      if (ending === 'a cancellation')
+        await carrier.call(shipmentRoutes.cancel, { params: shipment });
+      else await deliver(deal, shipment);
       expect(await alertsOf(owner)).toMatchObject([{ loadId: waiting.id }]);
       // A reopened load is not offered the vehicle that gave it up.
       expect(await alertsOf(rival)).toEqual([]);

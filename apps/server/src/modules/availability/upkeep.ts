@@ -79,11 +79,16 @@ export async function followRelease(tx: Tx, { shipment, load }: ShipmentChange):
     tx.now,
   );
   const before = await openPostsOf(tx, [shipment.vehicleId]);
-  for (const { vehicle } of before) vehicle.holds = [...vehicle.holds, ...ended];
+  for (const { vehicle } of before)
+    vehicle.holds = [...vehicle.holds.filter((hold) => hold.shipmentId !== shipment.id), ...ended];
   await alertOfChanges(tx, before);
   await noteChanges(tx, 'availability', before);
   if (load.status === 'open') await withholdAlert(tx, shipment);
 }
+
+/** A hold moves to the time of loading, which gives back the time that was planned. */
+export const followLoading = (tx: Tx, change: ShipmentChange): Promise<void> =>
+  followRelease(tx, { ...change, shipment: { ...change.shipment, loadedAt: null } });
 
 /** A post from before the booking says where the vehicle was, which the delivery has disproved. */
 export async function endPostsLeftBehind(
