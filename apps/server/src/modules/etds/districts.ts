@@ -33,8 +33,15 @@ const listRows = z
 
 function readRows(file: string): z.output<typeof listRows> {
   try {
-    const options = { columns: true, bom: true, trim: true, skip_empty_lines: true } as const;
-    return listRows.parse(parse(readFileSync(file), options));
+    const rows = parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)), {
+      columns: (headings: string[]) => headings.map((heading) => heading.toLowerCase()),
+      delimiter: [',', ';', '\t'],
+      record_delimiter: ['\r\n', '\n', '\r'],
+      trim: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+    });
+    return listRows.parse(rows);
   } catch (error) {
     const reason =
       error instanceof z.ZodError
