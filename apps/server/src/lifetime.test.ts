@@ -1,6 +1,7 @@
 import { done, route } from '@freight-match/core';
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
+import { connect } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { nextEvent, PASSWORD, signUpAt, startServer, temporaryFolder } from '../test';
 import { runFreight, spawnServer } from '../test/process';
@@ -9,6 +10,8 @@ test('at SIGTERM a request under way is answered, sockets are sent elsewhere, an
   const server = await spawnServer({ env: { DATA_DIR: temporaryFolder() } });
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   const dropped = nextEvent(await (await signUpAt(server.url, 'cargo')).socket(), 'disconnect');
+  const unused = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(unused, 'connect');
   const slow = request(`${server.url}/auth/signup`, {
     method: 'POST',
     headers: { 'content-type': 'application/json', expect: '100-continue' },

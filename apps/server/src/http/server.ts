@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import { MINUTE_MS, SECOND_MS } from '@freight-match/core';
 import { fastify, type FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+import type { Socket } from 'node:net';
 import type { Services } from '../services';
 import { serveDocs } from './docs';
 import { errorSender } from './errors';
@@ -50,8 +51,17 @@ function acceptEmptyJson(http: FastifyInstance): void {
 
 /** Node closes only those that are idle when draining begins, and the rest linger for a minute. */
 function closeConnectionsAsTheyFallIdle(http: FastifyInstance): void {
+  const open = new Set<Socket>();
+  http.server.on('connection', (socket) => open.add(socket.on('close', () => open.delete(socket))));
+
+  function closeIdle(): void {
+    http.server.closeIdleConnections();
+    // Browsers and proxies connect ahead of need, and Node counts such a connection as busy.
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   http.addHook('preClose', (done) => {
-    const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    const sweep = setInterval(closeIdle, IDLE_SWEEP_MS).unref();
     http.server.once('close', () => clearInterval(sweep));
     done();
   });
