@@ -64,8 +64,10 @@ async function offerAndAccept(owner: Person, carrier: Person, vehicleId: string)
 
   await toastOf(owner, 'Yeni teklif').click();
   await shown(owner, /^accept-offer-/).click();
-  await owner.byId('confirm-yes').click();
-  await expect(toastOf(carrier, 'Teklifiniz kabul edildi')).toBeVisible();
+  await Promise.all([
+    expect(toastOf(carrier, 'Teklifiniz kabul edildi')).toBeVisible(),
+    owner.byId('confirm-yes').click(),
+  ]);
 }
 
 test('a full load is posted from a search, and the invited truck wins it', async ({ person }) => {

@@ -31,6 +31,10 @@ async function settle({ page, byId }: Browser) {
   await page.waitForLoadState('networkidle');
   await expect(byId('spinner')).toHaveCount(0);
   await expect(byId('crashed-screen').or(byId('retry')).or(byId('not-found'))).toHaveCount(0);
+  // A sheet may still be rising.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
+  );
 }
 
 /** axe is slow, so it sees the phone's layout in one language and the desk's in the other. */

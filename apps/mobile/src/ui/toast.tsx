@@ -13,6 +13,9 @@ import { useLayout } from './use-layout';
 
 type Show = (title: string, more?: { text?: string; onPress?: () => void }) => void;
 
+/** Time to read it and still reach it. */
+const PRESSABLE_FOR_MS = 8000;
+
 let showing: ToastShowParams | undefined;
 
 const shower =
@@ -22,6 +25,7 @@ const shower =
       type,
       text1: title,
       text2: text,
+      visibilityTime: onPress && PRESSABLE_FOR_MS,
       onHide: () => (showing = undefined),
       onPress() {
         Toast.hide();
