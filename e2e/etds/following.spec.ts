@@ -84,6 +84,27 @@ test('the notice of a first failure opens the report, and filing by hand cancels
   ]);
 });
 
+test('a refused cancellation keeps the filing by hand, and offers only to cancel again', async ({
+  person,
+  standIn,
+}) => {
+  const carrier = await person('carrier');
+  const { byId } = carrier;
+  await connect(carrier);
+  standIn.setSwitches({ fault: 'refuse_load', times: 1 });
+  const { id } = await afterFirstTry(carrier);
+  standIn.setSwitches({ fault: 'reject', operation: 'seferIptalEtV3', times: 1 });
+
+  await carrier.open(`reports/${id}`);
+  await byId('file-by-hand').click();
+  await byId('confirm-yes').click();
+  await expect(byId('report-standing')).toContainText('bizim kopyamız iptal edilemedi');
+  await expect(byId('edit-report')).toHaveCount(0);
+  await expect(byId('resend-report')).toHaveText('İptali yeniden dene');
+  await byId('resend-report').click();
+  await expect(byId('report-status')).toHaveText('İptal edildi');
+});
+
 test('a report that has run out of tries says so, on Home too, and can be sent again', async ({
   person,
   standIn,

@@ -32,8 +32,9 @@ export const etdsAccount = z.object({
   /** Whether entering a loading code files the shipment's report. */
   automatic: z.boolean(),
   blockedBy: queueBlock.nullable(),
-  /** How many reports are queued or being sent, and how many were rejected or have failed. */
+  /** How many reports are queued or being sent, cancellations aside. */
   waiting: z.int(),
+  /** How many were rejected or have failed, refused cancellations aside. */
   needingAttention: z.int(),
   /** How many of the waiting ones have had a try that came to nothing. */
   delayed: z.int(),

@@ -102,7 +102,10 @@ export const etdsReport = z.object({
   /** Null unless the report is queued and nothing blocks the queue. */
   nextTryAt: timestamp.nullable(),
   blockedBy: queueBlock.nullable(),
-  /** Set from the request on. The status is `cancelled` once the ministry holds no copy of ours. */
+  /**
+   * Set from the request on. The status is `cancelled` once the ministry holds no copy of ours,
+   * and `rejected` if it refuses to remove one.
+   */
   cancellation: z.object({ reason: z.string(), filedByHand: z.boolean() }).nullable(),
   createdAt: timestamp,
   updatedAt: timestamp,

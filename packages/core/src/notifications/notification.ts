@@ -55,14 +55,21 @@ export const notificationSubject = z
   .partial();
 export type NotificationSubject = z.output<typeof notificationSubject>;
 
+const wording = z.object({ tr: z.string(), en: z.string() });
+
 export const inboxEntry = notificationSubject.extend({
   id,
   type: z.enum(Object.keys(notificationKinds) as NotificationType[]),
-  text: z.object({ tr: z.string(), en: z.string() }),
+  /** Given where the type's usual title would mislead. */
+  title: wording.optional(),
+  text: wording,
   createdAt: timestamp,
   readAt: timestamp.nullable(),
 });
 export type InboxEntry = z.output<typeof inboxEntry>;
+
+export const notificationTitle = ({ type, title }: InboxEntry): Text =>
+  title ?? notificationKinds[type].title;
 
 export const notificationRoutes = {
   list: route({

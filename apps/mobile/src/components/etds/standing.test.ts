@@ -10,6 +10,7 @@ const fresh = {
 } as const;
 const accepted = { status: 'accepted', reference: '27030500000001' } as const;
 const cancellation = { reason: 'Arıza', filedByHand: false };
+const byHand = { ...cancellation, filedByHand: true };
 
 it.each([
   ['filed', accepted],
@@ -25,7 +26,10 @@ it.each([
   ['cancelFailed', { ...accepted, status: 'failed', cancellation }],
   ['cancelRefused', { ...accepted, error: 'Süre geçti' }],
   ['cancelled', { ...accepted, status: 'cancelled', cancellation }],
-  ['filedByHand', { status: 'cancelled', cancellation: { ...cancellation, filedByHand: true } }],
+  ['filedByHand', { status: 'cancelled', cancellation: byHand }],
+  ['recordStands', { status: 'rejected', error: 'Süre geçti', cancellation }],
+  ['copyCancelling', { error: 'HTTP 503', cancellation: byHand }],
+  ['copyStands', { status: 'rejected', error: 'Süre geçti', cancellation: byHand }],
 ] as const)('a report stands as %s with %j', (standing, facts) => {
   expect(standingOf({ ...fresh, ...facts })).toBe(standing);
 });

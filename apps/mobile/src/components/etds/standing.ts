@@ -16,7 +16,10 @@ export const standingTones = {
   cancelRefused: 'danger',
   cancelFailed: 'danger',
   cancelled: 'info',
+  recordStands: 'warning',
   filedByHand: 'info',
+  copyCancelling: 'info',
+  copyStands: 'warning',
 } as const satisfies Record<string, NoticeTone>;
 export type Standing = keyof typeof standingTones;
 
@@ -29,7 +32,11 @@ type Facts = Pick<
 export function standingOf(report: Facts): Standing {
   const { status, reference, error, cancellation } = report;
   if (status === 'cancelled') return cancellation?.filedByHand ? 'filedByHand' : 'cancelled';
-  if (cancellation) return status === 'failed' ? 'cancelFailed' : 'cancelling';
+  if (cancellation) {
+    if (status === 'failed') return 'cancelFailed';
+    if (status === 'rejected') return cancellation.filedByHand ? 'copyStands' : 'recordStands';
+    return cancellation.filedByHand ? 'copyCancelling' : 'cancelling';
+  }
   if (status === 'accepted' && error) return 'cancelRefused';
   if (status === 'accepted') return report.test ? 'filedAsTest' : 'filed';
   if (status === 'rejected') return reference ? 'changeRejected' : 'rejected';

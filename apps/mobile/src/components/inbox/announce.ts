@@ -1,6 +1,7 @@
 import {
   notificationKinds,
   notificationSubject,
+  notificationTitle,
   type InboxEntry,
   type User,
 } from '@freight-match/core';
@@ -15,7 +16,7 @@ function messageOf(entry: InboxEntry): PushMessage {
   const language = currentLanguage();
   return {
     id: entry.id,
-    title: notificationKinds[entry.type].title[language],
+    title: notificationTitle(entry)[language],
     body: entry.text[language],
     subject: { ...notificationSubject.parse(entry), type: entry.type },
   };

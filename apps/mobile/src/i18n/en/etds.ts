@@ -65,7 +65,7 @@ export const etds: typeof tr = {
     },
     cancelFailed: {
       title: 'The cancellation did not get through',
-      text: 'We have stopped trying. Send it again, or check the record on e-Devlet.',
+      text: 'We have stopped trying. Try again, or check the record on e-Devlet.',
     },
     cancelled: {
       title: 'This report no longer counts',
@@ -74,6 +74,18 @@ export const etds: typeof tr = {
     filedByHand: {
       title: 'You filed it yourself',
       text: 'We no longer send this trip. We cannot check your filing on e-Devlet from here.',
+    },
+    copyCancelling: {
+      title: 'You filed it yourself',
+      text: 'All that is left is to cancel any copy that we sent. We are seeing to that.',
+    },
+    copyStands: {
+      title: 'You filed it yourself, but our copy could not be cancelled',
+      text: 'The ministry may hold this trip twice. Check it on e-Devlet.',
+    },
+    recordStands: {
+      title: 'The ministry refused to cancel it',
+      text: 'What we sent stays in its record, and may be incomplete. Check it on e-Devlet.',
     },
   },
   blocked: {
@@ -186,6 +198,7 @@ export const etds: typeof tr = {
     editAndResend: 'Edit and resend',
     resend: 'Send now',
     resendAsItIs: 'Resend unchanged',
+    retryCancellation: 'Try cancelling again',
     correct: 'Correct the report',
     copy: 'Copy to a new report',
   },

@@ -57,12 +57,24 @@ export const etds = {
     cancelRefused: { title: 'Bakanlık iptali reddetti', text: 'Bildirim olduğu gibi duruyor.' },
     cancelFailed: {
       title: 'İptal iletilemedi',
-      text: 'Denemeler sona erdi. Yeniden gönderin ya da kaydı e-Devlet’ten kontrol edin.',
+      text: 'Denemeler sona erdi. Yeniden deneyin ya da kaydı e-Devlet’ten kontrol edin.',
     },
     cancelled: { title: 'Bu bildirim geçerli değil', text: 'Sefer yapılacaksa yeniden bildirin.' },
     filedByHand: {
       title: 'Kendiniz bildirdiniz',
       text: 'Bu seferi artık göndermiyoruz. e-Devlet’teki bildiriminizi buradan doğrulayamayız.',
+    },
+    copyCancelling: {
+      title: 'Kendiniz bildirdiniz',
+      text: 'Geriye yalnızca, varsa bizim gönderdiğimiz kopyanın iptali kaldı. Bunu biz takip ediyoruz.',
+    },
+    copyStands: {
+      title: 'Kendiniz bildirdiniz, ama bizim kopyamız iptal edilemedi',
+      text: 'Sefer Bakanlık kaydında iki kez görünebilir. e-Devlet’ten kontrol edin.',
+    },
+    recordStands: {
+      title: 'Bakanlık iptali reddetti',
+      text: 'Gönderdiğimiz kayıt Bakanlıkta duruyor ve eksik olabilir. e-Devlet’ten kontrol edin.',
     },
   },
   blocked: {
@@ -174,6 +186,7 @@ export const etds = {
     editAndResend: 'Düzenle ve yeniden gönder',
     resend: 'Şimdi gönder',
     resendAsItIs: 'Değiştirmeden gönder',
+    retryCancellation: 'İptali yeniden dene',
     correct: 'Bildirimi düzelt',
     copy: 'Yeni bildirime kopyala',
   },

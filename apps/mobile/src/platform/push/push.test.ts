@@ -75,6 +75,12 @@ test('an unread entry is shown once, however often the inbox is read', async () 
   ]);
 });
 
+test("an entry's own title replaces that of its type", async () => {
+  const title = { tr: 'İptal edilemedi', en: 'Not cancelled' };
+  await announce(reader, [entry('copy', { type: 'report_delayed', title })]);
+  expect(shown()).toMatchObject([{ title: title.tr }]);
+});
+
 test('a muted group stays off the device', async () => {
   await announce({ ...reader, mutedNotifications: ['matches'] }, [
     entry('invite'),

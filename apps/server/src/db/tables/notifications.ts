@@ -7,7 +7,7 @@ export interface NotificationsTables {
     userId: string;
     type: NotificationType;
     text: JSONColumnType<Text>;
-    subject: JSONColumnType<NotificationSubject>;
+    subject: JSONColumnType<NotificationSubject & { title?: Text }>;
     createdAt: Date;
     readAt: Date | null;
   };

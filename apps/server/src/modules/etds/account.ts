@@ -1,6 +1,6 @@
 import type { EtdsAccount, EtdsCredentials } from '@freight-match/core';
 import { createUetdsClient, type Outcome } from '@freight-match/uetds';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../db';
 import { Refusal } from '../../http';
 import type { Services, Tx } from '../../services';
@@ -17,8 +17,12 @@ import {
 } from './connection';
 import { announce } from './events';
 import { queueIsBlocked } from './messages';
+import { isWaiting } from './rows';
 
 type AccountChange = Partial<Insertable<Database['etdsAccounts']>>;
+
+/** Not a refused cancellation: the carrier can do nothing here that would end its warning. */
+const needsAttention = sql<boolean>`(status = 'failed' or (status = 'rejected' and cancellation is null))`;
 
 export async function readAccount(
   { db, config }: Services,
@@ -28,16 +32,9 @@ export async function readAccount(
   const counts = await db
     .selectFrom('etdsReports')
     .select(({ fn }) => [
-      fn.countAll<number>().filterWhere('status', 'in', ['queued', 'sending']).as('waiting'),
-      fn
-        .countAll<number>()
-        .filterWhere('status', 'in', ['rejected', 'failed'])
-        .as('needingAttention'),
-      fn
-        .countAll<number>()
-        .filterWhere('status', 'in', ['queued', 'sending'])
-        .filterWhere('setbacks', '>', 0)
-        .as('delayed'),
+      fn.countAll<number>().filterWhere(isWaiting).as('waiting'),
+      fn.countAll<number>().filterWhere(needsAttention).as('needingAttention'),
+      fn.countAll<number>().filterWhere(isWaiting).filterWhere('setbacks', '>', 0).as('delayed'),
     ])
     .where('carrierId', '=', carrierId)
     .where('status', 'not in', ['accepted', 'cancelled'])

@@ -102,8 +102,8 @@ const troubles: Record<'file' | 'correct' | 'cancel', Record<Trouble, Text>> = {
   },
   cancel: {
     delayed: {
-      tr: 'U-ETDS’de henüz iptal edilemedi; denemeyi sürdürüyoruz.',
-      en: 'is not cancelled at U-ETDS yet; we keep trying.',
+      tr: 'için gönderdiğimiz kayıt henüz iptal edilemedi; denemeyi sürdürüyoruz.',
+      en: 'may still have our copy at U-ETDS; we keep trying to cancel it.',
     },
     rejected: {
       tr: 'iptal edilemedi: U-ETDS isteği reddetti ve kayıt duruyor.',
@@ -126,12 +126,18 @@ const tripName = ({ plate, startsAt }: Trip): Text => ({
   en: `The trip of ${formatPlate(plate)} on ${formatMoment(startsAt, 'en')}`,
 });
 
+const notCancelled: Text = {
+  tr: 'U-ETDS kaydı iptal edilemedi',
+  en: 'U-ETDS record not cancelled',
+};
+
 export const reportTrouble = (
   purpose: keyof typeof troubles,
   trouble: Trouble,
   trip: Trip,
 ): Message => ({
   type: `report_${trouble}`,
+  title: purpose === 'cancel' ? notCancelled : undefined,
   text: joined(tripName(trip), troubles[purpose][trouble]),
 });
 

@@ -279,6 +279,61 @@ describe('never twice', () => {
     expect(standIn.trips()).toMatchObject([{ cancellation: { code: '1' }, loads: [] }]);
   });
 
+  it('remembers a filing by hand when our copy cannot be cancelled, and resends only the cancellation', async () => {
+    const { standIn, addCarrier, send } = await startReporting();
+    const carrier = await addCarrier();
+    standIn.setSwitches({ fault: 'refuse_load', times: 1 });
+    const saved = await carrier.save();
+    await send();
+    standIn.setSwitches({ fault: 'reject', operation: 'seferIptalEtV3', times: 1 });
+    await carrier.call(reportRoutes.fileByHand, { params: saved });
+    await send();
+    expect(await carrier.reread(saved)).toMatchObject({
+      status: 'rejected',
+      cancellation: { filedByHand: true },
+    });
+
+    await carrier.call(reportRoutes.resend, { params: saved });
+    await send();
+    expect((await carrier.reread(saved)).status).toBe('cancelled');
+    expect(standIn.trips()).toMatchObject([{ cancellation: { code: '1' }, loads: [] }]);
+  });
+
+  it.each(['cancel', 'fileByHand'] as const)(
+    'lets %s end the warning for a change that came too late',
+    async (action) => {
+      const { server, addCarrier, send } = await startReporting();
+      const carrier = await addCarrier();
+      const warnings = async () => (await carrier.call(etdsAccountRoutes.get)).needingAttention;
+      const saved = await carrier.save();
+      await send();
+      server.clock.advance(6 * DAY_MS);
+      const body = { ...saved.payload, trailerPlate: '41 DRS 41' };
+      await carrier.call(reportRoutes.edit, { params: saved, body });
+      await send();
+      expect(await warnings()).toBe(1);
+      await carrier.call(reportRoutes[action], { params: saved });
+      await send();
+      expect((await carrier.reread(saved)).error).toContain('5 gün');
+      expect(await warnings()).toBe(0);
+    },
+  );
+
+  it('does not call a trip unsent once it is filed by hand during an outage', async () => {
+    const { standIn, addCarrier, send } = await startReporting();
+    const carrier = await addCarrier();
+    standIn.setSwitches({ fault: 'unavailable' });
+    const saved = await carrier.save();
+    await send();
+    await carrier.call(reportRoutes.fileByHand, { params: saved });
+    await send();
+    expect((await carrier.reread(saved)).status).toBe('queued');
+    expect(await carrier.call(etdsAccountRoutes.get)).toMatchObject({ waiting: 0, delayed: 0 });
+    expect((await carrier.call(notificationRoutes.list)).items[0]?.title?.en).toBe(
+      'U-ETDS record not cancelled',
+    );
+  });
+
   it('leaves standing a trip of ours that the carrier completed on e-Devlet', async () => {
     const { standIn, addCarrier, send, filed } = await startReporting();
     const carrier = await addCarrier();

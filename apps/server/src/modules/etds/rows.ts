@@ -17,6 +17,9 @@ export type ReportRow = Selectable<Database['etdsReports']>;
 /** A trip that was filed by hand counts too: reporting it here would file it twice. */
 export const isNotWithdrawn = sql<boolean>`coalesce((cancellation ->> 'filedByHand')::boolean, true)`;
 
+/** A filing or a change is still to be sent. A cancellation leaves no trip unreported. */
+export const isWaiting = sql<boolean>`(status in ('queued', 'sending') and cancellation is null)`;
+
 type TripColumns = Pick<ReportRow, 'vehicleId' | 'startsAt' | 'endsAt' | 'searchText'> & {
   payload: string;
 };

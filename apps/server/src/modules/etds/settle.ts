@@ -113,10 +113,13 @@ function afterTry(current: ReportRow, attempt: Attempt, now: Date): Settlement {
   if (setback.outcome === 'account')
     return { next: { ...current, status: 'queued', error: words } };
   if (setback.outcome === 'rejected') {
-    // A refused cancellation leaves the report as it was.
-    const status = report.cancellation && attempt.isFiled ? 'accepted' : 'rejected';
+    // A whole filing that cannot be cancelled is still the trip's report. Any other keeps its
+    // cancellation, or a resend would file what the carrier has withdrawn or filed by hand.
+    const stillCounts = attempt.isFiled && report.cancellation?.filedByHand === false;
     return {
-      next: { ...finished, status, cancellation: null, error: words },
+      next: stillCounts
+        ? { ...finished, status: 'accepted', cancellation: null, error: words }
+        : { ...finished, status: 'rejected', error: words },
       message: about('rejected'),
     };
   }

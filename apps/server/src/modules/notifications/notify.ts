@@ -7,6 +7,7 @@ import { membersOf } from '../accounts';
 /** Its text outlives the people in it, so it holds no name, plate or code. */
 export interface Message extends NotificationSubject {
   type: NotificationType;
+  title?: Text;
   text: Text;
 }
 

@@ -19,12 +19,14 @@ import { Button, Menu, MenuItem, Stack } from '../../../ui';
 export function SendActions({ report }: { report: EtdsReport }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, status, blockedBy, reference } = report;
+  const { id, status, blockedBy, reference, cancellation } = report;
   const input = { params: { id } };
   if (!reportAllows(report, 'resend')) return null;
+  const again = status === 'rejected' ? 'resendAsItIs' : 'resend';
+  const sending = cancellation ? 'retryCancellation' : again;
   return (
     <Stack gap="sm">
-      {status === 'rejected' && (
+      {sending === 'resendAsItIs' && (
         <Button
           label={t('etds.detail.editAndResend')}
           testID="edit-report"
@@ -33,8 +35,8 @@ export function SendActions({ report }: { report: EtdsReport }): ReactNode {
       )}
       {!blockedBy && (
         <ActionButton
-          variant={status === 'rejected' ? 'soft' : 'main'}
-          label={t(status === 'rejected' ? 'etds.detail.resendAsItIs' : 'etds.detail.resend')}
+          variant={sending === 'resend' ? 'main' : 'soft'}
+          label={t(`etds.detail.${sending}`)}
           testID="resend-report"
           disabled={status === 'sending'}
           route={reportRoutes.resend}

@@ -1,6 +1,6 @@
 import type { ReportFilter, ReportStatus } from '@freight-match/core';
 
-/** The quick choices above the list. They match the two counts of the account. */
+/** The quick choices above the list. */
 const views = {
   all: [],
   waiting: ['queued', 'sending'],

@@ -1,6 +1,7 @@
 import {
   notificationKinds,
   notificationRoutes,
+  notificationTitle,
   type InboxEntry,
   type NotificationGroup,
 } from '@freight-match/core';
@@ -43,7 +44,8 @@ function InboxCard({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const open = useOpenNotification();
-  const { group, title } = notificationKinds[entry.type];
+  const { group } = notificationKinds[entry.type];
+  const title = notificationTitle(entry);
   const unread = entry.readAt === null;
   const words = [unread && t('notifications.new'), title[language], entry.text[language]];
   return (
