@@ -18,16 +18,13 @@ import type { Services } from '../../services';
 import { cachedCodeLists } from './code-lists';
 import { storedCrew } from './crews';
 import { resolveEnd } from './districts';
+import { senderOf } from './senders';
 
 type Problems = Record<string, Text>;
 
 export type Preparation = { ok: true; prepared: StoredTrip } | { ok: false; problems: Problems };
 
-interface ShipmentNumbers {
-  cargoOwnerId: string;
-  sender: string;
-  receiver: string | null;
-}
+type ShipmentNumbers = Record<'sender' | 'receiver', Omit<StoredParty, 'name'>>;
 
 /** What the inputs refer to. It holds only what is the carrier's own. */
 interface Facts {
@@ -81,17 +78,22 @@ async function gatherFacts(
       : await db
           .selectFrom('shipments')
           .innerJoin('loads', 'loads.id', 'shipments.loadId')
-          .innerJoin('users', 'users.id', 'shipments.cargoOwnerId')
-          .select(['shipments.id', 'cargoOwnerId', 'users.taxOrIdNo as sender'])
+          .select(['shipments.id', 'shipments.companyId', 'cargoOwnerId'])
           .select(sql<string | null>`loads.recipient ->> 'taxOrIdNo'`.as('receiver'))
           .where('carrierId', '=', carrierId)
           .where('shipments.status', '!=', 'cancelled')
           .where('shipments.id', '=', among(named))
           .execute();
+  const numbers = new Map<string, ShipmentNumbers>();
+  for (const shipment of shipments)
+    numbers.set(shipment.id, {
+      sender: await senderOf(db, shipment),
+      receiver: { taxOrIdNo: shipment.receiver ?? '', suppliedBy: shipment.cargoOwnerId },
+    });
   return {
     services,
     plates: new Map(vehicles.map(({ id, plate }) => [id, plate])),
-    shipments: new Map(shipments.map((shipment) => [shipment.id, shipment])),
+    shipments: numbers,
     goodsKinds: (await cachedCodeLists(db)).goodsKinds,
   };
 }
@@ -121,8 +123,9 @@ function prepareLoad(
     if (taxOrIdNo && !isMaskedIdNo(taxOrIdNo)) return { name, taxOrIdNo, suppliedBy: null };
     const before = earlier.find((each) => shipmentId && each.shipmentId === shipmentId)?.[side];
     if (before?.suppliedBy) return { ...before, name };
-    if (!shipment?.[side]) fault(`${side}.taxOrIdNo`, partyNumberNeeded);
-    return { name, taxOrIdNo: shipment?.[side] ?? '', suppliedBy: shipment?.cargoOwnerId ?? null };
+    const current = shipment?.[side] ?? { taxOrIdNo: '', suppliedBy: null };
+    if (!current.taxOrIdNo) fault(`${side}.taxOrIdNo`, partyNumberNeeded);
+    return { ...current, name };
   }
 
   function end(side: 'origin' | 'destination'): ReportedEnd {

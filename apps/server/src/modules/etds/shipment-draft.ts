@@ -20,6 +20,7 @@ import type { ShipmentRow } from '../shipments';
 import { cachedCodeLists } from './code-lists';
 import { findCrew, storedCrew } from './crews';
 import type { ReportRow } from './rows';
+import { senderOf } from './senders';
 
 const SHORTEST_TRIP_MINUTES = 30;
 
@@ -105,11 +106,7 @@ export async function draftOf(
     .selectAll()
     .where('id', '=', shipment.loadId)
     .executeTakeFirstOrThrow();
-  const owner = await db
-    .selectFrom('users')
-    .select(['name', 'companyName', 'taxOrIdNo'])
-    .where('id', '=', shipment.cargoOwnerId)
-    .executeTakeFirstOrThrow();
+  const sender = await senderOf(db, shipment);
   const run = await reportOfRun({ db, now }, shipment, load.loadType);
   const { goodsKinds, perishableKinds } = await cachedCodeLists(db);
 
@@ -129,7 +126,7 @@ export async function draftOf(
     crew,
     startsAt,
     endsAt,
-    sender: { name: owner.companyName ?? owner.name, taxOrIdNo: maskIdNo(owner.taxOrIdNo) },
+    sender: { name: sender.name, taxOrIdNo: maskIdNo(sender.taxOrIdNo) },
     receiver: {
       name: receiverName,
       taxOrIdNo: given.receiverTaxOrIdNo ?? (recipientNumber ? maskIdNo(recipientNumber) : null),

@@ -1,10 +1,12 @@
 import {
   codeListRoutes,
+  companyRoutes,
   etdsAccountRoutes,
   HOUR_MS,
   loadRoutes,
   notificationRoutes,
   offerRoutes,
+  profileRoutes,
   reportAssistanceRoutes,
   reportRoutes,
   reportSheetRoutes,
@@ -38,8 +40,8 @@ async function startMarketplace({ automatic = true, usualDriver = true } = {}) {
       body: { driverIdNo: '12345678950', trailerPlate: '41 DRS 41' },
     });
 
-  async function assign(changes: LoadChanges = {}): Promise<Shipment> {
-    const load = await owner.call(loadRoutes.post, {
+  async function assign(changes: LoadChanges = {}, poster = owner): Promise<Shipment> {
+    const load = await poster.call(loadRoutes.post, {
       body: {
         origin: server.services.geo.findDistrict(41, 'Gebze')!,
         destination: server.services.geo.findDistrict(6, 'Çankaya')!,
@@ -58,7 +60,7 @@ async function startMarketplace({ automatic = true, usualDriver = true } = {}) {
       params: load,
       body: { vehicleId: carrier.vehicleId, priceTry: 9000 },
     });
-    return owner.call(offerRoutes.accept, { params: offer });
+    return poster.call(offerRoutes.accept, { params: offer });
   }
   const enterCode = ({ id, loadingCode = '' }: Shipment) =>
     carrier.call(shipmentRoutes.enterLoadingCode, { params: { id }, body: { code: loadingCode } });
@@ -92,6 +94,22 @@ describe('automatic reporting', () => {
           },
         ],
       },
+    ]);
+  });
+
+  it("names the team's founder as the sender of a colleague's load", async () => {
+    const { server, owner, assign, enterCode, send, filed } = await startMarketplace();
+    const colleague = await server.signUp('cargo', { taxOrIdNo: '10000000146' });
+    const { invitation } = await owner.call(companyRoutes.invite);
+    await colleague.call(companyRoutes.join, { body: { code: invitation!.code } });
+    await enterCode(await assign({}, colleague));
+    await send();
+    expect(filed()[0]?.loads).toMatchObject([
+      { fields: { gonderenUnvan: 'Yılmaz Gıda', gonderenVergiNo: OWNER_NUMBER } },
+    ]);
+    const stored = server.db.selectFrom('etdsReports').select('payload');
+    expect((await stored.executeTakeFirstOrThrow()).payload.loads).toMatchObject([
+      { sender: { suppliedBy: owner.id }, receiver: { suppliedBy: colleague.id } },
     ]);
   });
 
