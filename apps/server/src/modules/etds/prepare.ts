@@ -122,8 +122,10 @@ function prepareLoad(
     const { name, taxOrIdNo } = load[side];
     if (taxOrIdNo && !isMaskedIdNo(taxOrIdNo)) return { name, taxOrIdNo, suppliedBy: null };
     const before = earlier.find((each) => shipmentId && each.shipmentId === shipmentId)?.[side];
-    if (before?.suppliedBy) return { ...before, name };
     const current = shipment?.[side] ?? { taxOrIdNo: '', suppliedBy: null };
+    // Whoever gave a number may have corrected it. A successor's would not match the name.
+    const supersedes = current.taxOrIdNo !== '' && current.suppliedBy === before?.suppliedBy;
+    if (before?.suppliedBy && !supersedes) return { ...before, name };
     if (!current.taxOrIdNo) fault(`${side}.taxOrIdNo`, partyNumberNeeded);
     return { ...current, name };
   }

@@ -62,10 +62,16 @@ async function startMarketplace({ automatic = true, usualDriver = true } = {}) {
     });
     return poster.call(offerRoutes.accept, { params: offer });
   }
+  async function addColleague() {
+    const colleague = await server.signUp('cargo', { taxOrIdNo: '10000000146' });
+    const { invitation } = await owner.call(companyRoutes.invite);
+    await colleague.call(companyRoutes.join, { body: { code: invitation!.code } });
+    return colleague;
+  }
   const enterCode = ({ id, loadingCode = '' }: Shipment) =>
     carrier.call(shipmentRoutes.enterLoadingCode, { params: { id }, body: { code: loadingCode } });
   const stateOf = ({ id }: Shipment) => carrier.call(shipmentReportRoutes.get, { params: { id } });
-  return { ...reporting, carrier, owner, assign, enterCode, stateOf };
+  return { ...reporting, carrier, owner, addColleague, assign, enterCode, stateOf };
 }
 
 describe('automatic reporting', () => {
@@ -98,10 +104,9 @@ describe('automatic reporting', () => {
   });
 
   it("names the team's founder as the sender of a colleague's load", async () => {
-    const { server, owner, assign, enterCode, send, filed } = await startMarketplace();
-    const colleague = await server.signUp('cargo', { taxOrIdNo: '10000000146' });
-    const { invitation } = await owner.call(companyRoutes.invite);
-    await colleague.call(companyRoutes.join, { body: { code: invitation!.code } });
+    const { server, owner, addColleague, assign, enterCode, send, filed } =
+      await startMarketplace();
+    const colleague = await addColleague();
     await enterCode(await assign({}, colleague));
     await send();
     expect(filed()[0]?.loads).toMatchObject([
@@ -442,6 +447,26 @@ describe('a report that names a shipment', () => {
     expect((await carrier.refused(reportRoutes.pdf, { params: report })).message).toContain(
       report.error,
     );
+  });
+
+  it("takes a number that the cargo owner has corrected, but not their successor's", async () => {
+    const { carrier, owner, addColleague, assign, enterCode, stateOf, send, filed } =
+      await startMarketplace();
+    const shipment = await assign();
+    await enterCode(shipment);
+    await send();
+    const numberAfterEdit = async () => {
+      const report = (await stateOf(shipment)).report!;
+      await carrier.call(reportRoutes.edit, { params: report, body: report.payload });
+      await send();
+      return filed()[0]?.loads[0]?.fields.gonderenVergiNo;
+    };
+
+    await owner.call(profileRoutes.update, { body: { taxOrIdNo: '0012345672' } });
+    expect(await numberAfterEdit()).toBe('0012345672');
+    await addColleague();
+    await owner.call(companyRoutes.leave);
+    expect(await numberAfterEdit()).toBe('0012345672');
   });
 
   it('loses a purged cargo owner, and goes altogether with its purged carrier', async () => {
