@@ -121,6 +121,8 @@ test('a report that has run out of tries says so, on Home too, and can be sent a
   }
 
   await call(notificationRoutes.markRead, { body: {} });
+  await carrier.open('profile/delete');
+  await expect(byId('deletion-screen').getByTestId('unfiled-reports')).toBeVisible();
   await carrier.open('home');
   await byId('show-unfiled-reports').click();
   await byId(`report-${params.id}`).click();

@@ -74,7 +74,7 @@ export const accounts: typeof tr = {
       cargo: {
         question: 'Become a cargo owner?',
         message:
-          'Your pending offers and availability posts are closed. The role cannot change during a trip.',
+          'Your pending offers and availability posts are closed. Your U-ETDS reports are hidden until you change back, so export them first if you need them. The role cannot change during a trip, or while a report is waiting to be sent.',
         action: 'Become a cargo owner',
       },
       carrier: {

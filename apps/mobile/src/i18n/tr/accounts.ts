@@ -72,7 +72,7 @@ export const accounts = {
       cargo: {
         question: 'Yük sahibi olmak istiyor musunuz?',
         message:
-          'Bekleyen teklifleriniz ve boş araç ilanlarınız kapanır. Süren bir seferiniz varken rol değişmez.',
+          'Bekleyen teklifleriniz ve boş araç ilanlarınız kapanır. U-ETDS bildirimleriniz, yeniden araç sahibi olana kadar görünmez; gerekiyorsa önce dışa aktarın. Süren bir seferiniz ya da gönderilmeyi bekleyen bir bildiriminiz varken rol değişmez.',
         action: 'Yük sahibi ol',
       },
       carrier: {

@@ -2,6 +2,7 @@ import { ERASED_WITHIN_DAYS, fold, profileRoutes, reportRoutes } from '@freight-
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnfiledNotice } from '../../components/etds/UnfiledNotice';
 import { skipToken, useAction, useList, useUser } from '../../store';
 import { endSession } from '../../store/session-tasks';
 import { useAppDispatch } from '../../store/state';
@@ -31,7 +32,8 @@ export function DeleteAccountScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
   const deletion = useAction(profileRoutes.requestDeletion, { silent: true });
-  const reports = useList(reportRoutes.list, useUser().role === 'carrier' ? {} : skipToken);
+  const isCarrier = useUser().role === 'carrier';
+  const reports = useList(reportRoutes.list, isCarrier ? {} : skipToken);
   const mayHaveReports = reports.items.length > 0 || reports.error !== undefined;
   const word = t('accounts.deletion.word');
 
@@ -51,6 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
         <Paragraph title={t('accounts.deletion.kept')} text={t('accounts.deletion.keptText')} />
       </Card>
+      {isCarrier && <UnfiledNotice />}
       {mayHaveReports && <ExportOffer />}
       <Notice
         tone="danger"

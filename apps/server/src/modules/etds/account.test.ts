@@ -3,6 +3,7 @@ import {
   DAY_MS,
   etdsAccountRoutes,
   notificationRoutes,
+  profileRoutes,
   reportAssistanceRoutes,
   reportRoutes,
 } from '@freight-match/core';
@@ -155,4 +156,17 @@ it('gives plate, inspection and SRC checks as advice that never holds the queue'
     'src unknown',
   ]);
   expect((await carrier.call(etdsAccountRoutes.get)).status).toBe('ready');
+});
+
+it('refuses a change of role until no report is waiting to be filed', async () => {
+  const { addCarrier, send } = await startReporting();
+  const carrier = await addCarrier();
+  const change = { body: { role: 'cargo' as const } };
+  await carrier.save();
+  expect(await carrier.refused(profileRoutes.update, change)).toMatchObject({
+    status: 409,
+    code: 'reports_waiting',
+  });
+  await send();
+  expect((await carrier.call(profileRoutes.update, change)).role).toBe('cargo');
 });

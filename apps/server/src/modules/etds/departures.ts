@@ -1,8 +1,9 @@
 import { deletedUserName } from '@freight-match/core';
 import { sql } from 'kysely';
 import type { StoredParty } from '../../db/tables/etds';
+import { Refusal } from '../../http';
 import type { Tx } from '../../services';
-import { tripColumns } from './rows';
+import { isWaiting, tripColumns } from './rows';
 
 /** Reports that are already saved go on being sent, since the duty to file them does not end. */
 export async function stopReporting({ db }: Tx, carrierId: string): Promise<void> {
@@ -12,6 +13,23 @@ export async function stopReporting({ db }: Tx, carrierId: string): Promise<void
     .set({ automatic: false })
     .where('carrierId', '=', carrierId)
     .execute();
+}
+
+/** A cargo owner cannot open reports, and so could not follow one that is still to be filed. */
+export async function beforeRoleChange(tx: Tx, carrierId: string): Promise<void> {
+  const waiting = await tx.db
+    .selectFrom('etdsReports')
+    .select('id')
+    .where('carrierId', '=', carrierId)
+    .where(isWaiting)
+    .limit(1)
+    .executeTakeFirst();
+  if (waiting)
+    throw new Refusal(409, 'reports_waiting', {
+      tr: 'Gönderilmeyi bekleyen U-ETDS bildiriminiz var. Rolünüzü değiştirmeden önce sonucunu bekleyin, iptal edin ya da e-Devlet’ten bildirip “Kendim bildirdim” seçeneğine dokunun.',
+      en: 'You have a U-ETDS report waiting to be sent. Before changing your role, wait for its result, cancel it, or file it on e-Devlet and tap “I filed it myself”.',
+    });
+  await stopReporting(tx, carrierId);
 }
 
 async function eraseFromOthersReports({ db }: Tx, userId: string): Promise<void> {

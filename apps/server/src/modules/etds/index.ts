@@ -6,7 +6,7 @@ import { vehicleRemoved } from '../vehicles';
 import { serveAccounts } from './account-routes';
 import { forgetForeignCodeLists, refreshWithAnyAccount } from './code-lists';
 import { removeCrew } from './crews';
-import { eraseUser, stopReporting } from './departures';
+import { beforeRoleChange, eraseUser, stopReporting } from './departures';
 import { districtsOf } from './districts';
 import { queueChanged } from './events';
 import { createQueue } from './queue';
@@ -40,7 +40,7 @@ export const etdsModule: Module = async (services, host) => {
   host.on(shipmentStarted, (change, tx) => followDeparture(tx, services, change));
   host.on(shipmentCancelled, ({ shipment }, tx) => withdrawShipment(tx, shipment));
   host.on(vehicleRemoved, ({ vehicle }, tx) => removeCrew(tx, vehicle.ownerId, vehicle.id));
-  host.on(roleChanging, ({ userId }, tx) => stopReporting(tx, userId));
+  host.on(roleChanging, ({ userId }, tx) => beforeRoleChange(tx, userId));
   host.on(accountClosed, ({ userId }, tx) => stopReporting(tx, userId));
   host.on(accountPurged, ({ userId }, tx) => eraseUser(tx, userId));
 };
