@@ -3,8 +3,10 @@ import {
   etdsAccountRoutes,
   HOUR_MS,
   type loadRoutes,
+  notificationRoutes,
   offerRoutes,
   type RouteInput,
+  shipmentRoutes,
 } from '@freight-match/core';
 import type { StandIn } from '@freight-match/uetds';
 import { expect, expectAccessible, type Person } from '../harness';
@@ -157,6 +159,30 @@ test('a shipment asks for just what its report lacks, above Start trip', async (
   const filled = { aliciUnvan: 'Başkent Depo Ltd.', aliciVergiNo: RECEIVER_NUMBER, yukCinsId };
   expect(trips(standIn)).toMatchObject([{ loads: [{ fields: filled }] }]);
   expect((await call(etdsAccountRoutes.crews, {})).items).toMatchObject([{ driverIdNo: DRIVER }]);
+});
+
+test('Home warns of a load aboard with no report, and its shipment still says so once delivered', async ({
+  person,
+}) => {
+  const [owner, carrier] = [await person('cargo'), await person('carrier')];
+  const { byId, call } = carrier;
+  const { win } = await startCarrier(carrier);
+  await call(etdsAccountRoutes.setAutomatic, { body: { automatic: true } });
+  const load = await win(owner, (await partialLoad(owner, {})).id);
+  await load();
+  await expect(byId('report-shipment')).toBeVisible();
+
+  await call(notificationRoutes.markRead, { body: {} });
+  await carrier.open('home');
+  await expect(byId('unreported-shipments')).toContainText('Araçtaki 1 yük');
+  await byId('open-unreported-shipment').click();
+  await expect(byId('shipment-report')).toContainText('Bu yük henüz bildirilmedi');
+
+  const [id = ''] = (await call(etdsAccountRoutes.get, {})).unreportedShipmentIds;
+  await owner.call(shipmentRoutes.confirmDelivery, { params: { id } });
+  await expect(byId('shipment-report')).toContainText('Bu sevkiyatın bildirimi yok');
+  await byId('back').click();
+  await expect(carrier.page.getByTestId('unreported-shipments')).toHaveCount(0);
 });
 
 for (const [answer, tripCount] of [

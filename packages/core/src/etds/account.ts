@@ -38,6 +38,8 @@ export const etdsAccount = z.object({
   needingAttention: z.int(),
   /** How many of the waiting ones have had a try that came to nothing. */
   delayed: z.int(),
+  /** Shipments aboard with no report, the oldest first. Empty unless `automatic` is on. */
+  unreportedShipmentIds: z.array(id),
 });
 export type EtdsAccount = z.output<typeof etdsAccount>;
 
@@ -49,7 +51,12 @@ const myAccount = { ...carriers, path: '/me/etds-account', response: etdsAccount
 const oneCrew = { ...carriers, path: '/vehicles/:id/etds-crew', params: idParams } as const;
 
 export const etdsAccountRoutes = {
-  get: route({ ...myAccount, method: 'GET', summary: 'The state of my U-ETDS account' }),
+  get: route({
+    ...myAccount,
+    method: 'GET',
+    summary: 'The state of my U-ETDS account',
+    topics: ['etds', 'shipments'],
+  }),
   save: route({
     ...myAccount,
     method: 'PUT',

@@ -26,12 +26,20 @@ export function ShipmentReport({ shipment: { id, status } }: { shipment: Shipmen
   const query = useQuery(shipmentReportRoutes.get, { params: { id } }, useStatusPoll());
   const state = query.data;
   const report = state?.report;
-  if (status === 'cancelled' || (status === 'delivered' && !report)) return null;
+  if (status === 'cancelled') return null;
 
   function body(): ReactNode {
     if (!state) return <Pending query={query} />;
     if (report) return <Reported shipmentId={id} report={report} />;
     if (status === 'assigned') return <BeforeLoading state={state} />;
+    if (status === 'delivered')
+      return (
+        <Notice
+          tone="warning"
+          title={t('etds.shipment.delivered.title')}
+          text={t('etds.shipment.delivered.text')}
+        />
+      );
     return <Unreported shipmentId={id} state={state} />;
   }
 

@@ -97,6 +97,9 @@ export const etds: typeof tr = {
       'The ministry refuses your account, so reports are not sent. File on e-Devlet until it is fixed.',
   },
   unfiled: {
+    aboard_one: 'A load aboard is not reported to U-ETDS',
+    aboard_other: '{{count}} loads aboard are not reported to U-ETDS',
+    openShipment: 'Open the shipment',
     waiting_one: 'A U-ETDS report cannot be sent',
     waiting_other: '{{count}} U-ETDS reports cannot be sent',
     needingAttention_one: 'A U-ETDS report did not go through',
@@ -166,6 +169,10 @@ export const etds: typeof tr = {
     unreported: 'This load is not reported yet',
     incomplete: 'Before you leave, add just what is missing.',
     ready: 'Everything is filled in. Report it before you leave.',
+    delivered: {
+      title: 'This shipment has no report',
+      text: 'Unless you filed it separately, here or on e-Devlet, the ministry has no record of it.',
+    },
     rememberCrew: 'Remember as this vehicle’s driver',
     file: 'Report to U-ETDS',
     sharedTrip: 'The {{count}} loads on this vehicle share one trip.',

@@ -86,6 +86,9 @@ export const etds = {
       'Bakanlık hesabınızı reddediyor; bildirimler gönderilmiyor. Hesap düzelene kadar e-Devlet’ten bildirin.',
   },
   unfiled: {
+    aboard_one: 'Araçtaki {{count}} yük U-ETDS’ye bildirilmedi',
+    aboard_other: 'Araçtaki {{count}} yük U-ETDS’ye bildirilmedi',
+    openShipment: 'Sevkiyatı aç',
     waiting_one: '{{count}} U-ETDS bildirimi gönderilemiyor',
     waiting_other: '{{count}} U-ETDS bildirimi gönderilemiyor',
     needingAttention_one: '{{count}} U-ETDS bildirimi tamamlanamadı',
@@ -154,6 +157,10 @@ export const etds = {
     unreported: 'Bu yük henüz bildirilmedi',
     incomplete: 'Yola çıkmadan önce yalnızca şu eksikleri tamamlayın.',
     ready: 'Bütün bilgiler hazır. Yola çıkmadan önce bildirin.',
+    delivered: {
+      title: 'Bu sevkiyatın bildirimi yok',
+      text: 'Buradan ya da e-Devlet’ten ayrıca bildirmediyseniz Bakanlıkta kaydı yoktur.',
+    },
     rememberCrew: 'Bu aracın şoförü olarak hatırla',
     file: 'U-ETDS’ye bildir',
     sharedTrip: 'Araçtaki {{count}} yük aynı seferde.',

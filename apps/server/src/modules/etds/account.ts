@@ -1,7 +1,7 @@
-import type { EtdsAccount, EtdsCredentials } from '@freight-match/core';
+import { aboardStatuses, type EtdsAccount, type EtdsCredentials } from '@freight-match/core';
 import { createUetdsClient, type Outcome } from '@freight-match/uetds';
 import { sql, type Insertable } from 'kysely';
-import type { Database } from '../../db';
+import type { Database, Db } from '../../db';
 import { Refusal } from '../../http';
 import type { Services, Tx } from '../../services';
 import { notify } from '../notifications';
@@ -17,12 +17,35 @@ import {
 } from './connection';
 import { announce } from './events';
 import { queueIsBlocked } from './messages';
-import { isWaiting } from './rows';
+import { isNotWithdrawn, isWaiting } from './rows';
 
 type AccountChange = Partial<Insertable<Database['etdsAccounts']>>;
 
 /** Not a refused cancellation: the carrier can do nothing here that would end its warning. */
 const needsAttention = sql<boolean>`(status = 'failed' or (status = 'rejected' and cancellation is null))`;
+
+async function unreportedAboard(db: Db, carrierId: string): Promise<string[]> {
+  const shipments = await db
+    .selectFrom('shipments')
+    .select('id')
+    .where('carrierId', '=', carrierId)
+    .where('status', 'in', aboardStatuses)
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('etdsShipments')
+            .innerJoin('etdsReports', 'etdsReports.id', 'etdsShipments.reportId')
+            .select('reportId')
+            .whereRef('shipmentId', '=', 'shipments.id')
+            .where(isNotWithdrawn),
+        ),
+      ),
+    )
+    .orderBy('loadedAt')
+    .execute();
+  return shipments.map(({ id }) => id);
+}
 
 export async function readAccount(
   { db, config }: Services,
@@ -41,6 +64,7 @@ export async function readAccount(
     .executeTakeFirstOrThrow();
   return {
     ...counts,
+    unreportedShipmentIds: account?.automatic ? await unreportedAboard(db, carrierId) : [],
     connection: connectionKind(config),
     outgoingIp: config.uetdsOutgoingIp ?? null,
     status: account?.status ?? 'missing',

@@ -258,6 +258,32 @@ describe('automatic reporting', () => {
     ]);
   });
 
+  it('lists a shipment for as long as it is aboard with no live report', async () => {
+    const { carrier, owner, assign, enterCode } = await startMarketplace({ usualDriver: false });
+    const unreported = async () =>
+      (await carrier.call(etdsAccountRoutes.get)).unreportedShipmentIds;
+    const file = async (params: Shipment) => {
+      const body = { driverIdNo: '12345678950' };
+      return (await carrier.call(shipmentReportRoutes.file, { params, body })).report!;
+    };
+    const [first, second] = [await assign(), await assign()];
+    await enterCode(first);
+    expect(await unreported()).toEqual([first.id]);
+    const report = await file(first);
+    expect(await unreported()).toEqual([]);
+    await carrier.call(reportRoutes.cancel, { params: report });
+    expect(await unreported()).toEqual([first.id]);
+    await carrier.call(reportRoutes.fileByHand, { params: await file(first) });
+
+    await enterCode(second);
+    for (const automatic of [false, true]) {
+      await carrier.call(etdsAccountRoutes.setAutomatic, { body: { automatic } });
+      expect(await unreported()).toEqual(automatic ? [second.id] : []);
+    }
+    await owner.call(shipmentRoutes.confirmDelivery, { params: second });
+    expect(await unreported()).toEqual([]);
+  });
+
   it('asks which food a perishable load is, as Report Load does', async () => {
     const { carrier, assign, enterCode, stateOf, send, filed } = await startMarketplace();
     const { goodsKinds, perishableKinds } = await carrier.call(codeListRoutes.all);
