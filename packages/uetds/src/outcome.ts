@@ -16,6 +16,8 @@ export interface Setback {
   /** The ministry's result code and words, or a short technical cause when it gave none. */
   code: string | null;
   message: string | null;
+  /** Why the connection failed: for the operator's log, and meaningless to a carrier. */
+  networkError?: string;
 }
 
 export type Outcome<Value = null> = { outcome: 'accepted'; value: Value } | Setback;

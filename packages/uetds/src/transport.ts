@@ -45,9 +45,8 @@ const beforeSending =
   /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIMEOUT|ERR_SSL_WRONG_VERSION_NUMBER|UNABLE_TO_VERIFY_LEAF_SIGNATURE)$|CERT/;
 
 function networkSetback(error: unknown): Setback {
-  const code = networkError.safeParse(error).data?.cause.code;
-  if (!code) return setback('unknown', 'No reply');
-  return setback(beforeSending.test(code) ? 'not_filed' : 'unknown', code);
+  const code = networkError.safeParse(error).data?.cause.code ?? 'No reply';
+  return { ...setback(beforeSending.test(code) ? 'not_filed' : 'unknown'), networkError: code };
 }
 
 // Anything shorter would also match parts of ids and tags.

@@ -10,6 +10,7 @@ import {
   connectionKind,
   credentialsOf,
   findAccount,
+  logNetworkError,
   promptConnection,
   queueBlockOf,
   sealCredentials,
@@ -103,6 +104,7 @@ async function test(
   const connection = promptConnection(services.config, credentials);
   const result = connection && (await createUetdsClient(connection).testAccount());
   if (result?.outcome === 'accepted') await refreshCodeLists(services, connection);
+  else if (result) logNetworkError(services, result);
   return result;
 }
 

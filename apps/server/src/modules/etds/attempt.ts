@@ -5,7 +5,7 @@ import type { Services, Tx } from '../../services';
 import { notify } from '../notifications';
 import { noteVerdict } from './account';
 import { leaseEnd, type Claim } from './claim';
-import { connectionWith, credentialsOf, isTest } from './connection';
+import { connectionWith, credentialsOf, isTest, logNetworkError } from './connection';
 import { blankRecord, holds, isUntouched } from './ministry-record';
 import { reconcile, type Errand, type Run } from './reconcile';
 import { maskForeignNumbers, type ReportRow } from './rows';
@@ -77,6 +77,7 @@ async function makeAttempt(services: Services, claim: Claim, lists: CodeLists): 
     refusedLoads: [],
   };
   const setback = await reconcile(run);
+  if (setback) logNetworkError(services, setback);
   const masked = ({ message }: Setback): string | null =>
     message && maskForeignNumbers(message, report.payload);
   return {

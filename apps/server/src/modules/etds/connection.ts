@@ -5,11 +5,12 @@ import {
   type EtdsCredentials,
   type QueueBlock,
 } from '@freight-match/core';
-import { serviceAt, type Connection } from '@freight-match/uetds';
+import { serviceAt, type Connection, type Setback } from '@freight-match/uetds';
 import type { Selectable } from 'kysely';
 import type { Config } from '../../config';
 import type { Database, Db } from '../../db';
 import { deriveKey, seal, unseal } from '../../keys';
+import type { Services } from '../../services';
 
 export type AccountRow = Selectable<Database['etdsAccounts']>;
 export type SealedAccount = Pick<AccountRow, 'carrierId' | 'sealedCredentials'>;
@@ -63,4 +64,8 @@ export function queueBlockOf(config: Config, account?: AccountRow): QueueBlock |
   if (!config.uetdsUrl) return 'not_connected';
   if (!account?.sealedCredentials) return 'no_account';
   return account.status === 'held' ? 'account_held' : null;
+}
+
+export function logNetworkError({ log }: Services, { networkError }: Setback): void {
+  if (networkError) log.warn({ networkError }, 'a call to U-ETDS got no answer');
 }

@@ -108,6 +108,17 @@ describe('retries', () => {
     expect(filed()).toEqual([]);
   });
 
+  it("gives a network error's code to the log, and not to the carrier", async () => {
+    const { server, standIn, addCarrier, send } = await startReporting();
+    const carrier = await addCarrier();
+    standIn.setSwitches({ fault: 'drop_request' });
+    const saved = await carrier.save();
+    await send();
+    const code = /UND_ERR_SOCKET|ECONNRESET/;
+    expect(JSON.stringify(await carrier.reread(saved))).not.toMatch(code);
+    expect(server.logs.join()).toMatch(code);
+  });
+
   it("does not let one slow carrier hold up another's reports", async () => {
     const slowness = gate('yeniSeferEkleV3', '999100');
     const { server, addCarrier } = await startReporting({}, slowness);
