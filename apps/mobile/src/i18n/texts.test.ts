@@ -21,3 +21,13 @@ test("a user's words are never read as a template", () => {
   const name = '$t(common.save) {{name}} <b>';
   expect(i18n.t('accounts.company.you', { name })).toBe(`${name} (siz)`);
 });
+
+test('whoever gives an ID number is told that a carrier can see it', () => {
+  for (const [{ accounts }, words] of [
+    [en, /four.*digits.*PDF/],
+    [tr, /dört hanesini.*Bakanlık belgesinde/],
+  ] as const) {
+    expect(accounts.fields.taxOrIdNoHint).toMatch(words);
+    expect(accounts.privacy.details.why).toMatch(words);
+  }
+});

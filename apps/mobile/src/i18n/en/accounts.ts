@@ -13,7 +13,8 @@ export const accounts: typeof tr = {
     phoneHint: 'Seen only by someone you have a deal with.',
     companyName: 'Company name',
     taxOrIdNo: 'Tax or ID number',
-    taxOrIdNoHint: 'Never shown to another user.',
+    taxOrIdNoHint:
+      'Goes into U-ETDS reports of your loads. Your carrier sees four digits, and may see all in the ministry’s PDF.',
   },
   signIn: {
     title: 'Sign in',
@@ -143,7 +144,7 @@ export const accounts: typeof tr = {
     details: {
       title: 'Personal details',
       what: 'Email, name, phone, company name, tax or ID number, plates and U-ETDS reports.',
-      why: 'For your account, matching and reporting. Only someone you have a deal with sees your phone and full plate. No user sees your email or ID number; U-ETDS reports go to the ministry.',
+      why: 'For your account, matching and reporting. Only someone you have a deal with sees your phone and full plate. No user sees your email. A sender’s tax or ID number goes to the ministry in the U-ETDS report: the carrier sees four of its digits, and the ministry’s PDF can show all of them.',
       howLong: 'Until you delete your account, then {{days}} days at most.',
     },
     location: {

@@ -11,7 +11,8 @@ export const accounts = {
     phoneHint: 'Yalnızca anlaştığınız taraf görür.',
     companyName: 'Firma adı',
     taxOrIdNo: 'Vergi no ya da T.C. kimlik no',
-    taxOrIdNoHint: 'Başka hiçbir kullanıcıya gösterilmez.',
+    taxOrIdNoHint:
+      'Yükünüzün U-ETDS bildirimine yazılır. Taşıyıcınız dört hanesini, Bakanlık belgesinde ise tamamını görebilir.',
   },
   signIn: {
     title: 'Giriş yapın',
@@ -141,7 +142,7 @@ export const accounts = {
     details: {
       title: 'Kişisel bilgiler',
       what: 'E-posta, ad, telefon, firma adı, vergi ya da kimlik numarası, plaka ve U-ETDS bildirimleri.',
-      why: 'Hesabınız, eşleşme ve bildirimler için. Telefonunuzu ve tam plakanızı yalnızca anlaştığınız taraf görür. E-postanız ve kimlik numaranız kimseye gösterilmez; U-ETDS bildirimleri Bakanlığa gider.',
+      why: 'Hesabınız, eşleşme ve bildirimler için. Telefonunuzu ve tam plakanızı yalnızca anlaştığınız taraf görür. E-postanız kimseye gösterilmez. Gönderenin vergi ya da kimlik numarası U-ETDS bildirimiyle Bakanlığa gider: taşıyıcı dört hanesini görür, Bakanlık belgesinde (PDF) ise tamamı yer alabilir.',
       howLong: 'Hesabınızı silene kadar; ardından en geç {{days}} gün.',
     },
     location: {
