@@ -10,10 +10,14 @@ export function UnfiledNotice(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useQuery(etdsAccountRoutes.get, {}).data;
-  const stuck = account?.blockedBy ? account.waiting : account?.delayed;
+  if (!account) return null;
+  // A copy saved by an earlier version of the app lists no shipments.
+  const { blockedBy, needingAttention, unreportedShipmentIds: unreported = [] } = account;
+  // A delay may end by itself, so it gives way to a report that only the carrier can put right.
+  const delayed = needingAttention > 0 ? 0 : account.delayed;
+  const stuck = blockedBy ? account.waiting : delayed;
   const view = stuck ? 'waiting' : 'needingAttention';
-  const count = stuck || (account?.needingAttention ?? 0);
-  const unreported = account?.unreportedShipmentIds ?? [];
+  const count = stuck || needingAttention;
   const [id] = unreported;
   return (
     <>
