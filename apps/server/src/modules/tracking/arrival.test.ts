@@ -1,4 +1,5 @@
 import {
+  formatPlate,
   HOUR_MS,
   MINUTE_MS,
   minutesWithRests,
@@ -116,7 +117,7 @@ describe('the owner is told', () => {
     server.clock.advance(11 * MINUTE_MS);
     await server.runJobs();
     expect(await told(trip, 'truck_silent')).toEqual([
-      'Kocaeli → Ankara: no position has come from the vehicle for 10 minutes.',
+      `Kocaeli → Ankara: no position has come from ${formatPlate(trip.vehicle.plate)} for 10 minutes.`,
     ]);
   });
 
@@ -131,5 +132,53 @@ describe('the owner is told', () => {
       server.clock.advance(3 * HOUR_MS);
     }
     expect(counts).toEqual([0, 0, 1, 1, 1]);
+  });
+});
+
+describe('of a truck with several partial loads, each company is told', () => {
+  const load = { loadType: 'partial', weightKg: 4000 } as const;
+
+  async function sharedTruck() {
+    const server = await startServer();
+    const first = await tripUnderWay(server, { load });
+    const { owner, driver, vehicle } = first;
+    const destination = { ...NEAR_THE_DROP, label: 'Keçiören', provinceCode: 6 };
+    const elsewhere = await tripUnderWay(server, {
+      owner,
+      driver,
+      vehicle,
+      load: { ...load, destination },
+    });
+    const strangers = await tripUnderWay(server, { driver, vehicle, load });
+    server.clock.advance(5 * MINUTE_MS);
+    const later = await tripUnderWay(server, { owner, driver, vehicle, load });
+    const own = [first, elsewhere, later];
+    const toldOwner = async (type: NotificationType) =>
+      (await Promise.all(own.map((trip) => told(trip, type)))).flat();
+    return { server, own, strangers, toldOwner, plate: formatPlate(vehicle.plate) };
+  }
+
+  it('once of each silence', async () => {
+    const { server, own, strangers, toldOwner } = await sharedTruck();
+    const wait = async (minutes: number) => {
+      server.clock.advance(minutes * MINUTE_MS);
+      await server.runJobs();
+      return (await toldOwner('truck_silent')).length;
+    };
+    expect([await wait(6), await wait(6)]).toEqual([1, 1]);
+    expect(await told(strangers, 'truck_silent')).toHaveLength(1);
+
+    for (const trip of own) await trip.send([{ ...trip.fix(0), at: server.clock.in(0) }]);
+    expect(await wait(11)).toBe(2);
+  });
+
+  it('once of nearing each drop', async () => {
+    const { server, own, strangers, toldOwner, plate } = await sharedTruck();
+    for (const trip of [...own, strangers]) {
+      await trip.send([trip.fix(0, NEAR_THE_DROP)]);
+      await server.runJobs();
+    }
+    expect(await toldOwner('truck_near')).toEqual(Array(2).fill(expect.stringContaining(plate)));
+    expect(await told(strangers, 'truck_near')).toHaveLength(1);
   });
 });

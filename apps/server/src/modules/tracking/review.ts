@@ -1,10 +1,10 @@
 // The slower work that a fix calls for now and then, kept off the upload's path: measuring the
 // road to the drop, bringing the shipment's own ETA up to date, and telling the owner of arrival.
-import { formatKm, nearDropKm } from '@freight-match/core';
+import { formatKm, nearDropKm, type Text } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
 import { sql } from 'kysely';
 import type { Tx } from '../../services';
-import { tellOwner } from './alerts';
+import { tellOwners } from './alerts';
 import { livePositionOf, windingOf, type Track } from './track';
 
 /** Few, because uploads wait behind each batch on the embedded database. */
@@ -28,6 +28,11 @@ function review(geo: Geo, track: Track): Review {
   const isNear = live && !track.nearTold && live.kmLeft <= nearDropKm(plan.distanceKm);
   return { id, winding, etaAt: live?.etaAt ?? null, nearKm: isNear ? live.kmLeft : null };
 }
+
+const nearText = (plate: string, km: number): Text => ({
+  tr: `${plate} plakalı araç teslim yerine yaklaşık ${formatKm(km)} uzakta.`,
+  en: `${plate} is about ${formatKm(km)} from the drop.`,
+});
 
 export async function reviewTracks(tx: Tx, geo: Geo): Promise<number> {
   // Skipping locked rows shares the work between processes, and never waits on a delivery.
@@ -55,11 +60,9 @@ export async function reviewTracks(tx: Tx, geo: Geo): Promise<number> {
     update shipments set eta_at = "etaAt" from review where shipments.id = review.id
   `.execute(tx.db);
 
-  for (const { id, nearKm } of reviews)
-    if (nearKm !== null)
-      await tellOwner(tx, id, 'truck_near', {
-        tr: `teslim yerine yaklaşık ${formatKm(nearKm)} kaldı.`,
-        en: `about ${formatKm(nearKm)} to the drop.`,
-      });
+  const alerts = reviews.flatMap(({ id, nearKm }) =>
+    nearKm === null ? [] : { shipmentId: id, textOf: (plate: string) => nearText(plate, nearKm) },
+  );
+  await tellOwners(tx, 'truck_near', alerts);
   return due.length;
 }
