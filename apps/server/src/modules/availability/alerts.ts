@@ -7,6 +7,7 @@ import {
   formatKg,
   formatKm,
   laneLabel,
+  maskPlate,
   matchOf,
   misfits,
   townLabel,
@@ -106,10 +107,11 @@ async function watchingLoads(
 
 function alertText({ name, demand }: Watcher, post: OpenPost, match: Match): Text {
   const type = vehicleTypeNames[post.vehicle.type];
+  const plate = maskPlate(post.plate);
   const [free, away] = [formatKg(match.freeKg), formatKm(match.distanceKm)];
   return {
-    tr: `${name}, ${formatDay(demand.date, 'tr')}: ${type.tr}, ${free} boş, ${away} uzakta.`,
-    en: `${name}, ${formatDay(demand.date, 'en')}: ${type.en}, ${free} free, ${away} away.`,
+    tr: `${name}, ${formatDay(demand.date, 'tr')}: ${type.tr} (${plate}), ${free} boş, ${away} uzakta.`,
+    en: `${name}, ${formatDay(demand.date, 'en')}: ${type.en} (${plate}), ${free} free, ${away} away.`,
   };
 }
 

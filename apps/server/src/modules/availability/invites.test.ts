@@ -53,6 +53,18 @@ const editVehicle = (vehicle: Vehicle, change: Partial<Vehicle>) =>
   carrier.call(vehicleRoutes.edit, { params: vehicle, body: { ...vehicle, ...change } });
 
 describe('an invite', () => {
+  test('expires with its withdrawn post, unless it was answered', async () => {
+    const [post, other] = [await postTruck(carrier), await postTruck(carrier)];
+    const [waiting, answered] = [await postCargo(owner), await postCargo(owner)];
+    await owner.call(inviteRoutes.send, inviting(waiting, post, other));
+    await owner.call(inviteRoutes.send, inviting(answered, post));
+    await carrier.call(offerRoutes.make, offerOf(answered, post.vehicleId));
+
+    await carrier.call(availabilityRoutes.withdraw, { params: post });
+    expect((await statuses(waiting)).sort()).toEqual(['expired', 'sent']);
+    expect(await statuses(answered)).toEqual(['offered']);
+  });
+
   test('reaches the carrier once, and its owner follows it live to the offer', async () => {
     const [post, load] = [await postTruck(carrier), await postCargo(owner)];
     const sent = await owner.call(inviteRoutes.send, inviting(load, post));
@@ -210,6 +222,13 @@ describe('alerts', () => {
     server.clock.advance(MINUTE_MS);
     return (await inbox(person)).filter(({ type }) => type === 'vehicle_match');
   }
+
+  test('an alert names the vehicle by its masked plate', async () => {
+    await owner.call(savedSearchRoutes.save, { body: terms });
+    await postTruck(carrier, {}, { plate: '34 KLM 123' });
+    const named = expect.stringContaining('(34 K•• •••)');
+    expect(await alertsOf(owner)).toMatchObject([{ text: { tr: named, en: named } }]);
+  });
 
   test('an edit is news only to the searches that did not find the vehicle before', async () => {
     const vehicle = await addTruck(carrier);

@@ -49,7 +49,9 @@ export async function listInvites(
   return mapPage(await newestFirst(invites, 'invites.id', query), toInvite);
 }
 
-type WhichInvites = Partial<Pick<InviteRow, 'loadId' | 'carrierId' | 'vehicleId'>>;
+type WhichInvites = Partial<
+  Pick<InviteRow, 'loadId' | 'carrierId' | 'vehicleId' | 'availabilityId'>
+>;
 
 /** Moves the invites that can take the step, and leaves the others as they are. */
 export async function stepInvites(

@@ -24,6 +24,7 @@ import type { Tx } from '../../services';
 import { outsideTurkey } from '../places';
 import { findVehicle, lockVehicle, type Reading } from '../vehicles';
 import { alertOfChanges } from './alerts';
+import { stepInvites } from './invites';
 import { isOpenPost, openPosts } from './supply';
 
 type PostRow = Selectable<Database['availability']>;
@@ -222,5 +223,7 @@ export async function editPost(
 }
 
 export async function withdrawPost(tx: Tx, ownerId: string, id: string): Promise<Availability> {
-  return changeOpenPost(tx, await readPost(tx, ownerId, id), { status: 'withdrawn' });
+  const post = await changeOpenPost(tx, await readPost(tx, ownerId, id), { status: 'withdrawn' });
+  await stepInvites(tx, 'expire', { availabilityId: id });
+  return post;
 }
