@@ -108,6 +108,11 @@ test('a partial load takes part of an invited truck, and the rest stays on offer
   await owner.byId('send-invites').click();
   await offerAndAccept(owner, carrier, vehicle.id);
 
+  await carrier.open('home');
+  await carrier.byId('tab-vehicles').click();
+  await shown(carrier, /^edit-post-/).click();
+  await expect(carrier.byId('post-balance')).toContainText('8.000 kg yük alındı, 16.000 kg kaldı');
+
   await search(owner, sivas, '8 ton');
   await expect(shown(owner, /^free-/)).toHaveText('16.000 kg boş');
   await owner.byId('search-weight').fill('16.400');

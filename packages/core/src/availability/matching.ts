@@ -59,6 +59,10 @@ export interface Room {
   freeM3: number | null;
 }
 
+export interface Balance extends Room {
+  bookedKg: number;
+}
+
 export interface Match extends Room {
   distanceKm: number;
   canTake: LoadType[];
@@ -91,12 +95,14 @@ function slotOf(supply: Supply, when: When): Slot {
   return { trip, span, holds: holdsDuring(supply.vehicle.holds, span).filter(counts) };
 }
 
-function roomIn(supply: Supply, { span, holds }: Slot): Room {
+const sinceStated = ({ statedAt }: Supply, holds: readonly Hold[]): Hold[] =>
+  holds.filter((hold) => epochMs(hold.acceptedAt) >= epochMs(statedAt));
+
+function roomIn(supply: Supply, { span, holds }: Omit<Slot, 'trip'>): Room {
   if (holds.some((hold) => hold.loadType === 'full')) return { freeKg: 0, freeM3: 0 };
 
   const used = peakUsage(holds, span);
-  const since = holds.filter((hold) => epochMs(hold.acceptedAt) >= epochMs(supply.statedAt));
-  const usedSince = peakUsage(since, span);
+  const usedSince = peakUsage(sinceStated(supply, holds), span);
   const freeM3 = Math.min(
     remainder(supply.vehicle.volumeM3 ?? Infinity, used.m3),
     remainder(supply.freeVolumeM3 ?? Infinity, usedSince.m3),
@@ -112,6 +118,13 @@ function roomIn(supply: Supply, { span, holds }: Slot): Room {
 
 /** What is really left: the smaller of what the vehicle has, and what remains of the post. */
 export const roomOf = (supply: Supply, when: When): Room => roomIn(supply, slotOf(supply, when));
+
+/** What was booked on a post's days since its room was stated, at the peak, and what that leaves. */
+export function balanceOf(supply: Supply): Balance {
+  const span = { from: daySpan(supply.date).from, until: daySpan(supply.dateTo).until };
+  const holds = sinceStated(supply, holdsDuring(supply.vehicle.holds, span));
+  return { ...roomIn(supply, { span, holds }), bookedKg: peakUsage(holds, span).kg };
+}
 
 export function matchOf(supply: Supply, demand: Demand): Match | null {
   const { weightKg = 0, volumeM3 = 0, maxDistanceKm = Infinity } = demand;

@@ -2,6 +2,8 @@ import {
   addDays,
   dayOf,
   formatDay,
+  formatKg,
+  formatM3,
   loadTypeNames,
   provinceName,
   type FitCount,
@@ -24,6 +26,10 @@ export function daysName({ date, dateTo }: { date: string; dateTo: string }): st
   const first = date < today() && today() <= dateTo ? today() : date;
   return first === dateTo ? dayName(first) : `${dayName(first)} – ${dayName(dateTo)}`;
 }
+
+/** "6.000 kg · 20 m³" */
+export const roomName = (kg: number, m3: number | null): string =>
+  m3 === null ? formatKg(kg) : `${formatKg(kg)} · ${formatM3(m3)}`;
 
 export const destinationsName = (codes: readonly number[]): string =>
   codes.map(provinceName).join(', ') || i18n.t('availability.anywhere');

@@ -149,6 +149,8 @@ export const availability: typeof tr = {
     days_other: '{{count}} days',
     freeKg: 'Free capacity',
     freeM3: 'Free volume',
+    balance: '{{booked}} booked, {{left}} left',
+    balanceText: 'Bookings come off the amounts below. If you change one, enter what is free now.',
     fleetRoom:
       'Each vehicle is posted at its whole capacity, less the loads that it holds. You can edit each post afterwards.',
     destinations: 'Where does it want to go?',

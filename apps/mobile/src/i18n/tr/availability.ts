@@ -146,6 +146,9 @@ export const availability = {
     days_other: '{{count}} gün',
     freeKg: 'Boş kapasite',
     freeM3: 'Boş hacim',
+    balance: '{{booked}} yük alındı, {{left}} kaldı',
+    balanceText:
+      'Alınan yükler aşağıdaki miktarlardan düşülür. Birini değiştirirseniz şu an boş olan yeri yazın.',
     fleetRoom:
       'Her araç tam kapasitesiyle yayınlanır; aldığı yükler kendiliğinden düşülür. İlanları sonra tek tek düzenleyebilirsiniz.',
     destinations: 'Nereye gitmek istiyor?',

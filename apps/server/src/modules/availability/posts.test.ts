@@ -120,6 +120,22 @@ describe('posting', () => {
     expect(await freeAfter({ freeCapacityKg: 12_000 })).toBe(12_000);
   });
 
+  test.each([
+    ['volume', 10_000, { freeVolumeM3: 30 }, [2000, 30], 2000],
+    ['weight', 10_000, { freeCapacityKg: 5000 }, [5000, 15], 5000],
+    ['volume of a whole vehicle', 24_000, { freeVolumeM3: 30 }, [16_000, 30], 24_000],
+    ['volume of a sold-out post', 8000, { freeVolumeM3: 30 }, [], 8000],
+  ])('an edit of only the %s brings back nothing booked', async (_, kg, change, room, storedKg) => {
+    const post = await postTruck(carrier, { freeCapacityKg: kg, freeVolumeM3: 40 });
+    await book({ owner, carrier }, post.vehicleId, { volumeM3: 25 });
+    server.clock.advance(MINUTE_MS);
+    const body = { ...post, ...change };
+    const edited = await carrier.call(availabilityRoutes.edit, { params: post, body });
+    const { items } = await findVehicles(owner);
+    expect(items.flatMap((found) => [found.freeCapacityKg, found.freeVolumeM3])).toEqual(room);
+    expect(edited.freeCapacityKg).toBe(storedKg);
+  });
+
   test('a post that is moved to the drop of a booked trip is for the return load', async () => {
     const post = await postTruck(carrier);
     await book({ owner, carrier }, post.vehicleId, { loadType: 'full' });

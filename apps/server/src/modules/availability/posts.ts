@@ -1,4 +1,5 @@
 import {
+  balanceOf,
   datesFault,
   dayOf,
   formatPlate,
@@ -13,6 +14,7 @@ import {
   type PostedVehicle,
   type PostFault,
   type PostTerms,
+  type Supply,
   type Vehicle,
 } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
@@ -190,6 +192,26 @@ async function changeOpenPost(
   return toAvailability(row, tx.now);
 }
 
+/** A changed amount is stated anew. One that was left alone must not win back what is booked. */
+function restatedRoom(
+  before: Supply,
+  { date, dateTo, ...after }: StatedColumns,
+  statedAt: Date,
+): Partial<Pick<PostRow, keyof FreeRoom | 'statedAt'>> {
+  const sameKg = after.freeCapacityKg === before.freeCapacityKg;
+  const sameM3 = after.freeVolumeM3 === before.freeVolumeM3;
+  if (sameKg === sameM3) return sameKg ? {} : { statedAt };
+
+  const { freeKg, freeM3 } = balanceOf({ ...before, date, dateTo });
+  const [field, whole, left] = sameKg
+    ? (['freeCapacityKg', before.vehicle.capacityKg, freeKg] as const)
+    : (['freeVolumeM3', before.vehicle.volumeM3, freeM3] as const);
+  // Bookings come off the vehicle's own capacity whenever they were made.
+  if (before[field] === null || before[field] === whole) return { statedAt };
+  // A post cannot state no room, so the bookings of a sold-out one go on counting.
+  return left ? { statedAt, [field]: left } : {};
+}
+
 export async function editPost(
   tx: Tx,
   geo: Geo,
@@ -209,16 +231,14 @@ export async function editPost(
     pointText(columns) !== pointText(roundPoint(post.areaCenter)) ||
     columns.date > post.dateTo ||
     columns.dateTo < post.date;
-  // Bookings since the room was stated stay taken off it, unless the carrier states it anew.
-  const restated =
-    reposted ||
-    columns.freeCapacityKg !== post.freeCapacityKg ||
-    columns.freeVolumeM3 !== post.freeVolumeM3;
-  await alertOfChanges(tx, await openPosts(tx, [id]));
+  const [before] = await openPosts(tx, [id]);
+  if (!before) throw postNotOpen();
+  await alertOfChanges(tx, [before]);
   return changeOpenPost(tx, post, {
     ...columns,
-    ...(reposted && { repostedAt: tx.now }),
-    ...(restated && { statedAt: tx.now }),
+    ...(reposted
+      ? { repostedAt: tx.now, statedAt: tx.now }
+      : restatedRoom(before, columns, tx.now)),
   });
 }
 

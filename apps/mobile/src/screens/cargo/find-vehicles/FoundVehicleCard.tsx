@@ -1,15 +1,14 @@
-import {
-  formatKg,
-  formatKm,
-  formatM3,
-  type FoundVehicle,
-  type Shortfall,
-} from '@freight-match/core';
+import { formatKg, formatKm, type FoundVehicle, type Shortfall } from '@freight-match/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostFacts } from '../../../components/availability/PostFacts';
-import { carrierName, choiceName, kindName } from '../../../components/availability/wording';
+import {
+  carrierName,
+  choiceName,
+  kindName,
+  roomName,
+} from '../../../components/availability/wording';
 import { vehicleIcons } from '../../../components/vehicles/look';
 import { Card, IconTile, ProgressBar, Row, Stack, Tag, Text, useLayout } from '../../../ui';
 
@@ -27,8 +26,7 @@ function ShortfallTag({ shortfall: { reason, by } }: { shortfall: Shortfall }): 
 function CapacityBar({ found }: { found: FoundVehicle }): ReactNode {
   const { t } = useTranslation();
   const { freeCapacityKg, freeVolumeM3, vehicle } = found;
-  const room = [formatKg(freeCapacityKg), freeVolumeM3 !== null && formatM3(freeVolumeM3)];
-  const free = t('availability.card.free', { amount: room.filter(Boolean).join(' · ') });
+  const free = t('availability.card.free', { amount: roomName(freeCapacityKg, freeVolumeM3) });
   return (
     <Stack gap="tight">
       <Row justify="between" align="baseline" wrap gap="xs">

@@ -1,4 +1,10 @@
-import { availabilityRoutes, placeRoutes, pointText, type Point } from '@freight-match/core';
+import {
+  availabilityRoutes,
+  balanceOf,
+  placeRoutes,
+  pointText,
+  type Point,
+} from '@freight-match/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoVehicles } from '../../../components/vehicles/NoVehicles';
@@ -61,6 +67,7 @@ export function PostAvailabilityScreen({ route }: ScreenProps<'PostAvailability'
       key={sourceId ?? vehicleId}
       title={title}
       editedId={id}
+      balance={id && source.data && vehicle ? balanceOf({ ...source.data, vehicle }) : undefined}
       fleet={fleet.items}
       likelyArea={named.data}
       start={draftOf({

@@ -1,9 +1,11 @@
 import {
   availabilityRoutes,
   fleetRoutes,
+  formatKg,
   formatKm,
   MAX_AREA_KM,
   MIN_AREA_KM,
+  type Balance,
   type Place,
   type Vehicle,
 } from '@freight-match/core';
@@ -12,6 +14,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useController, useWatch, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LoadChoiceControl } from '../../../components/availability/LoadChoiceControl';
+import { roomName } from '../../../components/availability/wording';
 import { PlacePicker } from '../../../components/PlacePicker';
 import { AmountField, useForm, useLeaveGuard } from '../../../forms';
 import { MapView } from '../../../platform/map';
@@ -63,13 +66,16 @@ function AreaMap({ area, radiusKm }: { area: Place; radiusKm: number }): ReactNo
 interface PostFormProps {
   title: string;
   editedId: string | undefined;
+  /** Of the post that is edited. */
+  balance: Balance | undefined;
   fleet: Vehicle[];
   start: DefaultValues<Draft>;
   /** May arrive after the form is shown, and fills the area if it is still empty. */
   likelyArea: Place | undefined;
 }
 
-export function PostForm({ title, editedId, fleet, start, likelyArea }: PostFormProps): ReactNode {
+export function PostForm(props: PostFormProps): ReactNode {
+  const { title, editedId, balance, fleet, start, likelyArea } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { wide } = useLayout();
@@ -175,6 +181,17 @@ export function PostForm({ title, editedId, fleet, start, likelyArea }: PostForm
               <LoadChoiceControl value={loadType.value} onChange={loadType.onChange} />
             </Labelled>
             {count > 1 && <Notice tone="info" text={t('availability.post.fleetRoom')} />}
+            {balance && balance.bookedKg > 0 && (
+              <Notice
+                tone="info"
+                testID="post-balance"
+                title={t('availability.post.balance', {
+                  booked: formatKg(balance.bookedKg),
+                  left: roomName(balance.freeKg, balance.freeM3),
+                })}
+                text={t('availability.post.balanceText')}
+              />
+            )}
             {count === 1 && (
               <Grid columns={2} gap="sm">
                 <AmountField
