@@ -3,21 +3,19 @@ import {
   fleetRoutes,
   formatKg,
   loadTypesOf,
-  pointText,
   roomOf,
   townLabel,
   type Availability,
-  type LastDrop,
   type Vehicle,
 } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AvailabilityParams } from '../../navigation/screens/availability';
 import { useQuery } from '../../store';
 import { Button, Card, Link, Row, Stack, StatusChip, Text } from '../../ui';
 import { usePressAction } from '../use-press-action';
+import { nextPost } from './next-post';
 import { PostFacts } from './PostFacts';
 import { choiceName, dayName, today } from './wording';
 
@@ -68,22 +66,6 @@ function OpenPost({ post, vehicle }: { post: Availability; vehicle: Vehicle }): 
   );
 }
 
-interface NextPost {
-  action: 'start' | 'another' | 'again' | 'returnAction';
-  params: AvailabilityParams['PostAvailability'];
-}
-
-/** What the carrier most likely wants to post, given the vehicle's posts, newest first. */
-function nextPost(vehicleId: string, posts: Availability[], drop: LastDrop | undefined): NextPost {
-  const [last] = posts;
-  if (posts.some((post) => post.status === 'open'))
-    return { action: 'another', params: { vehicleId } };
-  if (drop)
-    return { action: 'returnAction', params: { vehicleId, from: pointText(drop.areaCenter) } };
-  if (last && last.status !== 'moved') return { action: 'again', params: { copyOf: last.id } };
-  return { action: 'start', params: { vehicleId } };
-}
-
 /** A vehicle's open posts, and the way to a new one. It holds buttons, so it must not sit in one. */
 export function VehicleAvailability({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
@@ -106,10 +88,10 @@ export function VehicleAvailability({ vehicle }: { vehicle: Vehicle }): ReactNod
       {open.map((post) => (
         <OpenPost key={post.id} post={post} vehicle={vehicle} />
       ))}
-      {open.length === 0 && news && <Text variant="caption">{news}</Text>}
+      {action !== 'another' && news && <Text variant="caption">{news}</Text>}
       <Button
         compact
-        variant={open.length > 0 ? 'soft' : 'second'}
+        variant={action === 'another' ? 'soft' : 'second'}
         icon={Megaphone}
         label={t(`availability.post.${action}`)}
         testID={`post-availability-${id}`}
