@@ -74,12 +74,20 @@ test('a full load is posted from a search, and the invited truck wins it', async
   const [owner, carrier] = [await person('cargo'), await person('carrier')];
   const vehicle = await postFromCard(carrier, erzurum);
   await addTruck(carrier);
+  const other = await postCargo(owner, {
+    origin: erzurum,
+    destination: kars,
+    ...pickupOn(tomorrow),
+  });
 
   await search(owner, erzurum, '20 ton');
   await owner.byId('load-choice-full').click();
   await expect(owner.byId('vehicle-count')).toHaveText('1 araç uygun');
   await expectAccessible(owner.page);
   await owner.page.getByRole('button', { name: 'Davet et' }).click();
+  await expect(owner.byId(`invite-load-${other.id}`)).toBeEnabled();
+  await expect(owner.byId(`invite-load-${other.id}`)).not.toBeChecked();
+  await expect(owner.byId('send-invites')).toBeHidden();
   await owner.byId('post-and-invite').click();
   await owner.byId('load-description').fill('Paletli yem');
   await owner.byId('next-step').click();

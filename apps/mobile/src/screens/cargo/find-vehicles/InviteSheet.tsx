@@ -15,6 +15,7 @@ import { choiceName } from '../../../components/availability/wording';
 import { useLanguage } from '../../../i18n';
 import { useQuery } from '../../../store';
 import { Button, ChoiceRows, Loaded, Notice, Sheet, Text, type RowOption } from '../../../ui';
+import { isSought, soughtFirst } from './likely-load';
 import { kindForMost, prefillOf } from './prefill';
 import type { Inviting } from './use-inviting';
 
@@ -34,11 +35,10 @@ export function InviteSheet({ vehicles, terms, inviting, onInvited }: InviteShee
   const options = useQuery(inviteRoutes.options, { query: { availabilityIds } });
   const [pickedId, pick] = useState<string>();
 
-  const loads = [...(options.data?.loads ?? [])].sort(
-    (a, b) => b.availabilityIds.length - a.availabilityIds.length,
-  );
+  const loads = soughtFirst(options.data?.loads ?? [], terms);
   const fitting = loads.filter((load) => load.availabilityIds.length > 0);
-  const picked = fitting.find((load) => load.id === pickedId) ?? fitting[0];
+  const picked =
+    fitting.find((load) => load.id === pickedId) ?? fitting.find((load) => isSought(load, terms));
   const kind = kindForMost(vehicles, terms.weightKg);
 
   function rowOf(load: InvitableLoad): RowOption<string> {
