@@ -1,4 +1,10 @@
-import { MINUTE_MS, placeRoutes, POSITION_POLL_MS, shipmentRoutes } from '@freight-match/core';
+import {
+  MINUTE_MS,
+  placeRoutes,
+  POSITION_POLL_MS,
+  shipmentRoutes,
+  trackingRoutes,
+} from '@freight-match/core';
 import { admit } from '../../apps/server/test/accounts';
 import { expect, expectAccessible, test } from '../harness';
 import { deal, gebze, izmit, makeOffer, postLoad, report, roadOf, standAt } from './deal';
@@ -44,6 +50,29 @@ test('a marker on Tracking ages by itself, and a press on it picks its vehicle',
   await expectAccessible(owner.page);
   await owner.byId('fleet-selected').getByTestId(`fleet-shipment-${moving.id}`).click();
   await expect(owner.byId('live-freshness')).toContainText('Son görülme');
+});
+
+test('an ETA that has long passed is no longer given as the time of arrival', async ({
+  person,
+}) => {
+  const [owner, driver] = [await person('cargo'), await person('carrier')];
+  const { id } = await deal(owner, driver, 'in_transit');
+  await report(driver, id, gebze);
+  const { position } = await owner.call(trackingRoutes.latest, { params: { id } });
+  const { page, byId } = owner;
+  await page.clock.install({ time: Date.parse(position!.etaAt) + MINUTE_MS });
+  await owner.open(`shipments/${id}`);
+  await expect(byId('live-eta')).toHaveText(/^\d\d:\d\d$/);
+
+  await page.clock.fastForward(15 * MINUTE_MS);
+  await expect(byId('live-eta')).toHaveText('Bilinmiyor');
+  await byId('share-create').click();
+  await page.goto(await byId('share-link').innerText());
+  await expect(byId('live-eta')).toHaveText('Bilinmiyor');
+  await owner.open('tracking');
+  await expect(byId(`fleet-shipment-${id}`)).toContainText('Tahmini varış saati geçti');
+  await owner.open('shipments');
+  await expect(byId(`shipment-card-${id}`)).toContainText('Tahmini varış saati geçti');
 });
 
 test('without a socket the position is polled every 30 seconds', async ({ person }) => {

@@ -5,6 +5,7 @@ import {
   formatTry,
   formatWindow,
   laneLabel,
+  MINUTE_MS,
   type Shipment,
   type ShipmentStatus,
 } from '@freight-match/core';
@@ -14,9 +15,11 @@ import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n';
+import { useNow } from '../store';
 import type { StatusTone } from '../theme';
 import { ListCard, Row, StatusChip, Tag, useLayout } from '../ui';
 import { loadCaption } from './LoadCard';
+import { describeEta } from './shipment/freshness';
 import { vehicleIcons } from './vehicles/look';
 
 const tones: Record<ShipmentStatus, StatusTone> = {
@@ -48,12 +51,12 @@ export function useHeaderStatus(status: ShipmentStatus | undefined): {
 
 /** The one time that matters at this stage of a shipment. */
 function useKeyTime(shipment: Shipment): string {
-  const { t } = useTranslation();
   const language = useLanguage();
+  const now = useNow(MINUTE_MS);
   const { status, load, etaAt, deliveredAt, cancelledAt, loadedAt, createdAt } = shipment;
   if (status === 'assigned') return formatWindow(load.pickupFrom, load.pickupTo, language);
   const endedAt = deliveredAt ?? cancelledAt;
-  if (!endedAt && etaAt) return `${t('shipments.eta')} ${formatMoment(etaAt, language)}`;
+  if (!endedAt && etaAt) return describeEta(etaAt, now, language);
   return formatMoment(endedAt ?? loadedAt ?? createdAt, language);
 }
 

@@ -4,6 +4,7 @@ import {
   formatClock,
   formatDay,
   formatKm,
+  formatMoment,
   formatNumber,
   formatPlate,
   type LivePosition,
@@ -18,7 +19,7 @@ import { useNow } from '../../store';
 import { mapColors, mapSizes, radius } from '../../theme';
 import { Card, Figure, Grid, Row, Stack, Text } from '../../ui';
 import { endPins, townsLabel } from '../RoutePreview';
-import { AGEING_TICK_MS, describeFreshness, markerKinds, stateOf } from './freshness';
+import { AGEING_TICK_MS, describeFreshness, isOverdue, markerKinds, stateOf } from './freshness';
 import { LineKey } from './LineKey';
 import { MapPill } from './MapPill';
 
@@ -69,6 +70,14 @@ export function LivePanel(props: LivePanelProps): ReactNode {
       : pins;
   }, [origin, destination, position, kind, plate]);
 
+  function arrival(): { value: string; caption?: string } {
+    if (!etaAt) return { value: '–' };
+    if (!isOverdue(etaAt, now))
+      return { value: formatClock(etaAt), caption: formatDay(dayOf(etaAt), language) };
+    const time = formatMoment(etaAt, language);
+    return { value: t('shipments.etaUnknown'), caption: t('shipments.etaWas', { time }) };
+  }
+
   return (
     <Card
       padding="none"
@@ -102,12 +111,7 @@ export function LivePanel(props: LivePanelProps): ReactNode {
           <Text variant="section">{destination.label}</Text>
         </Stack>
         <Grid gap="sm">
-          <Figure
-            label={t('shipments.eta')}
-            testID="live-eta"
-            value={etaAt ? formatClock(etaAt) : '–'}
-            caption={etaAt ? formatDay(dayOf(etaAt), language) : undefined}
-          />
+          <Figure label={t('shipments.eta')} testID="live-eta" {...arrival()} />
           <Figure
             label={t('shipments.live.kmLeft')}
             testID="live-km-left"

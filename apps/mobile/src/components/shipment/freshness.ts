@@ -1,5 +1,6 @@
 import {
   formatAgo,
+  formatMoment,
   freshnessNames,
   freshnessOf,
   SECOND_MS,
@@ -34,3 +35,13 @@ export function describeFreshness(
   const name = freshnessNames[state][language];
   return state === 'fresh' ? name : `${name}: ${formatAgo(position.at, now, language)}`;
 }
+
+/** Each fix moves the ETA past its own time, so only a silent vehicle's falls this far behind. */
+export const isOverdue = (etaAt: string, now: Moment): boolean =>
+  freshnessOf(etaAt, now) === 'silent';
+
+/** "Tahmini varış: 7 Oca Per 14:30", or that the time has passed. */
+export const describeEta = (etaAt: string, now: Moment, language: Language): string =>
+  isOverdue(etaAt, now)
+    ? i18n.t('shipments.etaPassed')
+    : `${i18n.t('shipments.eta')}: ${formatMoment(etaAt, language)}`;

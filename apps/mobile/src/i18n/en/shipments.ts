@@ -10,6 +10,9 @@ export const shipments: typeof tr = {
   },
   price: 'Freight (excl. VAT)',
   eta: 'Estimated arrival',
+  etaPassed: 'Estimated arrival has passed',
+  etaUnknown: 'Unknown',
+  etaWas: 'Was due {{time}}',
   list: {
     phase: 'Period',
     scope: 'Whose loads',

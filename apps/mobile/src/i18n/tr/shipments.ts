@@ -8,6 +8,9 @@ export const shipments = {
   },
   price: 'Navlun (KDV hariç)',
   eta: 'Tahmini varış',
+  etaPassed: 'Tahmini varış saati geçti',
+  etaUnknown: 'Bilinmiyor',
+  etaWas: 'Son tahmin: {{time}}',
   list: {
     phase: 'Dönem',
     scope: 'Kimin ilanları',

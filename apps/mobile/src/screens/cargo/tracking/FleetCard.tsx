@@ -1,10 +1,15 @@
-import { formatMoment, formatPlate, laneLabel, type TrackedVehicle } from '@freight-match/core';
+import { formatPlate, laneLabel, type TrackedVehicle } from '@freight-match/core';
 import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFreshness, markerKinds, stateOf } from '../../../components/shipment/freshness';
+import {
+  describeEta,
+  describeFreshness,
+  markerKinds,
+  stateOf,
+} from '../../../components/shipment/freshness';
 import { Dot } from '../../../components/shipment/MapPill';
 import { useLanguage } from '../../../i18n';
 import { markerColors } from '../../../platform/map';
@@ -55,7 +60,7 @@ export const FleetCard = memo(function FleetCard(props: FleetCardProps): ReactNo
           <Divider />
           <MenuItem
             label={laneLabel(origin, destination)}
-            caption={etaAt ? `${t('shipments.eta')}: ${formatMoment(etaAt, language)}` : undefined}
+            caption={etaAt ? describeEta(etaAt, now, language) : undefined}
             testID={`fleet-shipment-${id}`}
             onPress={() => navigation.navigate('ShipmentDetail', { id })}
           />
