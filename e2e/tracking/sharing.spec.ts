@@ -38,6 +38,22 @@ const test = base.extend<object, { clockedServer: { url: string; jump: () => voi
   ],
 });
 
+test("offline, the driver's Home says how many fixes wait", async ({ person }) => {
+  const [owner, driver] = [await person('cargo'), await person('carrier')];
+  const shipment = await deal(owner, driver, 'loaded');
+  const { page, byId } = driver;
+  await standAt(driver, gebze);
+  await driver.open('home');
+  await byId('active-trip').click();
+  await byId('start-trip').click();
+  await expect(byId('sharing-on')).toBeVisible();
+  await byId('back').click();
+
+  await page.context().setOffline(true);
+  await standAt(driver, roadOf(shipment, 1).at(-1)!);
+  await expect(byId('home-waiting')).toHaveText(/^\d konum gönderilmeyi bekliyor\.$/);
+});
+
 test('five minutes driven offline go up in order, and the history has no hole', async ({
   person,
   clockedServer,

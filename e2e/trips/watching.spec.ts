@@ -162,6 +162,27 @@ test("the link goes to the device's share sheet, and the carrier's number to its
   await expect.poll(() => handed).toEqual([expect.stringContaining(link), 'tel:+905320000000']);
 });
 
+test('after a cold start with no server, the list shows what only Home had read', async ({
+  person,
+}) => {
+  const [owner, driver] = [await person('cargo'), await person('carrier')];
+  const { id } = await deal(owner, driver);
+  for (const { page, open, byId } of [driver, owner]) {
+    await open('home');
+    await expect
+      .poll(() => page.evaluate('localStorage.getItem("offline-copy")'))
+      .toContain(`"id":"${id}"`);
+    await page.route(
+      (url) => !url.pathname.startsWith('/app/'),
+      (call) => call.abort(),
+    );
+    await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    await open('shipments');
+    await expect(byId('offline-banner')).toBeVisible();
+    await expect(byId('shipments-list').getByTestId(`shipment-card-${id}`)).toBeVisible();
+  }
+});
+
 test("a colleague's shipments are in the company's list, and not in mine", async ({ person }) => {
   const [founder, driver] = [await person('cargo'), await person('carrier')];
   const colleague = await admit(founder, await person('cargo'));

@@ -1,7 +1,7 @@
 import { formatNumber, type Shipment } from '@freight-match/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useUser } from '../store';
@@ -9,6 +9,19 @@ import { beginTrip } from '../tracking/sharing';
 import { Button, Notice, Stack, Text } from '../ui';
 import { useLocationGate } from './use-location-gate';
 import { useSharing } from './use-sharing';
+
+type WaitingFixesProps = { count: number } & Pick<ComponentProps<typeof Text>, 'color' | 'testID'>;
+
+export function WaitingFixes({ count, ...look }: WaitingFixesProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" {...look}>
+      {count === 0
+        ? t('tracking.noneWaiting')
+        : t('tracking.waiting', { count, figure: formatNumber(count) })}
+    </Text>
+  );
+}
 
 /** Tells the driver of a shipment in transit whether it is being shared, and what still waits. */
 export function SharingStatus({ shipment }: { shipment: Pick<Shipment, 'id'> }): ReactNode {
@@ -19,13 +32,7 @@ export function SharingStatus({ shipment }: { shipment: Pick<Shipment, 'id'> }):
   if (!userId) return null;
 
   const isOurs = shipmentIds.includes(shipment.id);
-  const queue = (
-    <Text variant="caption" color="ink" testID="sharing-waiting">
-      {waiting === 0
-        ? t('tracking.noneWaiting')
-        : t('tracking.waiting', { count: waiting, figure: formatNumber(waiting) })}
-    </Text>
-  );
+  const queue = <WaitingFixes count={waiting} color="ink" testID="sharing-waiting" />;
 
   if (isOurs && isOn)
     return (

@@ -5,7 +5,7 @@ import type { TabParams } from '../../navigation/types';
 import { Grid, Link, Section, useLayout } from '../../ui';
 
 /** How many records of a kind a Home shows before its link to the full list. */
-export const HOME_LIST_LENGTH = 5;
+const HOME_LIST_LENGTH = 5;
 
 interface HomeListProps {
   title: string;

@@ -4,21 +4,20 @@ import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HOME_LIST_LENGTH, HomeList } from '../../components/home/HomeList';
+import { HomeList } from '../../components/home/HomeList';
 import { HomeScreen } from '../../components/home/HomeScreen';
 import { LoadCard } from '../../components/LoadCard';
 import { ShipmentCard } from '../../components/ShipmentCard';
 import type { ScreenProps } from '../../navigation/types';
-import { useQuery } from '../../store';
+import { useList, useQuery } from '../../store';
 import { Columns, EmptyState, FeatureCard, Grid, Pending, Shortcut } from '../../ui';
-
-const current = { query: { phase: 'current', limit: HOME_LIST_LENGTH } } as const;
+import { currentRecords } from '../shared/shipments/use-own-records';
 
 export function CargoHome({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
-  const shipments = useQuery(shipmentRoutes.list, current);
-  const loads = useQuery(loadRoutes.own, current);
-  const awaited = [shipments, loads].find(({ data }) => !data);
+  const shipments = useList(shipmentRoutes.list, currentRecords);
+  const loads = useList(loadRoutes.own, currentRecords);
+  const awaited = [shipments, loads].find(({ firstPage }) => !firstPage);
   return (
     <HomeScreen testID="cargo-home">
       <Columns
@@ -52,17 +51,17 @@ export function CargoHome({ navigation }: ScreenProps<'Home'>): ReactNode {
         }
       />
       <HomeList title={t('home.cargo.shipments')} testID="home-shipments" tab="Shipments">
-        {shipments.data?.items.map((shipment) => (
+        {shipments.items.map((shipment) => (
           <ShipmentCard key={shipment.id} shipment={shipment} />
         ))}
       </HomeList>
       <HomeList title={t('home.cargo.loads')} testID="home-loads" tab="Shipments">
-        {loads.data?.items.map((load) => (
+        {loads.items.map((load) => (
           <LoadCard key={load.id} load={load} />
         ))}
       </HomeList>
       {awaited && <Pending query={awaited} />}
-      {shipments.data?.total === 0 && loads.data?.total === 0 && <NothingUnderWay />}
+      {shipments.firstPage?.total === 0 && loads.firstPage?.total === 0 && <NothingUnderWay />}
     </HomeScreen>
   );
 }

@@ -15,7 +15,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnfiledNotice } from '../../components/etds/UnfiledNotice';
-import { HOME_LIST_LENGTH, HomeList } from '../../components/home/HomeList';
+import { HomeList } from '../../components/home/HomeList';
 import { HomeScreen } from '../../components/home/HomeScreen';
 import { OfferCard } from '../../components/OfferCard';
 import { ShipmentCard, ShipmentChip } from '../../components/ShipmentCard';
@@ -23,8 +23,8 @@ import { NoVehicles } from '../../components/vehicles/NoVehicles';
 import { useVehicles } from '../../components/vehicles/use-vehicles';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import type { ScreenProps } from '../../navigation/types';
-import { useSharing } from '../../sharing';
-import { useQuery } from '../../store';
+import { useSharing, WaitingFixes } from '../../sharing';
+import { useList, useOnline } from '../../store';
 import {
   Columns,
   FeatureCard,
@@ -37,6 +37,7 @@ import {
   Shortcut,
   Text,
 } from '../../ui';
+import { currentRecords } from '../shared/shipments/use-own-records';
 
 const furthestAlongFirst = (a: Shipment, b: Shipment): number =>
   activeStatuses.indexOf(b.status) - activeStatuses.indexOf(a.status) ||
@@ -45,12 +46,10 @@ const furthestAlongFirst = (a: Shipment, b: Shipment): number =>
 export function CarrierHome({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const vehicles = useVehicles();
-  const shipments = useQuery(shipmentRoutes.list, { query: { phase: 'current' } });
-  const offers = useQuery(offerRoutes.own, {
-    query: { phase: 'current', limit: HOME_LIST_LENGTH },
-  });
-  const [trip, ...otherTrips] = [...(shipments.data?.items ?? [])].sort(furthestAlongFirst);
-  const awaited = vehicles.firstPage ? [shipments, offers].find(({ data }) => !data) : vehicles;
+  const shipments = useList(shipmentRoutes.list, currentRecords);
+  const offers = useList(offerRoutes.own, currentRecords);
+  const [trip, ...otherTrips] = [...shipments.items].sort(furthestAlongFirst);
+  const awaited = [vehicles, shipments, offers].find(({ firstPage }) => !firstPage);
   const findLoads = (): void => navigation.navigate('Tabs', { screen: 'FindLoads' });
 
   return (
@@ -107,7 +106,7 @@ export function CarrierHome({ navigation }: ScreenProps<'Home'>): ReactNode {
         ))}
       </HomeList>
       <HomeList title={t('home.carrier.offers')} testID="home-offers" tab="Shipments">
-        {offers.data?.items.map((offer) => (
+        {offers.items.map((offer) => (
           <OfferCard key={offer.id} offer={offer} />
         ))}
       </HomeList>
@@ -134,6 +133,7 @@ function ActiveTrip({ trip }: { trip: Shipment }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sharing = useSharing();
+  const online = useOnline();
   const isShared = sharing.isOn && sharing.shipmentIds.includes(trip.id);
   const color = isShared ? 'onDarkSecondary' : 'onDarkAction';
   return (
@@ -155,6 +155,9 @@ function ActiveTrip({ trip }: { trip: Shipment }): ReactNode {
           </Row>
         )}
       </Row>
+      {!online && sharing.waiting > 0 && (
+        <WaitingFixes count={sharing.waiting} color="onDarkSecondary" testID="home-waiting" />
+      )}
     </FeatureCard>
   );
 }

@@ -18,6 +18,9 @@ export interface OwnRecords extends ListQuery<OwnRecord> {
   total: number | undefined;
 }
 
+/** What the list opens with. A Home asks for the same, so that its saved copy serves both. */
+export const currentRecords = { query: { phase: 'current', scope: 'company' } } as const;
+
 /** Shipments, with the owner's loads or the carrier's offers that have not become one. */
 export function useOwnRecords(query: Pick<OwnListQuery, 'phase' | 'scope' | 'q'>): OwnRecords {
   const isCargo = useUser().role === 'cargo';
