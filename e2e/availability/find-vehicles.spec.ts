@@ -28,6 +28,7 @@ const siirt = town('Siirt', 56, 37.93, 41.94);
 const mugla = town('Muğla', 48, 37.22, 28.36);
 const kars = town('Kars', 36, 40.6, 43.09);
 const canakkale = town('Çanakkale', 17, 40.15, 26.41);
+const antalya = town('Antalya', 7, 36.89, 30.71);
 
 async function search(owner: Person, from: Place, weight: string) {
   await owner.open('find-vehicles');
@@ -232,4 +233,30 @@ test('after a delivery, the next post starts from the drop', async ({ person }) 
   await expect(carrier.byId('post-area')).toContainText('Çanakkale');
   await carrier.byId('publish-availability').click();
   await expect(shown(carrier, /^post-[\da-f-]{36}$/)).toContainText('Çanakkale');
+});
+
+test('Tab follows a long list from top to bottom after a sort, and few cards stay drawn', async ({
+  person,
+}) => {
+  const [owner, carrier] = [await person('cargo'), await person('carrier')];
+  const roomiestFirst: string[] = [];
+  for (let place = 0; place < 30; place++) {
+    const areaCenter = { lat: antalya.lat + place / 50, lng: antalya.lng };
+    const post = { areaCenter, date: tomorrow, freeCapacityKg: 10_000 + place * 100 };
+    roomiestFirst.unshift(`found-${(await postTruck(carrier, post)).id}`);
+  }
+  await search(owner, antalya, '');
+  await owner.byId('vehicle-order-capacity').click();
+  const cards = owner.page.getByTestId(/^found-/);
+  await expect(owner.byId(roomiestFirst[0]!)).toBeVisible();
+
+  await owner.byId(roomiestFirst[0]!).getByRole('checkbox').focus();
+  for (const id of roomiestFirst)
+    for (const role of ['checkbox', 'button'] as const) {
+      await expect(owner.byId(id).getByRole(role)).toBeFocused();
+      const next = roomiestFirst[roomiestFirst.indexOf(id) + 1];
+      if (next) await expect(owner.byId(next)).toBeAttached();
+      await owner.page.keyboard.press('Tab');
+    }
+  await expect.poll(() => cards.count()).toBeLessThan(roomiestFirst.length);
 });

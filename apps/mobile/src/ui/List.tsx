@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useBottomInset } from './Page';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { VirtualList } from './VirtualList';
 
 export interface ListQuery<Item> extends Request {
   items: readonly Item[];
@@ -39,7 +39,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>): React
   const refresh = usePullToRefresh(() => query.refetch());
   const stale = online && query.error && query.items.length > 0;
   return (
-    <FlashList
+    <VirtualList
       testID={testID}
       data={query.items}
       keyExtractor={(item) => item.id}
@@ -50,13 +50,14 @@ export function List<Item extends { id: string }>(props: ListProps<Item>): React
         </View>
       )}
       onEndReached={() => void query.loadMore?.()}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <RefreshControl {...refresh} />}
       ListHeaderComponent={
         header ? <Stack style={{ paddingBottom: space.md }}>{header}</Stack> : null
       }
-      ListEmptyComponent={<>{query.isLoading || query.error ? <Pending query={query} /> : empty}</>}
+      ListEmptyComponent={
+        <View>{query.isLoading || query.error ? <Pending query={query} /> : empty}</View>
+      }
       ListFooterComponent={
         <Stack style={{ paddingBottom: bottom + space.xl }}>
           {query.isLoadingMore && <Spinner inline />}
