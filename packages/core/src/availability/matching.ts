@@ -1,6 +1,6 @@
 // The matching rules of Find Vehicles. Searches, counts, invites and alerts all ask `matchOf`.
 import { greatCircleKm, type Point } from '../places';
-import { DAY_MS, daySpan, epochMs, MINUTE_MS, type Moment, type Span } from '../time';
+import { addDays, DAY_MS, daySpan, epochMs, MINUTE_MS, type Moment, type Span } from '../time';
 import {
   holdsDuring,
   misfits,
@@ -118,6 +118,15 @@ function roomIn(supply: Supply, { span, holds }: Omit<Slot, 'trip'>): Room {
 
 /** What is really left: the smaller of what the vehicle has, and what remains of the post. */
 export const roomOf = (supply: Supply, when: When): Room => roomIn(supply, slotOf(supply, when));
+
+/** The post's days on which a search by day finds no room. */
+export function fullDaysOf(supply: Supply): string[] {
+  const days: string[] = [];
+  if (supply.vehicle.holds.length === 0) return days;
+  for (let date = supply.date; date <= supply.dateTo; date = addDays(date, 1))
+    if (roomOf(supply, { date }).freeKg === 0) days.push(date);
+  return days;
+}
 
 /** What was booked on a post's days since its room was stated, at the peak, and what that leaves. */
 export function balanceOf(supply: Supply): Balance {

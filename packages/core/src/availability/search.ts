@@ -50,6 +50,8 @@ export const foundVehicle = availability
   .extend({
     distanceKm: z.number(),
     canTake: z.array(loadType),
+    /** The post's days on which bookings fill the vehicle, for all or part of the day. */
+    fullDays: z.array(z.string()).optional(),
     vehicle: z.object({
       type: vehicleType,
       body: vehicleBody.nullable(),

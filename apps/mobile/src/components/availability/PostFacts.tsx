@@ -1,12 +1,13 @@
 import { formatKm, townLabel, type FoundVehicle } from '@freight-match/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Stack, Text, type Glyph } from '../../ui';
 import { Age } from './Age';
-import { daysName, destinationsName } from './wording';
+import { dayName, daysName, destinationsName, today } from './wording';
 
 type Post = Pick<
   FoundVehicle,
@@ -16,6 +17,7 @@ type Post = Pick<
   | 'radiusKm'
   | 'date'
   | 'dateTo'
+  | 'fullDays'
   | 'destinationProvinceCodes'
 >;
 
@@ -32,6 +34,10 @@ function Fact({ icon, text }: { icon: Glyph; text: string }): ReactNode {
 export function PostFacts({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const area = t('availability.area', { town: townLabel(post), radius: formatKm(post.radiusKm) });
+  const days = post.fullDays
+    ?.filter((day) => day >= today())
+    .map(dayName)
+    .join(', ');
   return (
     <Stack gap="xs">
       <Fact icon={MapPin} text={area} />
@@ -40,6 +46,7 @@ export function PostFacts({ post }: { post: Post }): ReactNode {
         <Fact icon={CalendarDays} text={daysName(post)} />
         <Age since={post.postedAt} />
       </Row>
+      {days ? <Fact icon={CalendarX} text={t('availability.card.fullOn', { days })} /> : null}
     </Stack>
   );
 }

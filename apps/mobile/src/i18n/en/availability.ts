@@ -10,6 +10,7 @@ export const availability: typeof tr = {
   card: {
     free: '{{amount}} free',
     of: 'Capacity {{amount}}',
+    fullOn: 'Booked: {{days}}',
     trips_one: '{{count}} trip',
     trips_other: '{{count}} trips',
     toPickup: 'to pickup',

@@ -8,6 +8,7 @@ export const availability = {
   card: {
     free: '{{amount}} boş',
     of: 'Kapasite {{amount}}',
+    fullOn: 'Dolu: {{days}}',
     trips_one: '{{count}} sefer',
     trips_other: '{{count}} sefer',
     toPickup: 'yüklemeye',

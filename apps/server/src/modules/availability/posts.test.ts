@@ -136,6 +136,14 @@ describe('posting', () => {
     expect(edited.freeCapacityKg).toBe(storedKg);
   });
 
+  test('a post that is found for one day names its days that are full', async () => {
+    const { vehicleId } = await postTruck(carrier, { dateTo: '2027-03-04' });
+    await book({ owner, carrier }, vehicleId, { loadType: 'full' });
+    expect((await findVehicles(owner, { date: '2027-03-04' })).items).toMatchObject([
+      { date: TOMORROW, freeCapacityKg: 24_000, fullDays: [TOMORROW] },
+    ]);
+  });
+
   test('a post that is moved to the drop of a booked trip is for the return load', async () => {
     const post = await postTruck(carrier);
     await book({ owner, carrier }, post.vehicleId, { loadType: 'full' });

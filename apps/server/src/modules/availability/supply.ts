@@ -1,5 +1,12 @@
 // Open posts, read with all that the matching rules and a stranger's card need.
-import { dayOf, maskPlate, type FoundVehicle, type Match, type Supply } from '@freight-match/core';
+import {
+  dayOf,
+  fullDaysOf,
+  maskPlate,
+  type FoundVehicle,
+  type Match,
+  type Supply,
+} from '@freight-match/core';
 import { sql, type Selection } from 'kysely';
 import type { Database } from '../../db';
 import { holdsColumn, toHolds, type Reading } from '../vehicles';
@@ -98,5 +105,6 @@ export const toFoundVehicle = (post: OpenPost, match: Match): FoundVehicle => ({
   freeVolumeM3: match.freeM3,
   distanceKm: Math.round(match.distanceKm * 100) / 100,
   canTake: match.canTake,
+  fullDays: fullDaysOf(post),
   ...forStrangers(post),
 });
