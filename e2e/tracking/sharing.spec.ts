@@ -72,7 +72,8 @@ test('five minutes driven offline go up in order, and the history has no hole', 
   await expect(byId('sharing-waiting')).toHaveText('Bekleyen konum yok.');
 
   await page.context().setOffline(true);
-  const road = roadOf(shipment, OFFLINE_MS / KEEP_FIX_AFTER_MS).slice(1);
+  // From the first point to the last is a whole slot, so they never share one.
+  const road = roadOf(shipment, OFFLINE_MS / KEEP_FIX_AFTER_MS + 1).slice(1);
   const waiting = async () => parseInt(await byId('sharing-waiting').innerText()) || 0;
   for (const point of road) {
     const before = await waiting();
@@ -95,7 +96,6 @@ test('five minutes driven offline go up in order, and the history has no hole', 
   await expect(byId('sharing-waiting')).toHaveText('Bekleyen konum yok.');
   expect((await latest())?.lng).toBeCloseTo(road.at(-1)!.lng, 5);
 
-  await page.clock.fastForward(KEEP_FIX_AFTER_MS);
   const slots = async () => {
     const { items } = await owner.call(trackingRoutes.history, { params });
     return items.map(
