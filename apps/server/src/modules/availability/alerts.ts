@@ -19,7 +19,7 @@ import {
 } from '@freight-match/core';
 import type { Geo } from '@freight-match/geo';
 import { sql, type RawBuilder } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { Services, Tx } from '../../services';
 import { isOpenLoad, selectLoads, type OpenLoads, type ReadOpenLoads } from '../loads';
 import { notifyEach } from '../notifications';
@@ -31,6 +31,8 @@ import { openPosts, type OpenPost } from './supply';
 const ROUNDING_KM = 1;
 /** Few enough that a request never waits long behind one query or transaction. */
 const ALERTS_AT_ONCE = 20;
+/** Time for a whole request, each of whose queries would otherwise wait behind one transaction. */
+const REST_MS = 8;
 
 /** It is news only to those who were already watching at that moment, and did not find it before. */
 type DuePost = OpenPost & { alertsDueAt: Date; formerSupply: Supply | null };
@@ -163,6 +165,7 @@ async function alertOf(
     await setImmediate();
   }
   for (let from = 0; from < matched.length; from += ALERTS_AT_ONCE) {
+    if (from > 0) await setTimeout(REST_MS);
     const some = matched.slice(from, from + ALERTS_AT_ONCE);
     await services.transact((tx) => tell(tx, post, some));
   }
