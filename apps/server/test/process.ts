@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 const pathOf = (relative: string): string => fileURLToPath(new URL(relative, import.meta.url));
 
 /** Arguments for Node. The first needs no build. */
-export const fromSource = ['--import', 'tsx', pathOf('../src/cli.ts')];
+const fromSource = ['--import', 'tsx', pathOf('../src/cli.ts')];
 export const fromBuild = [pathOf('../../../dist/cli.js')];
 
 export interface Launch {

@@ -1,3 +1,3 @@
 export type { Call, DownloadedFile, Reply, UploadedFile } from './handler';
-export { decodeCursor, encodeCursor, mapPage, newestFirst, toPage } from './paging';
+export { decodeCursor, mapPage, newestFirst, toPage } from './paging';
 export { notFound, Refusal } from './refusal';

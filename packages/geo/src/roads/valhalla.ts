@@ -11,7 +11,7 @@ import {
 import * as z from 'zod';
 import { reportedKm } from './reported-km';
 
-export const VALHALLA_TIMEOUT_MS = 3 * SECOND_MS;
+const VALHALLA_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** By default Valhalla moves a point as far as 35 km to a road, and does not say so. */
 const MAX_SNAP_METRES = 5000;

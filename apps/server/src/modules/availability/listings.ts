@@ -60,7 +60,7 @@ export interface Spot {
   z: number;
 }
 
-export function spotOf(point: Point): Spot {
+function spotOf(point: Point): Spot {
   const [x, y, z] = inSpace(point);
   return { x, y, z };
 }

@@ -13,7 +13,7 @@ import { createQueue } from './queue';
 import { serveReports } from './report-routes';
 import { followDeparture, reportAutomatically, withdrawShipment } from './shipment-reports';
 
-export { cachedCodeLists, codeListsFor } from './code-lists';
+export { codeListsFor } from './code-lists';
 export { readDistricts, resolveEnd } from './districts';
 export { LOOKALIKE_REACH_MS, onSameLane, shareHours } from './lookalikes';
 export { prepareReports, type Preparation } from './prepare';

@@ -9,14 +9,7 @@ import { enterCode, renewCode } from './handover';
 import { cancelShipment, markDelivered, startTrip } from './steps';
 import { listShipments, readShipment } from './views';
 
-export {
-  findShipment,
-  isPartyTo,
-  isStanding,
-  lockShipment,
-  tellParties,
-  type ShipmentRow,
-} from './access';
+export { findShipment, isPartyTo, isStanding, lockShipment, type ShipmentRow } from './access';
 export { assignShipment } from './assignment';
 export * from './events';
 export { readShipment } from './views';

@@ -54,7 +54,7 @@ export const areaOf = ({ areaCenter, provinceCode, district }: Availability): Pl
 });
 
 /** The first days from today that no open post covers. */
-export function freeDays(posts: readonly Availability[]): Pick<Draft, 'date' | 'dateTo'> {
+function freeDays(posts: readonly Availability[]): Pick<Draft, 'date' | 'dateTo'> {
   const taken = (date: string): boolean =>
     posts.some((post) => post.status === 'open' && post.date <= date && date <= post.dateTo);
   let date = today();
